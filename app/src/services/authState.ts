@@ -1,0 +1,52 @@
+import { loginResponseSchema, type LoginResponse } from '@reagentry/domain';
+import { createStore } from 'zustand/vanilla';
+import { getAppDependencies } from '../config/appDependencies';
+
+export type Credentials = LoginResponse;
+
+export interface AuthState {
+  credentials: Credentials | null;
+  /** True if the last sign-in ended with a 401 rather than a sign-out. */
+  hasExpired: boolean;
+}
+
+export const authStore = createStore<AuthState>(() => ({ credentials: null, hasExpired: false }));
+
+export function getCredentials(): Credentials | null {
+  return authStore.getState().credentials;
+}
+
+/** Loads the stored credentials without a request, so the app starts signed in while offline. */
+export async function restoreCredentials(): Promise<void> {
+  authStore.setState({ credentials: await readStoredCredentials(), hasExpired: false });
+}
+
+async function readStoredCredentials(): Promise<Credentials | null> {
+  try {
+    const value = await getAppDependencies().tokenStore.readValue();
+    return value === null ? null : loginResponseSchema.parse(JSON.parse(value));
+  } catch {
+    // The value cannot be decrypted or parsed. Signing in again replaces it.
+    return null;
+  }
+}
+
+export async function saveCredentials(credentials: Credentials): Promise<void> {
+  await getAppDependencies().tokenStore.writeValue(JSON.stringify(credentials));
+  authStore.setState({ credentials, hasExpired: false });
+}
+
+export async function clearCredentials(): Promise<void> {
+  await getAppDependencies().tokenStore.deleteValue();
+  authStore.setState({ credentials: null, hasExpired: false });
+}
+
+/** Signs out after a 401, unless `accessToken` has already been replaced by a newer sign-in. */
+export async function expireAccessToken(accessToken: string): Promise<void> {
+  if (getCredentials()?.accessToken !== accessToken) return;
+  authStore.setState({ credentials: null, hasExpired: true });
+  // If the deletion fails, the token is rejected again at the next launch.
+  await getAppDependencies()
+    .tokenStore.deleteValue()
+    .catch(() => undefined);
+}
