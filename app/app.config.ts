@@ -1,0 +1,47 @@
+import type { ExpoConfig } from 'expo/config';
+import { createExpoConfig } from './expoConfig.js';
+
+const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+
+if (!API_URL?.startsWith('https://')) {
+  throw new Error("Set API_URL to the server's https address, such as https://lab.example.org");
+}
+if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
+  throw new Error('Set both GOOGLE_SERVICES_JSON and GOOGLE_SERVICES_PLIST, or neither');
+}
+
+// The Firebase plugins fail prebuild without the two service files.
+const firebasePlugins = GOOGLE_SERVICES_JSON
+  ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+  : [];
+
+const sharedConfig = createExpoConfig('./assets');
+
+const config: ExpoConfig = {
+  ...sharedConfig,
+  ios: {
+    ...sharedConfig.ios,
+    bundleIdentifier: 'app.reagentry',
+    googleServicesFile: GOOGLE_SERVICES_PLIST,
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
+    },
+  },
+  android: {
+    ...sharedConfig.android,
+    package: 'app.reagentry',
+    googleServicesFile: GOOGLE_SERVICES_JSON,
+  },
+  plugins: [
+    ...(sharedConfig.plugins ?? []),
+    [
+      'expo-build-properties',
+      // The Firebase pods require dynamic frameworks.
+      { android: { usesCleartextTraffic: false }, ios: { useFrameworks: 'dynamic' } },
+    ],
+    ...firebasePlugins,
+  ],
+  extra: { apiUrl: API_URL },
+};
+
+export default config;

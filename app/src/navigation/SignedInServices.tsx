@@ -1,0 +1,4 @@
+/** Runs background work while a user is signed in. It is remounted for each user. */
+export function SignedInServices(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '../screenRegistry';
+
+export type SessionParams = {
+  Session: { sessionId: string };
+};
+
+export const sessionScreens: ScreenRegistry<keyof SessionParams> = {};
