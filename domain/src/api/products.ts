@@ -12,6 +12,9 @@ export const productInputSchema = z.object({
   size: createOptionalTextSchema(LIMITS.nameLength).transform((size) => size ?? ''),
   manufacturer: nameSchema,
   partNumber: createOptionalTextSchema(LIMITS.nameLength),
+  originalProductId: idSchema
+    .optional()
+    .describe('The product that this one is an edited copy of, whose SDS rejections it inherits'),
 });
 export type ProductInput = z.infer<typeof productInputSchema>;
 
