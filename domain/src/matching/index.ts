@@ -1,1 +1,3 @@
-export {};
+export { foldText } from './foldText';
+export { findKnownManufacturer, getManufacturerKey, isSameManufacturer } from './manufacturer';
+export { getArticleKey, getPartNumberKey } from './partNumber';

@@ -1,0 +1,27 @@
+/** Legal forms. A company's name ends at the first one. */
+export const LEGAL_FORMS = `
+  inc incorporated llc llp lp ltd ltda ltee limited corp corporation co company companies cie plc
+  pty pvt pte gmbh mbh ag kg kgaa ohg ug se sa sas sarl sl slu sau srl spa bv bvba nv ab oy oyj
+  aps kk ulc sdn bhd`;
+
+/** Words that describe a company's trade or territory and do not identify it. */
+export const DESCRIPTIVE_WORDS = `
+  chemical chemicals chem chemie chimie quimica quimicos scientific science sciences life
+  laboratory laboratories laboratoire laboratoires laboratorio laboratorios labs products produits
+  productos produkte industries industry industrial industrie industrias manufacturing mfg
+  technologies technology group groupe grupo gruppe holding holdings enterprises brands supply
+  supplies biological materials performance specialty specialties fine research reagents solutions
+  consumer professional adhesives division international intl global worldwide
+  usa us america americas north canada mexico europe european emea uk ireland deutschland germany
+  france espana spain iberica iberia italia schweiz suisse switzerland austria belgium nederland
+  netherlands benelux nordic australia asia pacific india japan china`;
+
+/** Words that carry no meaning in a company's name. */
+export const CONNECTING_WORDS = 'the and und et y';
+
+/** Words that start too many unrelated names to identify a company alone. */
+export const COMMON_LEADING_WORDS = `
+  advanced air allied american applied atlantic bio british canadian central chemical chemische
+  deutsche dr eastern euro first general global great industrial international lab laboratoires
+  laboratorios national new north northern pacific premier pro products quimica royal societe
+  southern standard super united universal us western`;

@@ -1,0 +1,111 @@
+import { toComparisonKey } from '../text';
+import {
+  COMMON_LEADING_WORDS,
+  CONNECTING_WORDS,
+  DESCRIPTIVE_WORDS,
+  LEGAL_FORMS,
+} from './companyWords';
+import { foldText, foldUmlautDigraphs } from './foldText';
+import { AMBIGUOUS_ALIASES, MANUFACTURER_FAMILIES } from './manufacturerFamilies';
+
+export interface KnownManufacturer {
+  family: string;
+  brand: string;
+}
+
+const WEB_ADDRESS =
+  /\b(?:https?:\/\/)?(?:[a-z0-9-]+\.)*?([a-z0-9-]{2,})\.(?:com?\.[a-z]{2}|com|net|org|biz|info|eu|de|fr|es|it|nl|be|at|ch|ca|us|uk|in|mx|jp|cn|io)\b(?:\/\S*)?/g;
+const DOTTED_INITIALS = /\b(?:[a-z]\.)+[a-z]\b/g;
+
+function splitWords(text: string): string[] {
+  const foldedText = foldText(text)
+    .replace(WEB_ADDRESS, '$1')
+    .replace(DOTTED_INITIALS, (initials) => initials.replace(/\./g, ''))
+    .replace(/['’`]/g, '');
+  return foldUmlautDigraphs(foldedText).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+const legalForms = new Set(splitWords(LEGAL_FORMS));
+const descriptiveWords = new Set(splitWords(DESCRIPTIVE_WORDS));
+const connectingWords = new Set(splitWords(CONNECTING_WORDS));
+const commonLeadingWords = new Set(splitWords(COMMON_LEADING_WORDS));
+
+/** Returns the words of `name` up to its legal form, without parenthesized remarks. */
+function getCompanyWords(name: string): string[] {
+  const words = splitWords(name.replace(/(\S)\s*\([^)]*\)/g, '$1 ')).filter(
+    (word) => !connectingWords.has(word),
+  );
+  const legalFormIndex = words.findIndex((word, index) => index > 0 && legalForms.has(word));
+  return legalFormIndex === -1 ? words : words.slice(0, legalFormIndex);
+}
+
+function parseAliases(aliasList: string): string[] {
+  return aliasList.split(',').map((alias) => getCompanyWords(alias).join(''));
+}
+
+const ambiguousAliases = new Set(parseAliases(AMBIGUOUS_ALIASES));
+const manufacturersByAlias = new Map<string, KnownManufacturer>(
+  Object.entries(MANUFACTURER_FAMILIES).flatMap(([family, brands]) =>
+    Object.entries(brands).flatMap(([brand, aliasList]) =>
+      parseAliases(aliasList).map((alias) => [alias, { family, brand }] as const),
+    ),
+  ),
+);
+
+/** Returns the family and brand of the longest alias that `name` starts with. */
+export function findKnownManufacturer(name: string): KnownManufacturer | null {
+  const words = getCompanyWords(name);
+  for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
+    const alias = words.slice(0, wordCount).join('');
+    const manufacturer = manufacturersByAlias.get(alias);
+    if (!manufacturer) continue;
+    const namesNoOtherCompany = words
+      .slice(wordCount)
+      .every(
+        (word) =>
+          descriptiveWords.has(word) ||
+          manufacturersByAlias.get(word)?.family === manufacturer.family,
+      );
+    if (namesNoOtherCompany || !ambiguousAliases.has(alias)) return manufacturer;
+  }
+  return null;
+}
+
+function getIdentifyingWords(name: string): string[] {
+  const words = getCompanyWords(name);
+  const minWordCount = commonLeadingWords.has(words[0] ?? '') ? 2 : 1;
+  while (words.length > minWordCount && descriptiveWords.has(words.at(-1) ?? '')) words.pop();
+  return words;
+}
+
+/** Returns a key that is equal for all the names and spellings of one manufacturer family. */
+export function getManufacturerKey(name: string): string {
+  const key = findKnownManufacturer(name)?.family ?? getIdentifyingWords(name).join('');
+  return key || toComparisonKey(name);
+}
+
+/** Tests whether `text`, a company or product name, starts with the whole of `manufacturer`. */
+export function startsWithManufacturer(text: string, manufacturer: string): boolean {
+  const prefix = getIdentifyingWords(manufacturer).join('');
+  if (prefix.length < 2 || commonLeadingWords.has(prefix) || ambiguousAliases.has(prefix)) {
+    return false;
+  }
+  const words = getCompanyWords(text);
+  return words.some((_, index) => words.slice(0, index + 1).join('') === prefix);
+}
+
+function isAcronymOf(acronym: string, name: string): boolean {
+  const initials = getCompanyWords(name).map((word) => word.charAt(0));
+  return initials.length >= 3 && initials.join('') === getIdentifyingWords(acronym).join('');
+}
+
+/** Tests whether two names denote one manufacturer: one family, a short form or an acronym. */
+export function isSameManufacturer(first: string, second: string): boolean {
+  return (
+    getManufacturerKey(first) === getManufacturerKey(second) ||
+    startsWithManufacturer(first, second) ||
+    startsWithManufacturer(second, first) ||
+    isAcronymOf(first, second) ||
+    isAcronymOf(second, first)
+  );
+}
