@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { HEADER_HEIGHT, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+// The header does not scroll, so unbounded font scaling would leave no room for the content.
+const MAX_FONT_SCALE = 1.4;
+
+interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <IconButton
+          icon="chevron-back"
+          variant="secondary"
+          label={t('actions.back')}
+          onPress={onBack}
+        />
+      )}
+      <View style={styles.titles}>
+        <AppText
+          role="heading"
+          variant={onBack ? 'title' : 'display'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText
+            variant="detail"
+            color="muted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: HEADER_HEIGHT,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+  },
+  titles: { flex: 1 },
+});

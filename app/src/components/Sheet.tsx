@@ -1,0 +1,153 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { defineStyles, RADII, SPACING } from '../theme';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { IconButton } from './IconButton';
+
+const SLIDE_DISTANCE = 80;
+const SLIDE_DURATION_MS = 180;
+
+export interface SheetProps {
+  isOpen: boolean;
+  title: string;
+  onClose: () => void;
+  /** Pinned below the scrolling body. */
+  footer?: ReactNode;
+  /** When true, dismissing the sheet asks for confirmation in the footer. */
+  hasUnsavedInput?: boolean;
+  children?: ReactNode;
+}
+
+/** A modal bottom sheet. Its children are unmounted while it is closed. */
+export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | null {
+  return isOpen ? <OpenSheet {...sheetProps} /> : null;
+}
+
+function OpenSheet({
+  title,
+  onClose,
+  footer,
+  hasUnsavedInput = false,
+  children,
+}: Omit<SheetProps, 'isOpen'>): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  // `withTiming` skips the animation when the system asks for reduced motion.
+  const offset = useSharedValue(SLIDE_DISTANCE);
+  useEffect(() => {
+    offset.value = withTiming(0, { duration: SLIDE_DURATION_MS });
+  }, [offset]);
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
+
+  function requestClose(): void {
+    if (hasUnsavedInput) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  const discardConfirmation = (
+    <>
+      <Banner tone="attention" title={t('discard.title')} message={t('discard.message')} />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('discard.cancel')}
+          onPress={() => setIsConfirmingDiscard(false)}
+        />
+        <Button variant="danger" label={t('discard.confirm')} onPress={onClose} />
+      </ButtonRow>
+    </>
+  );
+  const visibleFooter = isConfirmingDiscard ? discardConfirmation : footer;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={requestClose}
+    >
+      <Pressable
+        aria-hidden
+        accessible={false}
+        tabIndex={-1}
+        onPress={requestClose}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.container, { paddingTop: insets.top + SPACING.gutter }]}
+      >
+        <Animated.View
+          onAccessibilityEscape={requestClose}
+          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }, slideStyle]}
+        >
+          <View style={styles.handle} />
+          <View style={styles.header}>
+            <AppText
+              role="heading"
+              aria-level={2}
+              variant="title"
+              numberOfLines={3}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('actions.close')} onPress={requestClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+          {visibleFooter ? <View style={styles.footer}>{visibleFooter}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = defineStyles((palette) => ({
+  scrim: { backgroundColor: palette.scrim },
+  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.border,
+    backgroundColor: palette.background,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADII.round,
+    backgroundColor: palette.border,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.xs,
+  },
+  title: { flex: 1 },
+  body: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
+}));

@@ -1,0 +1,5 @@
+export * from './defineStyles';
+export * from './palettes';
+export * from './tokens';
+export * from './usePalette';
+export * from './useAppFonts';
