@@ -17,7 +17,11 @@ export const productDetailsSchema = productSchema.pick({
 });
 export type ProductDetails = z.infer<typeof productDetailsSchema>;
 
-export const organizationMatchSchema = productDetailsSchema.extend({
+const matchBaseSchema = productDetailsSchema.extend({
+  matchedBy: z.enum(['barcode', 'partNumber', 'text']),
+});
+
+export const organizationMatchSchema = matchBaseSchema.extend({
   from: z.literal('organization'),
   productId: idSchema,
   approval: approvalSchema,
@@ -26,7 +30,7 @@ export const organizationMatchSchema = productDetailsSchema.extend({
 });
 export type OrganizationMatch = z.infer<typeof organizationMatchSchema>;
 
-export const sourceMatchSchema = productDetailsSchema.extend({
+export const sourceMatchSchema = matchBaseSchema.extend({
   from: z.enum(['catalog', 'provider']),
   productId: z.null(),
 });

@@ -1,0 +1,3 @@
+export { type ExpiryParseResult, parseExpiry } from './expiry';
+export { getProductArticleKey, getProductIdentity } from './identity';
+export { matchesLabel } from './labelMatch';
