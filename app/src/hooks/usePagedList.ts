@@ -1,10 +1,14 @@
-import { createPageSchema } from '@reagentry/domain';
-import { keepPreviousData, useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createPageSchema, type Page } from '@reagentry/domain';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type QueryKey,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { z } from 'zod';
 import { fetchApi } from '../services/api';
 import type { QueryParameters } from '../services/apiClient';
-import { usePullToRefresh, type PullToRefresh } from './usePullToRefresh';
 
 export interface PagedListOptions<Item> {
   /** The key prefix to invalidate by, such as `['sessions']`. `path` and `query` are appended. */
@@ -17,21 +21,12 @@ export interface PagedListOptions<Item> {
   keepPreviousItems?: boolean;
 }
 
-export interface PagedList<Item> extends PullToRefresh {
-  items: Item[];
-  /** True until the first page has loaded or failed. */
-  isLoading: boolean;
-  /** The failure of the last request. `items` keeps what had loaded before it. */
-  error: Error | null;
-  hasMore: boolean;
-  isLoadingMore: boolean;
-  loadMore: () => void;
-}
+export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 
-/** Reads a `{items, nextCursor}` endpoint page by page. */
-export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<Item> {
+/** Reads a `{items, nextCursor}` endpoint page by page, as the `query` of a `PagedList`. */
+export function usePagedList<Item>(options: PagedListOptions<Item>): PagedQuery<Item> {
   const { queryKey, path, query, itemSchema, enabled = true, keepPreviousItems } = options;
-  const result = useInfiniteQuery({
+  return useInfiniteQuery({
     queryKey: [...queryKey, 'pages', path, query],
     queryFn: ({ pageParam, signal }) =>
       fetchApi(
@@ -43,19 +38,4 @@ export function usePagedList<Item>(options: PagedListOptions<Item>): PagedList<I
     placeholderData: keepPreviousItems ? keepPreviousData : undefined,
     enabled,
   });
-  const pages = result.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  const pullToRefresh = usePullToRefresh(result.refetch);
-
-  return {
-    ...pullToRefresh,
-    items,
-    isLoading: enabled && result.isPending,
-    error: result.error,
-    hasMore: result.hasNextPage,
-    isLoadingMore: result.isFetchingNextPage,
-    loadMore: () => {
-      if (result.hasNextPage && !result.isFetching) void result.fetchNextPage();
-    },
-  };
 }
