@@ -18,6 +18,8 @@ export interface SheetProps {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** Focus an input here: in an Android modal, `autoFocus` does not open the keyboard. */
+  onShow?: () => void;
   /** Pinned below the scrolling body. */
   footer?: ReactNode;
   /** When true, dismissing the sheet asks for confirmation in the footer. */
@@ -33,6 +35,7 @@ export function Sheet({ isOpen, ...sheetProps }: SheetProps): ReactElement | nul
 function OpenSheet({
   title,
   onClose,
+  onShow,
   footer,
   hasUnsavedInput = false,
   children,
@@ -75,6 +78,7 @@ function OpenSheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={onShow}
       onRequestClose={requestClose}
     >
       <Pressable

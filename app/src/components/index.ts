@@ -26,5 +26,6 @@ export * from './ScreenHeader';
 export * from './SearchInput';
 export * from './Section';
 export * from './Sheet';
+export * from './SingleFieldSheet';
 export * from './SwitchRow';
 export * from './TextField';

@@ -1,3 +1,10 @@
+import { AdminApprovalsScreen } from '../../screens/AdminApprovalsScreen';
+import { AdminLocationsScreen } from '../../screens/AdminLocationsScreen';
+import { AdminProductScreen } from '../../screens/AdminProductScreen';
+import { AdminScreen } from '../../screens/AdminScreen';
+import { AdminUserScreen } from '../../screens/AdminUserScreen';
+import { AdminUsersScreen } from '../../screens/AdminUsersScreen';
+import { LocationPickerScreen } from '../../screens/LocationPickerScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type AdminParams = {
@@ -10,4 +17,12 @@ export type AdminParams = {
   AdminUser: { userId?: string } | undefined;
 };
 
-export const adminScreens: ScreenRegistry<keyof AdminParams> = {};
+export const adminScreens: ScreenRegistry<keyof AdminParams> = {
+  LocationPicker: { component: LocationPickerScreen },
+  Admin: { component: AdminScreen },
+  AdminApprovals: { component: AdminApprovalsScreen },
+  AdminProduct: { component: AdminProductScreen },
+  AdminLocations: { component: AdminLocationsScreen },
+  AdminUsers: { component: AdminUsersScreen },
+  AdminUser: { component: AdminUserScreen },
+};

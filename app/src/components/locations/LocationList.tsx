@@ -1,0 +1,51 @@
+import type { Location } from '@reagentry/domain';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsAdmin } from '../../hooks/useCurrentUser';
+import type { LocationBrowser } from '../../hooks/useLocationBrowser';
+import type { ButtonAction } from '../Button';
+import { PagedCardList } from '../PagedCardList';
+import { Section } from '../Section';
+import { LEVEL_ICONS } from './levelIcons';
+import { AddLocationSheet } from './LocationSheets';
+
+interface LocationListProps {
+  browser: LocationBrowser;
+  renderItem: (location: Location) => ReactElement;
+}
+
+/** The locations at the browser's level, with "Add" for admins. */
+export function LocationList({ browser, renderItem }: LocationListProps): ReactElement {
+  const { t } = useTranslation(['admin', 'common']);
+  const isAdmin = useIsAdmin();
+  const [isAdding, setIsAdding] = useState(false);
+  const { parent, level, list } = browser;
+  const addAction: ButtonAction | undefined = isAdmin
+    ? { label: t('common:actions.add'), icon: 'add', onPress: () => setIsAdding(true) }
+    : undefined;
+
+  return (
+    <>
+      <PagedCardList
+        // The key resets the scroll offset when the parent changes.
+        key={parent?.id}
+        list={list}
+        renderItem={renderItem}
+        header={
+          list.items.length > 0 ? (
+            <Section title={t(`locations.${level}.heading`)} action={addAction} />
+          ) : undefined
+        }
+        empty={{
+          icon: LEVEL_ICONS[level],
+          title: t(`locations.${level}.empty`),
+          message: t(isAdmin ? `locations.${level}.emptyHint` : 'locations.askAdmin'),
+          action: addAction,
+        }}
+      />
+      {isAdding && (
+        <AddLocationSheet parent={parent} level={level} onClose={() => setIsAdding(false)} />
+      )}
+    </>
+  );
+}
