@@ -1,19 +1,18 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PullToRefresh } from '../hooks/usePullToRefresh';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { SPACING } from '../theme';
 import { useBottomClearance } from './ScreenFrame';
 
-interface CardListProps<Item> extends FlashListProps<Item> {
-  pullToRefresh?: PullToRefresh;
+interface CardListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A `FlashList` of row cards, for use in a `ScreenFrame` with `isScrollable={false}`. */
-export function CardList<Item>({ pullToRefresh, ...listProps }: CardListProps<Item>): ReactElement {
+export function CardList<Item>({ onRefresh, ...listProps }: CardListProps<Item>): ReactElement {
   const paddingBottom = useBottomClearance();
-  const refreshControl = useRefreshControl(pullToRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"

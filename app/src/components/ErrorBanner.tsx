@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isOfflineError } from '../services/apiResult';
-import { getErrorMessage } from '../services/errorMessage';
+import { describeError, isConnectionError } from '../i18n/describeError';
 import { Banner } from './Banner';
 import type { ButtonAction } from './Button';
 
@@ -14,8 +13,8 @@ interface ErrorBannerProps {
 export function ErrorBanner({ error, action }: ErrorBannerProps): ReactElement | null {
   const { t } = useTranslation();
   if (!error) return null;
-  if (!isOfflineError(error)) {
-    return <Banner tone="danger" message={getErrorMessage(error)} action={action} />;
+  if (!isConnectionError(error)) {
+    return <Banner tone="danger" message={describeError(error)} action={action} />;
   }
   return (
     <Banner

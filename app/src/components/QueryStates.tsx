@@ -2,8 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { isOfflineError } from '../services/apiResult';
-import { getErrorMessage } from '../services/errorMessage';
+import { describeError, isConnectionError } from '../i18n/describeError';
 import { SPACING, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { EmptyState } from './EmptyState';
@@ -54,13 +53,13 @@ interface ErrorStateProps {
 /** Shows `error`, or `OfflineState` if it is a connection error. */
 export function ErrorState({ error, title, onRetry }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
-  if (isOfflineError(error)) return <OfflineState onRetry={onRetry} />;
+  if (isConnectionError(error)) return <OfflineState onRetry={onRetry} />;
   return (
     <EmptyState
       tone="danger"
       icon="alert-circle-outline"
       title={title ?? t('states.errorTitle')}
-      message={getErrorMessage(error)}
+      message={describeError(error)}
       action={onRetry && { label: t('actions.retry'), onPress: onRetry }}
     />
   );

@@ -4,7 +4,6 @@ import { createContext, useContext, useState, type ReactElement, type ReactNode 
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { PullToRefresh } from '../hooks/usePullToRefresh';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { defineStyles, SPACING, TAB_CAPSULE } from '../theme';
 import { ScreenHeader } from './ScreenHeader';
@@ -33,7 +32,7 @@ interface ScreenFrameProps {
   /** Pass false for content that scrolls itself, such as a list. It then gets no padding. */
   isScrollable?: boolean;
   /** Applies only when `isScrollable`. */
-  pullToRefresh?: PullToRefresh;
+  onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
@@ -45,7 +44,7 @@ export function ScreenFrame({
   toolbar,
   footer,
   isScrollable = true,
-  pullToRefresh,
+  onRefresh,
   children,
 }: ScreenFrameProps): ReactElement {
   const styles = useStyles();
@@ -53,7 +52,7 @@ export function ScreenFrame({
   // `useNavigation` would throw in the error boundary's screen, which is outside the navigator.
   const navigation = useContext(NavigationContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
-  const refreshControl = useRefreshControl(pullToRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
   const [footerHeight, setFooterHeight] = useState(0);
 
   const goBack = !isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined;

@@ -17,7 +17,7 @@ export * from './FilterChips';
 export * from './Icon';
 export * from './IconButton';
 export * from './NoticeHost';
-export * from './PagedCardList';
+export * from './PagedList';
 export * from './ProgressBar';
 export * from './QueryStates';
 export * from './RowCard';

@@ -8,7 +8,7 @@ import {
 } from '@reagentry/domain';
 import { useCallback, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { usePagedList, type PagedList } from './usePagedList';
+import { usePagedList, type PagedQuery } from './usePagedList';
 
 export interface LocationBrowser {
   /** The path from the site down to `parent`. */
@@ -17,7 +17,7 @@ export interface LocationBrowser {
   parent: LocationSummary | undefined;
   /** The level of the listed locations. */
   level: LocationLevel;
-  list: PagedList<Location>;
+  query: PagedQuery<Location>;
   openLocation: (location: LocationSummary) => void;
   /** Keeps only the first `depth` ancestors. */
   goToDepth: (depth: number) => void;
@@ -30,7 +30,7 @@ export function useLocationBrowser(initialAncestors: LocationSummary[] = []): Lo
   const [ancestors, setAncestors] = useState(initialAncestors);
   const parent = ancestors.at(-1);
   const level = LOCATION_LEVELS[ancestors.length] ?? 'shelf';
-  const list = usePagedList({
+  const query = usePagedList({
     queryKey: ['locations'],
     path: '/locations',
     query: parent ? { parentId: parent.id } : { level },
@@ -54,7 +54,7 @@ export function useLocationBrowser(initialAncestors: LocationSummary[] = []): Lo
     ancestors,
     parent,
     level,
-    list,
+    query,
     openLocation: (location) => setAncestors([...ancestors, location]),
     goToDepth: (depth) => setAncestors(ancestors.slice(0, depth)),
     goUp: parent && goUp,

@@ -11,13 +11,13 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { t } from 'i18next';
+import { i18n } from '../i18n';
 import { fetchApi } from '../services/api';
 import { invalidateResources } from '../services/invalidateResources';
 import { showErrorNotice, showNotice } from '../stores/noticeStore';
-import { usePagedList, type PagedList } from './usePagedList';
+import { usePagedList, type PagedQuery } from './usePagedList';
 
-export function useProductList(approval: Approval, searchText = ''): PagedList<Product> {
+export function useProductList(approval: Approval, searchText = ''): PagedQuery<Product> {
   return usePagedList({
     queryKey: ['products'],
     path: '/products',
@@ -43,7 +43,7 @@ async function reportProductChange(
   await invalidateResources('products', 'containers', 'sessions');
   showNotice({
     tone: change === 'rejected' ? 'neutral' : 'success',
-    message: t(`admin:approvals.notices.${change}`, { name }),
+    message: i18n.t(`admin:approvals.notices.${change}`, { name }),
   });
 }
 
@@ -52,7 +52,7 @@ export function useApproveProduct(productId: string): UseMutationResult<Product,
     mutationFn: () =>
       fetchApi({ method: 'POST', path: `/products/${productId}/approve` }, productSchema),
     onSuccess: (product) => reportProductChange('approved', product),
-    onError: showErrorNotice,
+    onError: (error) => showErrorNotice(error),
   });
 }
 

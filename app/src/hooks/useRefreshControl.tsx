@@ -1,22 +1,25 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { usePalette } from '../theme';
-import type { PullToRefresh } from './usePullToRefresh';
 
-/** Returns the `refreshControl` element of a scroll view, in the colors of the active palette. */
+/** Returns a refresh control that spins only for a pull, never for a background refetch. */
 export function useRefreshControl(
-  pullToRefresh: PullToRefresh | undefined,
+  onRefresh: (() => Promise<unknown>) | undefined,
 ): ReactElement<RefreshControlProps> | undefined {
   const palette = usePalette();
-  if (!pullToRefresh) return undefined;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
 
   return (
     <RefreshControl
-      refreshing={pullToRefresh.isRefreshing}
-      onRefresh={pullToRefresh.refresh}
+      refreshing={isRefreshing}
       tintColor={palette.primary.fill}
       colors={[palette.primary.fill]}
       progressBackgroundColor={palette.surface}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void onRefresh().finally(() => setIsRefreshing(false));
+      }}
     />
   );
 }

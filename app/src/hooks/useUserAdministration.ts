@@ -5,14 +5,14 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { t } from 'i18next';
+import { i18n } from '../i18n';
 import { fetchApi, ignoredBodySchema } from '../services/api';
 import type { ApiRequest } from '../services/apiClient';
 import { invalidateResources } from '../services/invalidateResources';
 import { showErrorNotice, showNotice } from '../stores/noticeStore';
-import { usePagedList, type PagedList } from './usePagedList';
+import { usePagedList, type PagedQuery } from './usePagedList';
 
-export function useUserList(): PagedList<ManagedUser> {
+export function useUserList(): PagedQuery<ManagedUser> {
   return usePagedList({ queryKey: ['users'], path: '/users', itemSchema: managedUserSchema });
 }
 
@@ -26,8 +26,8 @@ export function useEditableUser(userId: string): UseQueryResult<ManagedUser> {
 }
 
 function reportUserChange(message: string): void {
-  // `auth` holds the signed-in user. Sessions and container histories show user names.
-  void invalidateResources('users', 'auth', 'sessions', 'containers');
+  // Sessions and container histories show user names.
+  void invalidateResources('users', 'sessions', 'containers');
   showNotice({ tone: 'success', message });
 }
 
@@ -42,7 +42,7 @@ export function useSaveUser(
     mutationFn: (body) => fetchApi({ ...request, body }, ignoredBodySchema),
     onSuccess: (_response, { name, email }) =>
       reportUserChange(
-        userId ? t('admin:users.saved', { name }) : t('admin:users.invited', { email }),
+        userId ? i18n.t('admin:users.saved', { name }) : i18n.t('admin:users.invited', { email }),
       ),
   });
 }
@@ -50,7 +50,7 @@ export function useSaveUser(
 export function useDeleteUser({ id, name }: ManagedUser): UseMutationResult<unknown, Error, void> {
   return useMutation({
     mutationFn: () => fetchApi({ method: 'DELETE', path: `/users/${id}` }, ignoredBodySchema),
-    onSuccess: () => reportUserChange(t('admin:users.deleted', { name })),
+    onSuccess: () => reportUserChange(i18n.t('admin:users.deleted', { name })),
   });
 }
 
@@ -61,7 +61,8 @@ export function useResendInvitation({
   return useMutation({
     mutationFn: () =>
       fetchApi({ method: 'POST', path: `/users/${id}/invitation` }, ignoredBodySchema),
-    onSuccess: () => showNotice({ tone: 'success', message: t('admin:users.invited', { email }) }),
-    onError: showErrorNotice,
+    onSuccess: () =>
+      showNotice({ tone: 'success', message: i18n.t('admin:users.invited', { email }) }),
+    onError: (error) => showErrorNotice(error),
   });
 }

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { userInputSchema, type ManagedUser, type UserInput } from '@reagentry/domain';
 import type { UseFormReturn } from 'react-hook-form';
+import { describeError } from '../i18n/describeError';
 import { hasErrorCode } from '../services/apiResult';
-import { getErrorMessage } from '../services/errorMessage';
 import { useDiscardGuard, type DiscardPrompt } from './useDiscardGuard';
 import { useSchemaForm } from './useSchemaForm';
 import { useSaveUser } from './useUserAdministration';
@@ -34,7 +34,7 @@ export function useUserForm(user: ManagedUser | undefined): UserForm {
 
   function showEmailConflict(error: Error): void {
     if (!hasErrorCode(error, 'email_in_use')) return;
-    form.setError('email', { message: getErrorMessage(error) }, { shouldFocus: true });
+    form.setError('email', { message: describeError(error) }, { shouldFocus: true });
   }
 
   return {

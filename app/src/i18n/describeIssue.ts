@@ -1,29 +1,29 @@
 import { SERIAL_PATTERN } from '@reagentry/domain';
-import { t } from 'i18next';
 import type { z } from 'zod';
+import { i18n } from './index';
 
 /** The zod error map for forms. A message set on the schema itself takes precedence. */
 export function describeIssue(issue: z.core.$ZodRawIssue): string {
-  if ((issue.input ?? '') === '') return t('validation.required');
+  if ((issue.input ?? '') === '') return i18n.t('validation.required');
 
   switch (issue.code) {
     case 'too_small':
-      return t(issue.origin === 'string' ? 'validation.tooShort' : 'validation.tooSmall', {
+      return i18n.t(issue.origin === 'string' ? 'validation.tooShort' : 'validation.tooSmall', {
         limit: issue.minimum.toLocaleString(),
       });
     case 'too_big':
-      return t(issue.origin === 'string' ? 'validation.tooLong' : 'validation.tooLarge', {
+      return i18n.t(issue.origin === 'string' ? 'validation.tooLong' : 'validation.tooLarge', {
         limit: issue.maximum.toLocaleString(),
       });
     case 'invalid_type':
-      if (issue.expected === 'int') return t('validation.integer');
-      if (issue.expected === 'number') return t('validation.number');
+      if (issue.expected === 'int') return i18n.t('validation.integer');
+      if (issue.expected === 'number') return i18n.t('validation.number');
       break;
     case 'invalid_format':
-      if (issue.format === 'email') return t('validation.email');
-      if (issue.format === 'date') return t('validation.date');
-      if (issue.pattern === String(SERIAL_PATTERN)) return t('validation.serial');
+      if (issue.format === 'email') return i18n.t('validation.email');
+      if (issue.format === 'date') return i18n.t('validation.date');
+      if (issue.pattern === String(SERIAL_PATTERN)) return i18n.t('validation.serial');
       break;
   }
-  return t('validation.invalid');
+  return i18n.t('validation.invalid');
 }

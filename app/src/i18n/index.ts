@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import { use as registerPlugin } from 'i18next';
+import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import account from './locales/en/account.json';
 import admin from './locales/en/admin.json';
@@ -20,8 +20,10 @@ declare module 'i18next' {
   }
 }
 
-// Initializes the default instance, which backs both `useTranslation` and i18next's `t`.
-void registerPlugin(initReactI18next).init({
+/** The instance behind `useTranslation`. Code outside React calls `i18n.t('area:key')`. */
+export const i18n = i18next;
+
+void i18n.use(initReactI18next).init({
   resources: { en: ENGLISH },
   lng: getLocales()[0]?.languageTag,
   supportedLngs: ['en'],

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FilterChips,
-  PagedCardList,
+  PagedList,
   ScreenFrame,
   SearchInput,
   type EmptyStateProps,
@@ -20,7 +20,7 @@ export function AdminApprovalsScreen({ navigation }: ScreenProps<'AdminApprovals
   const [typedText, setTypedText] = useState('');
   const [productToReject, setProductToReject] = useState<Product | null>(null);
   const searchText = useDebouncedValue(typedText.trim());
-  const list = useProductList(approval, searchText);
+  const query = useProductList(approval, searchText);
 
   const emptyKey = searchText ? 'search' : approval;
   const empty: EmptyStateProps = {
@@ -52,9 +52,9 @@ export function AdminApprovalsScreen({ navigation }: ScreenProps<'AdminApprovals
         </>
       }
     >
-      <PagedCardList
+      <PagedList
         key={approval}
-        list={list}
+        query={query}
         empty={empty}
         renderItem={(product) => (
           <ApprovalCard

@@ -7,13 +7,14 @@ import type { ScreenProps } from '../navigation/routes';
 export function AdminScreen({ navigation }: ScreenProps<'Admin'>): ReactElement {
   const { t } = useTranslation('admin');
   const pendingProducts = useProductList('pending');
-  const count = pendingProducts.items.length;
-  const pendingLabel = t(pendingProducts.hasMore ? 'home.pendingAtLeast' : 'home.pending', {
+  const firstPage = pendingProducts.data?.pages[0];
+  const count = firstPage?.items.length ?? 0;
+  const pendingLabel = t(firstPage?.nextCursor ? 'home.pendingAtLeast' : 'home.pending', {
     count,
   });
 
   return (
-    <ScreenFrame title={t('home.title')} pullToRefresh={pendingProducts}>
+    <ScreenFrame title={t('home.title')} onRefresh={pendingProducts.refetch}>
       <Section title={t('home.chemicals')}>
         <RowCard
           icon="checkmark-done-outline"

@@ -1,7 +1,7 @@
 import type { ManagedUser } from '@reagentry/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Badge, Button, PagedCardList, RowCard, ScreenFrame } from '../components';
+import { AppText, Badge, Button, PagedList, RowCard, ScreenFrame } from '../components';
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useUserList } from '../hooks/useUserAdministration';
 import type { ScreenProps } from '../navigation/routes';
@@ -9,7 +9,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function AdminUsersScreen({ navigation }: ScreenProps<'AdminUsers'>): ReactElement {
   const { t } = useTranslation(['admin', 'common']);
   const currentUser = useCurrentUser();
-  const list = useUserList();
+  const query = useUserList();
 
   function renderUser({ id, name, email, role, hasPassword }: ManagedUser): ReactElement {
     return (
@@ -45,8 +45,8 @@ export function AdminUsersScreen({ navigation }: ScreenProps<'AdminUsers'>): Rea
         />
       }
     >
-      <PagedCardList
-        list={list}
+      <PagedList
+        query={query}
         renderItem={renderUser}
         empty={{ icon: 'people-outline', title: t('users.empty') }}
       />

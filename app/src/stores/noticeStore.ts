@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-import { isOfflineError } from '../services/apiResult';
-import { getErrorMessage } from '../services/errorMessage';
+import { describeError, isConnectionError } from '../i18n/describeError';
 import type { Tone } from '../theme';
 
 export interface NoticeInput {
@@ -30,7 +29,7 @@ export function dismissNotice(): void {
 
 export function showErrorNotice(error: unknown): void {
   showNotice({
-    tone: isOfflineError(error) ? 'attention' : 'danger',
-    message: getErrorMessage(error),
+    tone: isConnectionError(error) ? 'attention' : 'danger',
+    message: describeError(error),
   });
 }

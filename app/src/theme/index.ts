@@ -2,4 +2,4 @@ export * from './defineStyles';
 export * from './palettes';
 export * from './tokens';
 export * from './usePalette';
-export * from './useAppFonts';
+export * from './useThemeReady';

@@ -9,7 +9,7 @@ export const FixedPaletteContext = createContext<Palette | null>(null);
 export function usePalette(): Palette {
   const fixedPalette = useContext(FixedPaletteContext);
   const systemScheme = useColorScheme();
-  const appearance = usePreferencesStore((preferences) => preferences.appearance);
-  const scheme = appearance === 'system' ? systemScheme : appearance;
+  const theme = usePreferencesStore((preferences) => preferences.theme);
+  const scheme = theme === 'system' ? systemScheme : theme;
   return fixedPalette ?? (scheme === 'dark' ? DARK_PALETTE : LIGHT_PALETTE);
 }

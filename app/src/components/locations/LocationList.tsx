@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsAdmin } from '../../hooks/useCurrentUser';
 import type { LocationBrowser } from '../../hooks/useLocationBrowser';
 import type { ButtonAction } from '../Button';
-import { PagedCardList } from '../PagedCardList';
+import { PagedList } from '../PagedList';
 import { Section } from '../Section';
 import { LEVEL_ICONS } from './levelIcons';
 import { AddLocationSheet } from './LocationSheets';
@@ -19,20 +19,21 @@ export function LocationList({ browser, renderItem }: LocationListProps): ReactE
   const { t } = useTranslation(['admin', 'common']);
   const isAdmin = useIsAdmin();
   const [isAdding, setIsAdding] = useState(false);
-  const { parent, level, list } = browser;
+  const { parent, level, query } = browser;
+  const hasLocations = Boolean(query.data?.pages[0]?.items.length);
   const addAction: ButtonAction | undefined = isAdmin
     ? { label: t('common:actions.add'), icon: 'add', onPress: () => setIsAdding(true) }
     : undefined;
 
   return (
     <>
-      <PagedCardList
+      <PagedList
         // The key resets the scroll offset when the parent changes.
         key={parent?.id}
-        list={list}
+        query={query}
         renderItem={renderItem}
         header={
-          list.items.length > 0 ? (
+          hasLocations ? (
             <Section title={t(`locations.${level}.heading`)} action={addAction} />
           ) : undefined
         }
