@@ -1,3 +1,7 @@
 export { foldText } from './foldText';
 export { findKnownManufacturer, getManufacturerKey, isSameManufacturer } from './manufacturer';
 export { getArticleKey, getPartNumberKey } from './partNumber';
+export { getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
+export { matchSheet, type SheetVerdict } from './matchSheet';
+export { rankSheets, type RankableSheet } from './rankSheets';
+export type { MatchableProduct, SheetFacts } from './sheetFacts';

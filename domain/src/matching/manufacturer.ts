@@ -71,7 +71,8 @@ export function findKnownManufacturer(name: string): KnownManufacturer | null {
   return null;
 }
 
-function getIdentifyingWords(name: string): string[] {
+/** Returns the folded words of a company's name, without its legal form, trade or territory. */
+export function getIdentifyingWords(name: string): string[] {
   const words = getCompanyWords(name);
   const minWordCount = commonLeadingWords.has(words[0] ?? '') ? 2 : 1;
   while (words.length > minWordCount && descriptiveWords.has(words.at(-1) ?? '')) words.pop();

@@ -1,0 +1,41 @@
+import { getIdentifyingWords } from './manufacturer';
+import { isPreparationName, isSameName, parseName, type ParsedName } from './productName';
+import type { MatchableProduct, SheetFacts } from './sheetFacts';
+
+/** Returns the names that denote the product of `sheet`. */
+export function getSheetNames({ productName, otherNames, synonyms }: SheetFacts): string[] {
+  if (!productName) return [];
+  // The sheet of "Acetic acid 10%" lists "Ethanoic acid", which is the undiluted product.
+  const aliases = isPreparationName(productName)
+    ? otherNames.filter(isPreparationName)
+    : [...otherNames, ...synonyms];
+  return [productName, ...aliases];
+}
+
+/** Returns the ways a sheet might name `product`: with or without its brand and its number. */
+export function getProductNameVariants(product: MatchableProduct): ParsedName[] {
+  const { manufacturer, name, partNumber } = product;
+  const brandTokens = parseName(getIdentifyingWords(manufacturer).join(' ')).tokens;
+  const names = partNumber
+    ? [name, partNumber, `${partNumber} ${name}`, `${name} ${partNumber}`]
+    : [name];
+  return names
+    .map(parseName)
+    .filter(({ tokens }) => tokens.length > 0)
+    .flatMap((parsed) => {
+      const startsWithBrand = brandTokens.every((token, index) => token === parsed.tokens[index]);
+      const tokens = startsWithBrand
+        ? parsed.tokens.slice(brandTokens.length)
+        : [...brandTokens, ...parsed.tokens];
+      return [parsed, { ...parsed, tokens }];
+    });
+}
+
+/** Returns the name on `sheet` that denotes `product`. */
+export function findMatchingName(product: MatchableProduct, sheet: SheetFacts): string | undefined {
+  const variants = getProductNameVariants(product);
+  return getSheetNames(sheet).find((name) => {
+    const sheetName = parseName(name);
+    return variants.some((variant) => isSameName(variant, sheetName));
+  });
+}

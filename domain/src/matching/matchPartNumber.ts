@@ -1,0 +1,90 @@
+import { findKnownManufacturer } from './manufacturer';
+import { getArticleKey, getPartNumberKey, getPartNumberStem } from './partNumber';
+import { areNamesRelated } from './productName';
+import type { MatchableProduct, SheetFacts } from './sheetFacts';
+
+function stripLeadingZeros(key: string): string {
+  return key.replace(/^0+/, '');
+}
+
+function getSheetArticleKey(sheet: SheetFacts, partNumber: string): string {
+  const knownName = [sheet.brand, sheet.manufacturer, ...sheet.otherManufacturers].find(
+    (name) => name && findKnownManufacturer(name),
+  );
+  return getArticleKey(knownName ?? '', partNumber);
+}
+
+/** Returns the keys under which a number printed on `sheet` can be found. */
+export function getPrintedNumberKeys(sheet: SheetFacts, partNumber: string): string[] {
+  const keys = [getPartNumberKey(partNumber), getSheetArticleKey(sheet, partNumber)];
+  return keys.map(stripLeadingZeros).filter(Boolean);
+}
+
+/** Returns the keys of every number that a sheet for `product` might print. */
+export function getProductNumberKeys({ manufacturer, partNumber }: MatchableProduct): string[] {
+  if (!partNumber) return [];
+  const keys = [
+    getPartNumberKey(partNumber),
+    getArticleKey(manufacturer, partNumber),
+    getPartNumberStem(partNumber),
+  ];
+  return keys.map(stripLeadingZeros).filter(Boolean);
+}
+
+/** Tests whether a sister brand's catalog could have given `articleKey` to the sheet's product. */
+function isAmbiguousArticle(articleKey: string, manufacturer: string, sheet: SheetFacts): boolean {
+  if (!/^\d+$/.test(articleKey)) return false;
+  const sheetBrand = findKnownManufacturer(sheet.brand ?? sheet.manufacturer ?? '')?.brand;
+  const isAlsoPrintedInOtherScheme = sheet.partNumbers.some(
+    (printed) =>
+      getPartNumberKey(printed) === articleKey && getSheetArticleKey(sheet, printed) !== articleKey,
+  );
+  return isAlsoPrintedInOtherScheme || sheetBrand !== findKnownManufacturer(manufacturer)?.brand;
+}
+
+/**
+ * Returns the number on `sheet` that denotes `product`. A number that only probably does (a sister
+ * brand's digits, an unknown suffix, a document number) counts if the names are related too.
+ */
+export function findMatchingPartNumber(
+  product: MatchableProduct,
+  sheet: SheetFacts,
+): string | undefined {
+  const productKeys = getProductNumberKeys(product);
+  if (!product.partNumber || productKeys.length === 0) return undefined;
+
+  const exactKey = getPartNumberKey(product.partNumber);
+  const articleKey = getArticleKey(product.manufacturer, product.partNumber);
+  const exactNumber = sheet.partNumbers.find((printed) => getPartNumberKey(printed) === exactKey);
+  const articleNumber = sheet.partNumbers.find(
+    (printed) => getSheetArticleKey(sheet, printed) === articleKey,
+  );
+  if (articleNumber && !isAmbiguousArticle(articleKey, product.manufacturer, sheet)) {
+    return exactNumber ?? articleNumber;
+  }
+
+  const sheetNames = [sheet.productName ?? '', ...sheet.otherNames, ...sheet.synonyms];
+  if (!sheetNames.some((name) => areNamesRelated(product.name, name))) return undefined;
+  return (
+    exactNumber ??
+    [...sheet.partNumbers, ...sheet.documentNumbers].find((printed) =>
+      getPrintedNumberKeys(sheet, printed).some((key) => productKeys.includes(key)),
+    )
+  );
+}
+
+function getProductLineCode(partNumber: string): string | undefined {
+  return /^\d+([A-Z]{2,})$/.exec(getArticleKey('', partNumber))?.[1];
+}
+
+/**
+ * Tests whether `sheet` lists numbers of the product's line (12-XL for 128-XL). A manufacturer
+ * that numbers this way sells the aerosol and the liquid under one name, with separate sheets.
+ */
+export function listsSameProductLine(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const lineCode = getProductLineCode(product.partNumber ?? '');
+  return (
+    lineCode !== undefined &&
+    sheet.partNumbers.some((printed) => getProductLineCode(printed) === lineCode)
+  );
+}

@@ -1,0 +1,52 @@
+// Every entry is written in folded form: lower case, without accents.
+
+/** Grades and grade trademarks. They describe the testing of a substance, not its hazards. */
+export const GRADE_PHRASES = `
+  acs, certified acs plus, certified, reagent grade, acs reagent, analytical reagent, reagentplus,
+  laboratory reagent, laboratory grade, lab grade, technical grade, analytical grade, grade,
+  for hplc, hplc, lc-ms, lc/ms, for analysis, for synthesis, for molecular biology,
+  molecular biology, for spectroscopy, extra pure, puriss, purum, p.a, usp, fcc, ph. eur, ph eur,
+  reag, bioxtra, bioultra, bioreagent, emsure, emplura, emparta, lichrosolv, uvasol, suprapur,
+  chromasolv, analar, normapur, rectapur, rotipuran, rotisolv, cellpure, baker analyzed,
+  zur analyse, zur synthese, reinst, fur die molekularbiologie, fur die biochemie,
+  pour analyse, pour analyses, pour la synthese, pour synthese, para analisis, para sintesis`;
+
+/** Regional spellings and abbreviations, with the form that replaces them. */
+export const SPELLING_VARIANTS: [RegExp, string][] = [
+  [/sulph/g, 'sulf'],
+  [/aluminium/g, 'aluminum'],
+  [/caesium/g, 'cesium'],
+  [/\bgrey\b/g, 'gray'],
+  [/(col|flav|od|vap)our/g, '$1or'],
+  [/\b(?:solutions|soln)\b/g, 'solution'],
+  [/\bper ?cent\b/g, '%'],
+  [/α/g, 'alpha'],
+  [/β/g, 'beta'],
+  [/&/g, ' and '],
+];
+
+/** Words that add nothing to a name that states a concentration. */
+export const SOLUTION_WORDS = /\b(?:aqueous|solution|losung|loesung|solucion|disolucion)\b/g;
+
+/** Words after which order matters: "methanol in water" is not "water in methanol". */
+export const ORDERING_WORDS = [
+  'in',
+  'on',
+  'with',
+  'for',
+  'mit',
+  'fur',
+  'dans',
+  'avec',
+  'en',
+  'con',
+];
+
+/** Pairs of markers for the two components of a kit, which often share one part number. */
+export const KIT_COMPONENT_MARKERS: [RegExp, RegExp][] = [
+  [
+    /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*a\b/,
+    /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*b\b/,
+  ],
+  [/\b(?:resin[ae]?|harz)\b/, /\b(?:hardener|harter|durcisseur|endurecedor)\b/],
+];

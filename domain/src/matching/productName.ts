@@ -1,0 +1,102 @@
+import { foldText, foldUmlautDigraphs } from './foldText';
+import {
+  GRADE_PHRASES,
+  KIT_COMPONENT_MARKERS,
+  ORDERING_WORDS,
+  SOLUTION_WORDS,
+  SPELLING_VARIANTS,
+} from './nameVocabulary';
+
+export interface ParsedName {
+  /** The words, numbers and signs that identify the product. */
+  tokens: string[];
+  /** One entry for each of `OPTIONAL_DETAILS`, empty where the name does not state it. */
+  details: string[];
+}
+
+const GRADE_PATTERNS = GRADE_PHRASES.split(',')
+  .map((phrase) => phrase.trim().replace(/\./g, '\\.'))
+  .sort((first, second) => second.length - first.length);
+const GRADE = new RegExp(`\\b(?:${GRADE_PATTERNS.join('|')})\\b`, 'g');
+
+const PURITY = /(?:^|[\s(≥>=]|,\s)(?:min\.? ?)?(9[5-9](?:[.,]\d+)?) ?\+? ?%/;
+const CONCENTRATION_BASIS = /\b([wvm]\/[wvm])\b/;
+const PACK_SIZE = /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?)| [gl]))\)?$/;
+/** Details that one name may omit, but on which two names must not disagree. */
+const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
+
+const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
+const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|\(-\)/gu;
+
+export function parseName(name: string): ParsedName {
+  let text = SPELLING_VARIANTS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    foldText(name).replace(/\s+/g, ' ').trim(),
+  );
+  const details: string[] = [];
+  for (const pattern of OPTIONAL_DETAILS) {
+    details.push(pattern.exec(text)?.[1]?.replace(',', '.').replace(' ', '') ?? '');
+    text = text.replace(pattern, ' ');
+  }
+  if (CONCENTRATION.test(text)) text = text.replace(SOLUTION_WORDS, ' ');
+  const tokens = foldUmlautDigraphs(text.replace(GRADE, ' ')).match(TOKEN) ?? [];
+  return { tokens: tokens.map((token) => token.replace(/,/g, '.')), details };
+}
+
+function isNumber(token: string | undefined): boolean {
+  return /\d/.test(token ?? '');
+}
+
+/** Returns one key that ignores word breaks and, where that is safe, one that ignores word order. */
+export function getNameKeys({ tokens }: ParsedName): string[] {
+  if (tokens.length === 0) return [];
+  const orderedKey = tokens
+    .map((token, index) => (isNumber(token) && isNumber(tokens[index - 1]) ? `-${token}` : token))
+    .join('');
+  const locantCount = tokens.filter((token) => /^(?:[\d.]+|\p{L})$/u.test(token)).length;
+  const isOrderSignificant =
+    locantCount > 1 || tokens.some((token) => ORDERING_WORDS.includes(token));
+  return isOrderSignificant ? [orderedKey] : [orderedKey, [...tokens].sort().join(' ')];
+}
+
+/** Tests for the same name. There is no tolerance, because a near name is another product. */
+export function isSameName(first: ParsedName, second: ParsedName): boolean {
+  const secondKeys = getNameKeys(second);
+  return (
+    getNameKeys(first).some((key) => secondKeys.includes(key)) &&
+    first.details.every(
+      (detail, index) => !detail || !second.details[index] || detail === second.details[index],
+    )
+  );
+}
+
+/** Tests whether most words of the shorter name are in the other. Never a match by itself. */
+export function areNamesRelated(first: string, second: string): boolean {
+  const getWords = (name: string): Set<string> =>
+    new Set(parseName(name).tokens.filter((token) => token.length > 2));
+  const [firstWords, secondWords] = [getWords(first), getWords(second)];
+  const sharedCount = [...firstWords].filter((word) => secondWords.has(word)).length;
+  return sharedCount > Math.min(firstWords.size, secondWords.size) / 2;
+}
+
+function findKitComponent(name: string, markers: RegExp[]): RegExp | undefined {
+  const found = markers.filter((marker) => marker.test(foldText(name)));
+  return found.length === 1 ? found[0] : undefined;
+}
+
+/** Tests whether the names state opposite components of a kit, such as Part A and Part B. */
+export function areDifferentKitComponents(first: string, second: string): boolean {
+  return KIT_COMPONENT_MARKERS.some((markers) => {
+    const firstComponent = findKitComponent(first, markers);
+    const secondComponent = findKitComponent(second, markers);
+    return Boolean(firstComponent && secondComponent && firstComponent !== secondComponent);
+  });
+}
+
+/** Tests whether `name` denotes a dilution or a kit's component. */
+export function isPreparationName(name: string): boolean {
+  const text = foldText(name).replace(PURITY, ' ');
+  return [CONCENTRATION, SOLUTION_WORDS, ...KIT_COMPONENT_MARKERS.flat()].some(
+    (pattern) => text.search(pattern) !== -1,
+  );
+}
