@@ -1,0 +1,2 @@
+export { SheetReadError, type SheetReadFailure } from './sheetReadError';
+export { SheetReader } from './sheetReader';

@@ -1,0 +1,72 @@
+import { joinCells, type TextLine } from '../sheetText';
+import { GUIDE_PHRASES, LOOK_ALIKE_TITLES, SDS_TITLES } from '../vocabulary/documentKinds';
+import { compactText, compilePrefixPattern, compileSearchPattern } from '../vocabulary/phrases';
+import { parseHeading, type Heading, type Outline } from './sections';
+
+export interface DocumentEvidence {
+  text: string;
+  outline: Outline;
+  hasLabelledProduct: boolean;
+  hasManufacturer: boolean;
+}
+
+const TITLE_LINE_COUNT = 12;
+const MAX_TITLE_LETTERS = 70;
+const MAX_GUIDE_PHRASE_COUNT = 3;
+const MIN_LETTERS_PER_PAGE = 10;
+const MIN_WORD_SHARE = 0.2;
+
+/** How many of the sixteen topics a document must cover, by the strength of the other evidence. */
+const MIN_TOPIC_COUNTS = { titledAndIdentified: 3, titled: 6, numbered: 8, untitled: 12 };
+
+const SDS_TITLE = compilePrefixPattern(SDS_TITLES);
+const LOOK_ALIKE_TITLE = compileSearchPattern(LOOK_ALIKE_TITLES);
+const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
+
+/** Scans yield no text, and fonts without a character map yield symbols that form no words. */
+export function hasReadableText(text: string, pageCount: number): boolean {
+  const letterCount = (text.match(/\p{L}{3,}/gu) ?? []).join('').length;
+  return (
+    letterCount >= MIN_LETTERS_PER_PAGE * pageCount && letterCount > MIN_WORD_SHARE * text.length
+  );
+}
+
+/** Classifies the first title above the first numbered section. */
+function classifyTitle(lines: TextLine[]): 'sds' | 'lookAlike' | null {
+  for (const line of lines.slice(0, TITLE_LINE_COUNT)) {
+    if (parseHeading(line)?.isNumbered) break;
+    const titles = [joinCells(line), ...line.flatMap(({ text }) => text.split(/ [-–—|] /))].map(
+      compactText,
+    );
+    if (titles.some((title) => SDS_TITLE.test(title))) return 'sds';
+    if (titles.some((title) => title.length <= MAX_TITLE_LETTERS && LOOK_ALIKE_TITLE.test(title))) {
+      return 'lookAlike';
+    }
+  }
+  return null;
+}
+
+function countTopics(headings: Heading[]): number {
+  return new Set(headings.map(({ topic }) => topic)).size;
+}
+
+/** Decides by structure. Some sheets have no title, and some other documents use it. */
+export function isSafetyDataSheet(evidence: DocumentEvidence): boolean {
+  const { text, outline, hasLabelledProduct, hasManufacturer } = evidence;
+  const title = classifyTitle(outline.identification);
+  const guidePhraseCount = compactText(text).match(GUIDE_PHRASE)?.length ?? 0;
+  if (title === 'lookAlike' || guidePhraseCount > MAX_GUIDE_PHRASE_COUNT) return false;
+
+  const topicCount = countTopics(outline.headings);
+  if (title === 'sds') {
+    if (hasLabelledProduct && hasManufacturer) {
+      return topicCount >= MIN_TOPIC_COUNTS.titledAndIdentified;
+    }
+    return (hasLabelledProduct || hasManufacturer) && topicCount >= MIN_TOPIC_COUNTS.titled;
+  }
+  const numberedTopicCount = countTopics(outline.headings.filter(({ isNumbered }) => isNumbered));
+  return (
+    hasLabelledProduct &&
+    (numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled)
+  );
+}

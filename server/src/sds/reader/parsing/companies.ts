@@ -1,0 +1,106 @@
+import { findKnownManufacturer, type SheetFacts } from '@reagentry/domain';
+import { findCellInColumn, joinCells, type TextLine } from '../sheetText';
+import { isEmptyValue, selectFields, type Field } from './fields';
+import { startsWithLabel } from './labels';
+import { parseHeading } from './sections';
+
+export type Companies = Pick<SheetFacts, 'manufacturer' | 'brand' | 'otherManufacturers'>;
+
+const MAX_COMPANY_LENGTH = 80;
+const MAX_COMPANY_COUNT = 10;
+const MAX_BLOCK_ROWS = 3;
+
+const LEGAL_FORM =
+  '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|Ltée|Limited|LIMITED|Corp|CORP|Corporation|' +
+  'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|SE|PLC|plc|ULC|BVBA|SARL|' +
+  'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S)(?![\\p{L}\\d/-])\\.?';
+const NAME_WITH_LEGAL_FORM = new RegExp(
+  `^[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]+${LEGAL_FORM})*`,
+  'u',
+);
+const INTRODUCTION =
+  /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
+const ADDRESS =
+  /^(?:\d+[\w/-]*,? .*\b(?:st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d|(?:[A-Z]{1,2}-)?\d{4,5} \p{L})|\b[A-Z]{2},? \d{5}\b/iu;
+const PHONE_OR_LINK = /\d{3}[ .)-]+\d{3}[ .-]\d{4}|\+ ?\d{2}|^(?:tel|fax|ph)\b|@|www\.|https?:/i;
+const WEB_DOMAIN = /(?:@|www\.|https?:\/\/(?:www\.)?)((?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,6})\b/gi;
+const EMERGENCY_SERVICE =
+  /chemtrec|chem-?tel|canutec|infotrac|carechem|verisk|\b3E\b|poison|giftinfo|giftnotruf|emergenc|urgence/i;
+
+export function isContactDetail(text: string): boolean {
+  return ADDRESS.test(text) || PHONE_OR_LINK.test(text);
+}
+
+export function isCompanyName(text: string): boolean {
+  return NAME_WITH_LEGAL_FORM.test(text);
+}
+
+/** Returns the company's name that `text` starts with, without the address after it. */
+function parseCompany(text: string): string | null {
+  const content = text.replace(INTRODUCTION, '');
+  const name = NAME_WITH_LEGAL_FORM.exec(content)?.[0] ?? content.split(/,| [-–•·|] | \d{2,} /)[0];
+  if (!name || name.length > MAX_COMPANY_LENGTH || !/\p{L}/u.test(name)) return null;
+  const isOtherText =
+    isEmptyValue(name) ||
+    isContactDetail(name) ||
+    startsWithLabel(name) ||
+    EMERGENCY_SERVICE.test(name);
+  return isOtherText ? null : name.trim();
+}
+
+function readCompany({ rows }: Field): string | null {
+  const texts = rows.slice(0, MAX_BLOCK_ROWS).map((row) => row[0]?.text ?? '');
+  const [firstText = '', ...otherTexts] = texts;
+  return parseCompany(firstText) ?? parseCompany(otherTexts.find(isCompanyName) ?? '');
+}
+
+/** Returns the names that a legal form or the table of families marks as companies. */
+function findEvidentCompanies(lines: TextLine[]): string[] {
+  return lines
+    .filter((line) => !parseHeading(line))
+    .flat()
+    .flatMap(({ text }) => parseCompany(text.replace(/^[^:]*:\s*/, '')) ?? [])
+    .filter((name) => isCompanyName(name) || findKnownManufacturer(name));
+}
+
+function findNamesAboveAddresses(lines: TextLine[]): string[] {
+  return lines.flatMap((line, lineIndex) =>
+    line
+      .filter(({ text }) => ADDRESS.test(text))
+      .flatMap(
+        (cell) => parseCompany(findCellInColumn(lines[lineIndex - 1], cell)?.text ?? '') ?? [],
+      ),
+  );
+}
+
+function findWebDomains(lines: TextLine[]): string[] {
+  return lines
+    .flatMap((line) => [...joinCells(line).matchAll(WEB_DOMAIN)])
+    .flatMap(([, domain]) => domain?.toLowerCase() ?? [])
+    .filter((domain) => !EMERGENCY_SERVICE.test(domain));
+}
+
+/** Returns who issued the sheet. `footer` is used only if `lines` names no company. */
+export function findCompanies(
+  lines: TextLine[],
+  footer: TextLine[],
+  fields: Field[],
+  productName: string | null,
+): Companies {
+  const brand = selectFields(fields, ['brand']).map(readCompany).find(Boolean) ?? null;
+  const companies = [
+    ...selectFields(fields, ['manufacturer', 'supplierHeading']).flatMap(
+      (field) => readCompany(field) ?? [],
+    ),
+    ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
+  ];
+  if (companies.length === 0) {
+    companies.push(
+      ...findNamesAboveAddresses(lines).slice(0, 1),
+      ...findEvidentCompanies(footer),
+      ...findWebDomains(footer),
+    );
+  }
+  const [manufacturer = brand, ...others] = new Set([...companies, ...findWebDomains(lines)]);
+  return { manufacturer, brand, otherManufacturers: others.slice(0, MAX_COMPANY_COUNT) };
+}

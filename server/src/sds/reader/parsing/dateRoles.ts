@@ -1,0 +1,75 @@
+import { foldText } from '@reagentry/domain';
+import { findCellInColumn, type TextCell, type TextLine, type TextPage } from '../sheetText';
+import { DATE_KEYWORDS, SHORT_ISSUE_LABELS, type DateRole } from '../vocabulary/dateWords';
+import { compactText, compileSearchPattern, parsePhrases } from '../vocabulary/phrases';
+import { findDates, type DateMatch } from './dates';
+
+export interface SheetDate extends DateMatch {
+  role: DateRole;
+  /** The cell whose folded text `startIndex` and `endIndex` refer to. */
+  cell: TextCell;
+  line: TextLine;
+  isInPageMargin: boolean;
+}
+
+const HEADER_LINE_COUNT = 8;
+export const FOOTER_LINE_COUNT = 5;
+/** Longer text before a date is a sentence, not a label. */
+const MAX_LABEL_LETTERS = 60;
+
+const ROLE_PATTERNS = Object.entries(DATE_KEYWORDS).map(([role, keywords]) => ({
+  role: role as DateRole,
+  pattern: compileSearchPattern(keywords),
+}));
+const shortIssueLabels = new Set(parsePhrases(SHORT_ISSUE_LABELS));
+
+/**
+ * Numbers split `text` into labels, of which the nearest with a keyword decides. That reads both
+ * "Replaces version 4, revised:" and "Revision 5, date:".
+ */
+function classifyLabel(text: string): DateRole | undefined {
+  const labels = text.split(/\d+/).map(compactText).filter(Boolean).slice(-2).reverse();
+  for (const label of labels) {
+    if (label.length > MAX_LABEL_LETTERS) break;
+    const role = ROLE_PATTERNS.find(({ pattern }) => pattern.test(label))?.role;
+    if (role) return role;
+  }
+  return shortIssueLabels.has(labels[0] ?? '') ? 'issue' : undefined;
+}
+
+function getTextAfterLastDate(text: string): string {
+  const foldedText = foldText(text);
+  return foldedText.slice(findDates(foldedText).at(-1)?.endIndex);
+}
+
+/** Looks for the label of a date in its own cell, then to its left, then above it. */
+function findRole(
+  textBefore: string,
+  cell: TextCell,
+  line: TextLine,
+  lineAbove?: TextLine,
+): DateRole {
+  const cellToLeft = line.findLast(({ x, text }) => x < cell.x && /[\p{L}\d]/u.test(text));
+  const labelTexts = /[a-z\d]/.test(textBefore)
+    ? [textBefore]
+    : [cellToLeft?.text, findCellInColumn(lineAbove, cell)?.text];
+  const roles = labelTexts.map((text) => classifyLabel(getTextAfterLastDate(text ?? '')));
+  return roles.find(Boolean) ?? 'unlabelled';
+}
+
+/** Returns every date in the document, in reading order, with the role that its label gives it. */
+export function findSheetDates(pages: TextPage[]): SheetDate[] {
+  return pages.flatMap((page) =>
+    page.flatMap((line, lineIndex) => {
+      const isInPageMargin =
+        lineIndex < HEADER_LINE_COUNT || lineIndex >= page.length - FOOTER_LINE_COUNT;
+      return line.flatMap((cell) => {
+        const text = foldText(cell.text);
+        return findDates(text).map((date) => {
+          const role = findRole(text.slice(0, date.startIndex), cell, line, page[lineIndex - 1]);
+          return { ...date, role, cell, line, isInPageMargin };
+        });
+      });
+    }),
+  );
+}

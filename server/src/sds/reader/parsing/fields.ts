@@ -1,0 +1,80 @@
+import { findCellInColumn, type TextCell, type TextLine } from '../sheetText';
+import { EMPTY_VALUES, type FieldKind } from '../vocabulary/fieldLabels';
+import { compactText, parsePhrases } from '../vocabulary/phrases';
+import { parseLabel, startsWithLabel } from './labels';
+import { parseHeading } from './sections';
+
+export interface Field {
+  kind: FieldKind;
+  label: TextCell;
+  /** The text beside and below the label, up to the next label. The value may end earlier. */
+  rows: TextLine[];
+}
+
+/** In points. Cells whose starts differ by less are in one column. */
+export const ALIGNMENT_TOLERANCE = 12;
+const MAX_VALUE_INDENT = 220;
+
+const emptyValues = new Set(parsePhrases(EMPTY_VALUES));
+
+export function isEmptyValue(text: string): boolean {
+  return !/\d/.test(text) && (!/\p{L}/u.test(text) || emptyValues.has(compactText(text)));
+}
+
+/** Returns the leading cells of `cells` that are not labels, without their leading colons. */
+function takeValueCells(cells: TextCell[]): TextLine {
+  const contentCells = cells
+    .map((cell) => ({ ...cell, text: cell.text.replace(/^[:·•\s]+/, '') }))
+    .filter(({ text }) => text !== '');
+  const labelIndex = contentCells.findIndex(({ text }) => startsWithLabel(text));
+  return labelIndex === -1 ? contentCells : contentCells.slice(0, labelIndex);
+}
+
+/** Returns the rows under `label` that start left of `columnEndX`, up to the next label. */
+function takeRowsBelow(label: TextCell, columnEndX: number, linesBelow: TextLine[]): TextLine[] {
+  const rows: TextLine[] = [];
+  for (const line of linesBelow) {
+    if (parseHeading(line)?.isNumbered) break;
+    const cells = line.filter(({ x, endX }) => endX > label.x && x < columnEndX);
+    if (cells.length === 0) continue;
+    const row = takeValueCells(cells);
+    if (row.length === 0) break;
+    rows.push(row);
+  }
+  return rows;
+}
+
+function readField(line: TextLine, label: TextCell, linesBelow: TextLine[]): Field | null {
+  const parsedLabel = parseLabel(label.text);
+  if (!parsedLabel) return null;
+  const { kind, inlineValue } = parsedLabel;
+
+  const cellsBeside = line.filter(({ x }) => x > label.x);
+  const valuesBeside = takeValueCells(cellsBeside);
+  const firstRow = inlineValue ? [{ ...label, text: inlineValue }, ...valuesBeside] : valuesBeside;
+  const nextLabelX = cellsBeside.find(({ text }) => startsWithLabel(text))?.x ?? Infinity;
+  const rowsBelow = takeRowsBelow(label, nextLabelX - ALIGNMENT_TOLERANCE, linesBelow);
+
+  // In a table, text under the label is the next label, even if the vocabulary lacks it.
+  const isTable = !inlineValue && firstRow.length > 0 && kind !== 'manufacturer';
+  const maxRowX = (firstRow[0] ?? label).x + MAX_VALUE_INDENT;
+  const endIndex = rowsBelow.findIndex(
+    (row) => (isTable && findCellInColumn(row, label)) || row.every(({ x }) => x > maxRowX),
+  );
+  const rows = [firstRow, ...(endIndex === -1 ? rowsBelow : rowsBelow.slice(0, endIndex))];
+  return { kind, label, rows: rows.filter((row) => row.length > 0) };
+}
+
+/** Returns the labelled fields of `lines`, in reading order. */
+export function findFields(lines: TextLine[]): Field[] {
+  return lines.flatMap((line, lineIndex) =>
+    parseHeading(line)?.isNumbered
+      ? []
+      : line.flatMap((cell) => readField(line, cell, lines.slice(lineIndex + 1)) ?? []),
+  );
+}
+
+/** Returns the fields of the given `kinds`, ordered by kind and then by position. */
+export function selectFields(fields: Field[], kinds: FieldKind[]): Field[] {
+  return kinds.flatMap((kind) => fields.filter((field) => field.kind === kind));
+}

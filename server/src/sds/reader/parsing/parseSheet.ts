@@ -1,0 +1,70 @@
+import type { SheetFacts } from '@reagentry/domain';
+import { joinCells, type TextPage } from '../sheetText';
+import { hasReadableText, isSafetyDataSheet } from './classifyDocument';
+import { findCompanies } from './companies';
+import { findSheetDates, FOOTER_LINE_COUNT } from './dateRoles';
+import { findFields } from './fields';
+import { computeFingerprint } from './fingerprint';
+import { detectLanguage } from './language';
+import { findDocumentNumbers, findPartNumbers } from './partNumbers';
+import { findProductNames, findUnlabelledName } from './productNames';
+import { findRevisionDate } from './revisionDate';
+import { buildOutline } from './sections';
+import { findSignalWord } from './signalWord';
+
+function createEmptyFacts(pageCount: number): SheetFacts {
+  return {
+    isSds: null,
+    manufacturer: null,
+    productName: null,
+    partNumbers: [],
+    revisionDate: null,
+    language: null,
+    signalWord: null,
+    pageCount,
+    textFingerprint: null,
+    brand: null,
+    otherManufacturers: [],
+    otherNames: [],
+    synonyms: [],
+    documentNumbers: [],
+  };
+}
+
+/** Derives the facts of a document from its positioned text. */
+export function parseSheet(pages: TextPage[]): SheetFacts {
+  const text = pages.flat().map(joinCells).join('\n');
+  const emptyFacts = createEmptyFacts(pages.length);
+  if (!hasReadableText(text, pages.length)) return emptyFacts;
+
+  const outline = buildOutline(pages);
+  const { identification } = outline;
+  const fields = findFields(identification);
+  const names = findProductNames(fields);
+  const partNumbers = findPartNumbers(identification, fields, names.productName);
+  const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
+  const companies = findCompanies(identification, footer, fields, names.productName);
+  const isSds = isSafetyDataSheet({
+    text,
+    outline,
+    hasLabelledProduct: names.productName !== null || partNumbers.length > 0,
+    hasManufacturer: companies.manufacturer !== null,
+  });
+
+  const language = detectLanguage(text);
+  const dates = findSheetDates(pages);
+  const textFingerprint = computeFingerprint(pages, dates);
+  const documentFacts = { ...emptyFacts, isSds, language, textFingerprint };
+  if (!isSds) return documentFacts;
+
+  return {
+    ...documentFacts,
+    ...companies,
+    ...names,
+    productName: names.productName ?? findUnlabelledName(identification),
+    partNumbers,
+    documentNumbers: findDocumentNumbers(fields),
+    revisionDate: findRevisionDate(dates, outline, language),
+    signalWord: findSignalWord(outline.summary),
+  };
+}

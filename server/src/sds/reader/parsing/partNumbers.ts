@@ -1,0 +1,77 @@
+import type { TextLine } from '../sheetText';
+import { isEmptyValue, selectFields, type Field } from './fields';
+
+const MAX_NUMBER_COUNT = 500;
+const LIST_SEPARATOR = /[,;|•()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
+const QUANTITY =
+  /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
+const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
+const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
+const LETTER_CODE = /^[A-Z]{1,4}(?:-[A-Za-z]{1,4})?$/;
+const DATE = /^\d{1,2}([./])\d{1,2}\1\d{2,4}$/;
+
+function isCode(word: string): boolean {
+  return CODE.test(word) && /\d/.test(word) && !/[a-z]{4}/.test(word) && !DATE.test(word);
+}
+
+/** Parses one item of a list. A space separates two numbers, or the groups of one ("0893 140"). */
+function parseListItem(item: string): string[] {
+  const words = item
+    .split(' ')
+    .map((word) => word.replace(/^#|[.:*]+$/g, ''))
+    .filter((word) => isCode(word) || /^\d$/.test(word) || LETTER_CODE.test(word));
+  const areSeparateNumbers = words.every((word) => word.length >= 4);
+  return areSeparateNumbers ? words : [words.join(' ')];
+}
+
+function parseNumberList(text: string): string[] {
+  if (isEmptyValue(text)) return [];
+  if (isCode(text) && !LIST_SEPARATOR.test(text)) return parseListItem(text);
+  return text
+    .replace(FOREIGN_IDENTIFIER, ',')
+    .replace(QUANTITY, ',')
+    .split(LIST_SEPARATOR)
+    .flatMap(parseListItem);
+}
+
+/** Tests whether `text` consists of part numbers only. */
+export function isNumberList(text: string): boolean {
+  const words = text.split(/[\s,;/&]+/).filter(Boolean);
+  return words.some(isCode) && words.every((word) => isCode(word) || LETTER_CODE.test(word));
+}
+
+function readNumbers({ rows }: Field): string[] {
+  const endIndex = rows.findIndex((row, index) => index > 0 && !isNumberList(row[0]?.text ?? ''));
+  const numbers = (endIndex === -1 ? rows : rows.slice(0, endIndex))
+    .flat()
+    .filter(({ text }, index) => index === 0 || isNumberList(text))
+    .flatMap(({ text }) => parseNumberList(text));
+  return numbers.some((number) => /\d/.test(number)) ? numbers : [];
+}
+
+/** Returns the part numbers that the identification section prints. */
+export function findPartNumbers(
+  lines: TextLine[],
+  fields: Field[],
+  productName: string | null,
+): string[] {
+  const numericFields = selectFields(fields, ['identifier', 'material', 'synonyms']).filter(
+    ({ rows }) => {
+      const text = rows[0]?.[0]?.text ?? '';
+      // Three digits in a row tell a number from a formula such as C2H2.
+      return text !== productName && isNumberList(text) && /\d{3}|\d-|-\d/.test(text);
+    },
+  );
+  const labelledNumbers = [...selectFields(fields, ['partNumber']), ...numericFields].flatMap(
+    readNumbers,
+  );
+  const numbers =
+    labelledNumbers.length > 0
+      ? labelledNumbers
+      : lines.flat().flatMap(({ text }) => /^# ?([A-Z]*\d{3,}[A-Z]*)$/.exec(text)?.[1] ?? []);
+  return [...new Set(numbers)].slice(0, MAX_NUMBER_COUNT);
+}
+
+export function findDocumentNumbers(fields: Field[]): string[] {
+  return selectFields(fields, ['documentNumber']).flatMap(readNumbers).slice(0, 1);
+}

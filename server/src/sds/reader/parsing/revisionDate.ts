@@ -1,0 +1,72 @@
+import { joinCells } from '../sheetText';
+import type { DateRole } from '../vocabulary/dateWords';
+import type { SheetDate } from './dateRoles';
+import type { DateOrder } from './dates';
+import type { Outline } from './sections';
+
+const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
+const CHRONOLOGICAL_ROLES: DateRole[] = ['creation', 'superseded', 'revision', 'print'];
+
+const EUROPEAN_REGULATION = /1907\/2006|2020\/878|2015\/830|453\/2010|91\/155/;
+const US_REFERENCE = /\b[A-Z]{2},? +\d{5}\b|\bU\.?S\.?A\b|United States|OSHA|1910\.1200|HazCom/;
+const NORTH_AMERICAN_PHONE = /\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}[-.]\d{3}[-.]\d{4}\b/;
+
+function isChronological(dates: SheetDate[], order: DateOrder): boolean {
+  const readings = CHRONOLOGICAL_ROLES.flatMap(
+    (role) => dates.find((date) => date.role === role)?.readings[order] ?? [],
+  );
+  return readings.every((reading, index) => reading >= (readings[index - 1] ?? ''));
+}
+
+function getRegionalOrder(outline: Outline, language: string | null): DateOrder {
+  const text = outline.identification.map(joinCells).join('\n');
+  if (EUROPEAN_REGULATION.test(text)) return 'dayFirst';
+  const isAmerican =
+    US_REFERENCE.test(text) || (language === 'en' && NORTH_AMERICAN_PHONE.test(text));
+  return isAmerican ? 'monthFirst' : 'dayFirst';
+}
+
+/** Settles day and month by the first test that exactly one order passes. */
+function resolveDate(date: SheetDate, dates: SheetDate[], regionalOrder: DateOrder): string | null {
+  const sameFormatDates = dates.filter(({ separator }) => separator === date.separator);
+  const tests: ((order: DateOrder) => boolean)[] = [
+    (order) => date.readings[order] !== null,
+    (order) =>
+      sameFormatDates.every(({ role, readings }) => role === 'unlabelled' || readings[order]),
+    (order) => date.separator === '.' && order === 'dayFirst',
+    (order) => isChronological(dates, order),
+    (order) => sameFormatDates.every(({ readings }) => readings[order]),
+  ];
+  const passingOrders = tests.map((test) => DATE_ORDERS.filter(test));
+  return date.readings[passingOrders.find((orders) => orders.length === 1)?.[0] ?? regionalOrder];
+}
+
+/** Where sheets expire after three or five years, some print the expiry as "Revision date". */
+function isReviewDeadline(revisionDate: string, issueDate: string): boolean {
+  const yearCount = parseInt(revisionDate, 10) - parseInt(issueDate, 10);
+  return [3, 5].includes(yearCount) && revisionDate.slice(4) === issueDate.slice(4);
+}
+
+/** Returns the date of this version of the sheet: its revision, else its issue or creation. */
+export function findRevisionDate(
+  allDates: SheetDate[],
+  outline: Outline,
+  language: string | null,
+): string | null {
+  // Dates in the other sections belong to regulations and studies.
+  const metadataLines = new Set([...outline.identification, ...outline.closing]);
+  const dates = allDates.filter(
+    ({ role, line, isInPageMargin }) =>
+      role !== 'unrelated' && (isInPageMargin || metadataLines.has(line)),
+  );
+  const regionalOrder = getRegionalOrder(outline, language);
+  const resolveRole = (role: DateRole): string | null => {
+    const date = dates.find((candidate) => candidate.role === role);
+    return date ? resolveDate(date, dates, regionalOrder) : null;
+  };
+
+  const revisionDate = resolveRole('revision');
+  const issueDate = resolveRole('issue');
+  if (revisionDate && issueDate && isReviewDeadline(revisionDate, issueDate)) return issueDate;
+  return revisionDate ?? issueDate ?? resolveRole('creation');
+}

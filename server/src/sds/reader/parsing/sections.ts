@@ -1,0 +1,94 @@
+import { foldText } from '@reagentry/domain';
+import { joinCells, type TextLine, type TextPage } from '../sheetText';
+import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
+import {
+  FULL_IDENTIFICATION_HEADINGS,
+  SECTION_HEADINGS,
+  SECTION_WORDS,
+  type SectionTopic,
+} from '../vocabulary/sectionHeadings';
+
+export interface Heading {
+  topic: SectionTopic;
+  isNumbered: boolean;
+}
+
+export interface Outline {
+  headings: Heading[];
+  /** The identification section, with the page header above it. */
+  identification: TextLine[];
+  /** Everything before the first-aid section, which is where label elements are printed. */
+  summary: TextLine[];
+  /** The "other information" section. */
+  closing: TextLine[];
+}
+
+const MAX_HEADING_LETTERS = 110;
+const MIN_WRAPPED_HEADING_LENGTH = 50;
+const MAX_IDENTIFICATION_LINES = 100;
+const MAX_SUMMARY_LINES = 250;
+const TOPICS_AFTER_IDENTIFICATION: SectionTopic[] = ['hazards', 'composition', 'firstAid'];
+
+const SPACED_SECTION_WORDS = parsePhrases(SECTION_WORDS).map((word) => [...word].join(' ?'));
+const SECTION_NUMBER = new RegExp(
+  `^[^a-z0-9]*(?:(?:${SPACED_SECTION_WORDS.join('|')})[^a-z0-9]*)?` +
+    '(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|[ivx]{1,4}\\b)',
+);
+const TOPIC_PATTERNS = Object.entries(SECTION_HEADINGS).map(([topic, phrases]) => ({
+  topic: topic as SectionTopic,
+  pattern: compilePrefixPattern(phrases),
+}));
+const identificationHeadings = parsePhrases(FULL_IDENTIFICATION_HEADINGS);
+
+export function parseHeading(line: TextLine): Heading | null {
+  // Some generators print the number twice, as in "2. SECTION 2".
+  const text = foldText(joinCells(line)).replace(/^\d+\.? (?=[a-z]+ \d)/, '');
+  const title = text.replace(SECTION_NUMBER, '');
+  const compactTitle = compactText(title);
+  if (compactTitle.length > MAX_HEADING_LETTERS) return null;
+  const topic = TOPIC_PATTERNS.find(({ pattern }) => pattern.test(compactTitle))?.topic;
+  return topic ? { topic, isNumbered: title !== text } : null;
+}
+
+/** Tests whether `line` is the end of section 1's long heading, such as "COMPANY/UNDERTAKING". */
+function isWrappedHeading(line: TextLine, headingLine: TextLine): boolean {
+  const text = joinCells(line);
+  return (
+    joinCells(headingLine).length >= MIN_WRAPPED_HEADING_LENGTH &&
+    !text.includes(':') &&
+    identificationHeadings.some((heading) => heading.endsWith(compactText(text)))
+  );
+}
+
+/** Finds the section headings, and the parts of the document that fields are read from. */
+export function buildOutline(pages: TextPage[]): Outline {
+  const lines = pages.flat();
+  const headings = lines.flatMap((line, lineIndex) => {
+    const heading = parseHeading(line);
+    return heading ? [{ ...heading, line, lineIndex }] : [];
+  });
+  // Where sections are numbered, an unnumbered match is a subheading or a field's label.
+  const numberedHeadings = headings.filter(({ isNumbered }) => isNumbered);
+  const sections = numberedHeadings.length >= 3 ? numberedHeadings : headings;
+
+  // A cover letter may precede the page on which the sheet starts.
+  const opening = sections[0]?.topic === 'identification' ? sections[0] : undefined;
+  const openingPageIndex = opening ? pages.findIndex((page) => page.includes(opening.line)) : 0;
+  const startIndex = pages.slice(0, openingPageIndex).flat().length;
+  const sliceUntil = (topics: SectionTopic[], maxLineCount: number): TextLine[] => {
+    const endIndex = sections.find(({ topic }) => topics.includes(topic))?.lineIndex;
+    return lines.slice(startIndex, endIndex).slice(0, maxLineCount);
+  };
+  const identification = sliceUntil(TOPICS_AFTER_IDENTIFICATION, MAX_IDENTIFICATION_LINES).filter(
+    (line) =>
+      !(opening && line === lines[opening.lineIndex + 1] && isWrappedHeading(line, opening.line)),
+  );
+  const closingIndex = sections.findLast(({ topic }) => topic === 'other')?.lineIndex;
+
+  return {
+    headings,
+    identification,
+    summary: sliceUntil(['firstAid'], MAX_SUMMARY_LINES),
+    closing: closingIndex === undefined ? (pages.at(-1) ?? []) : lines.slice(closingIndex),
+  };
+}

@@ -1,0 +1,34 @@
+import type { SheetFacts } from '@reagentry/domain';
+import { joinCells, type TextLine } from '../sheetText';
+import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
+import { findFields, selectFields } from './fields';
+
+type SignalWord = SheetFacts['signalWord'];
+
+const DANGER_WORDS = parsePhrases('danger, Gefahr, peligro');
+const WARNING_WORDS = parsePhrases(
+  'warning, attention, avertissement, Achtung, Warnung, atención, advertencia',
+);
+const NEGATION = compilePrefixPattern(
+  'no, aucun, pas de, sans, néant, kein, entfällt, ningun, sin',
+);
+/** A word that stands alone, ends in an exclamation mark, or opens its cell in capitals. */
+const EMPHASIZED_WORD = /^\p{L}+$|\p{L}+(?= ?!)|^\p{Lu}+(?= ?[:.–-])/gu;
+
+function parseSignalWord(word: string): SignalWord {
+  const compactWord = compactText(word);
+  if (DANGER_WORDS.includes(compactWord)) return 'Danger';
+  return WARNING_WORDS.includes(compactWord) ? 'Warning' : null;
+}
+
+/** Returns the labelled signal word or, as older sheets print it, one that is only emphasized. */
+export function findSignalWord(lines: TextLine[]): SignalWord {
+  for (const { rows } of selectFields(findFields(lines), ['signalWord'])) {
+    const value = joinCells(rows[0] ?? []);
+    if (NEGATION.test(compactText(value))) return null;
+    const signalWord = parseSignalWord(value) ?? parseSignalWord(value.split(' ')[0] ?? '');
+    if (signalWord) return signalWord;
+  }
+  const emphasizedWords = lines.flat().flatMap(({ text }) => text.match(EMPHASIZED_WORD) ?? []);
+  return emphasizedWords.map(parseSignalWord).find(Boolean) ?? null;
+}

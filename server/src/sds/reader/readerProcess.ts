@@ -1,0 +1,83 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { extname } from 'node:path';
+import type { SheetFacts } from '@reagentry/domain';
+import { SheetReadError } from './sheetReadError';
+import type { SheetReaderOptions } from './sheetReader';
+import type { WorkerReply } from './sheetWorker';
+
+// The build emits the worker as an entry of its own, beside the chunk that contains this module.
+const MODULE_EXTENSION = extname(import.meta.url);
+const WORKER_FILE_NAME = `sheetWorker${MODULE_EXTENSION}`;
+const LOADER_ARGUMENTS =
+  MODULE_EXTENSION === '.ts' ? ['--import', '@swc-node/register/esm-register'] : [];
+
+/** One child process, which reads one PDF at a time. */
+export class ReaderProcess {
+  state: 'idle' | 'busy' | 'stopped' = 'idle';
+
+  private readonly child: ChildProcess;
+  private readonly termination = new AbortController();
+  private readonly startup: Promise<unknown>;
+  private timer?: NodeJS.Timeout;
+
+  constructor(private readonly options: SheetReaderOptions) {
+    const workerUrl = new URL(WORKER_FILE_NAME, import.meta.url);
+    this.child = fork(workerUrl, [String(options.maxMemoryBytes)], {
+      execArgv: LOADER_ARGUMENTS,
+      // The process parses untrusted files, so it receives none of the server's secrets.
+      env: {},
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    this.child.on('error', (error) => this.stop(error));
+    this.child.on('exit', (exitCode, signal) => {
+      // SIGKILL comes from the memory watchdog or the kernel, and SIGABRT from V8's heap limit.
+      const isOutOfMemory = signal === 'SIGKILL' || signal === 'SIGABRT';
+      this.stop(
+        isOutOfMemory
+          ? new SheetReadError('out_of_memory')
+          : new Error(`Reader process exited with exitCode=${exitCode}, signal=${signal}`),
+      );
+    });
+    this.startup = this.receiveMessage();
+  }
+
+  async readSheet(bytes: Uint8Array): Promise<SheetFacts> {
+    this.state = 'busy';
+    clearTimeout(this.timer);
+    await this.startup;
+
+    this.scheduleStop(this.options.timeoutMs, new SheetReadError('timed_out'));
+    this.child.send(bytes);
+    const reply = (await this.receiveMessage()) as WorkerReply;
+
+    this.state = 'idle';
+    this.scheduleStop(this.options.idleTimeoutMs);
+    if ('failure' in reply) throw new SheetReadError(reply.failure);
+    return reply.facts;
+  }
+
+  /** Kills the process. A read in progress rejects with `reason`. */
+  stop(reason = new Error('Reader process was stopped')): void {
+    this.state = 'stopped';
+    clearTimeout(this.timer);
+    this.termination.abort(reason);
+    this.child.kill('SIGKILL');
+  }
+
+  private scheduleStop(delayMs: number, reason?: Error): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(() => this.stop(reason), delayMs);
+  }
+
+  private async receiveMessage(): Promise<unknown> {
+    const { signal } = this.termination;
+    try {
+      const [message] = await once(this.child, 'message', { signal });
+      return message;
+    } catch (error) {
+      throw signal.reason ?? error;
+    }
+  }
+}

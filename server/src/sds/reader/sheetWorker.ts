@@ -1,0 +1,39 @@
+// Entry point of a reader process. Its one argument is the memory limit in bytes.
+import { constants, getPriority, setPriority } from 'node:os';
+import { Worker } from 'node:worker_threads';
+import type { SheetFacts } from '@reagentry/domain';
+import { extractPages } from './extraction/extractPages';
+import { parseSheet } from './parsing/parseSheet';
+import { SheetReadError, type SheetReadFailure } from './sheetReadError';
+
+export type WorkerReply = { facts: SheetFacts } | { failure: SheetReadFailure };
+
+// V8's heap limit does not cover buffers, and pdf.js blocks the main thread while it inflates a
+// stream, so resident memory is polled from a second thread.
+const MEMORY_WATCHDOG_SOURCE = `
+  const { workerData: maxMemoryBytes } = require('node:worker_threads');
+  setInterval(() => {
+    if (process.memoryUsage.rss() > maxMemoryBytes) process.kill(process.pid, 'SIGKILL');
+  }, 50);`;
+
+async function readSheet(bytes: Uint8Array): Promise<WorkerReply> {
+  try {
+    return { facts: parseSheet(await extractPages(bytes)) };
+  } catch (error) {
+    if (error instanceof SheetReadError) return { failure: error.reason };
+    throw error;
+  }
+}
+
+// A higher value is a lower priority, and only a privileged process may decrease its value.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
+
+new Worker(MEMORY_WATCHDOG_SOURCE, {
+  eval: true,
+  execArgv: [],
+  workerData: Number(process.argv[2]),
+}).unref();
+
+process.on('message', async (bytes: Uint8Array) => process.send?.(await readSheet(bytes)));
+process.on('disconnect', () => process.exit());
+process.send?.('ready');

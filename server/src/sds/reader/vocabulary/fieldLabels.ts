@@ -1,0 +1,97 @@
+import { combinePhrases } from './phrases';
+
+const NUMBER_WORDS = 'number, numbers, no, nos, nr, num, code, codes, ID, Nummer, Nummern';
+const ROMANCE_NUMBER_WORDS = 'numéro, numéros, no, n, code, codes, código, códigos, référence, réf';
+
+/** The labels of the identification section, by the kind of value that follows them. */
+export const FIELD_LABELS = {
+  productName: `product name, product names, material name, commercial product name, MSDS name,
+    SDS name, name of product, name of the product, product trade name, product name on label,
+    nom du produit, nom de produit, désignation du produit, Produktname, Produktbezeichnung,
+    Artikelbezeichnung, nombre del producto, nombre de producto, nombre comercial del producto`,
+  tradeName: `trade name, trade names, commercial name, trade name/designation, label name,
+    trade name and synonyms, nom commercial, dénomination commerciale, désignation commerciale,
+    nom commercial du produit, marque commerciale, Handelsname, Handelsbezeichnung,
+    nombre comercial, denominación comercial`,
+  /** The name on most sheets, and the number on some. */
+  identifier: `product identifier, product identifiers, GHS product identifier, product identity,
+    product identifier used on the label, product identification, identificateur de produit,
+    identificateur du produit, identificateurs de produit, identificateur SGH du produit,
+    identifiant du produit, identification du produit, étiquette d'un produit,
+    Produktidentifikator, Produktidentifikatoren, identificador del producto,
+    identificador de producto, identificadores del producto, identificador SGA del producto,
+    identificación del producto, identificación de producto`,
+  /** Taken as the name only if the sheet has no better label. */
+  genericName: `product, name, identity, substance, substance name, product description,
+    identification of the substance, identification of the substance or preparation,
+    identification of the preparation, name of substance, name of the substance, item name,
+    produit, nom, nom de la substance, identification de la substance, description du produit,
+    Produkt, Stoffname, Bezeichnung, Bezeichnung des Stoffs, Bezeichnung des Stoffes,
+    Produktbeschreibung, producto, nombre, nombre de la sustancia, identificación de la sustancia,
+    descripción del producto, denominación`,
+  chemicalName: `chemical name, common name, description, nom chimique, chemische Bezeichnung,
+    chemischer Name, nombre químico`,
+  synonyms: `synonym, synonyms, other names, common names, other means of identification, synonyme,
+    synonymes, autres moyens d'identification, andere Bezeichnungen, sinónimo, sinónimos,
+    otros medios de identificación`,
+  partNumber: `${combinePhrases(
+    `product, prod, catalog, catalogue, cat, part, item, article, art, stock, material, order,
+      reorder, sales, model, SKU, IDH, product identification, product catalog, product part,
+      product item, manufacturer product, manufacturer's product, kit, Artikel, Produkt, Katalog,
+      Bestell`,
+    NUMBER_WORDS,
+  )}, ${combinePhrases(
+    ROMANCE_NUMBER_WORDS,
+    `produit, du produit, de produit, des produits, article, d'article, de l'article, catalogue,
+      de catalogue, de pièce, de stock, d'identification du produit, de producto, del producto,
+      producto, de artículo, del artículo, de catálogo, de parte, de pieza,
+      de identificación del producto`,
+  )}, SKU, SKUs, P/N, REF, code, codes, código, référence, referencia, product reference`,
+  /** A number on some sheets, and the name on others. */
+  material: 'material',
+  documentNumber: `${combinePhrases('SDS, MSDS, SDB, FDS, safety data sheet', NUMBER_WORDS)},
+    ${combinePhrases(ROMANCE_NUMBER_WORDS, 'FDS, de FDS, de la FDS, HDS, de HDS')}`,
+  brand: 'brand, brand name, marque, Marke, marca',
+  manufacturer: `${combinePhrases(
+    `manufacturer, manufacturer's, company, supplier, supplier's, distributor, registered company`,
+    ', name, address, name and address, name & address, identification, information, details',
+  )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
+    distributed by, marketed by, importer, vendor, responsible party, name of manufacturer,
+    name of supplier, supplier identifier, initial supplier identifier, fabricant, fournisseur,
+    société, entreprise, raison sociale, producteur, distributeur, nom de la société,
+    nom du fabricant, nom du fournisseur, nom de l'entreprise, fabriqué par, Hersteller, Lieferant,
+    Firma, Firmenname, Firmenbezeichnung, Unternehmen, Bezeichnung des Unternehmens,
+    Inverkehrbringer, fabricante, proveedor, empresa, compañía, distribuidor, razón social,
+    nombre de la empresa, nombre del fabricante, nombre del proveedor, fabricado por`,
+  supplierHeading: `details of the supplier of the safety data sheet, details of the supplier,
+    details of the manufacturer or supplier, details of manufacturer or importer,
+    renseignements concernant le fournisseur de la fiche de données de sécurité,
+    données relatives au fournisseur, Angaben zum Hersteller, Angaben zum Lieferanten,
+    Einzelheiten zum Lieferanten der das Sicherheitsdatenblatt bereitstellt,
+    datos del proveedor de la ficha de datos de seguridad, datos del proveedor,
+    datos del proveedor o fabricante, datos sobre el proveedor`,
+  signalWord: `signal word, signal words, GHS signal word, mention d'avertissement, mot indicateur,
+    mot de signal, mot d'avertissement, Signalwort, palabra de advertencia, palabra de señal,
+    palabras de advertencia, palabra de aviso`,
+};
+
+export type FieldKind = keyof typeof FIELD_LABELS;
+
+/** How the labels of other fields begin. Such a label ends the value before it. */
+export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no CAS, numéro CAS,
+  EC no, EC number, EG-Nr, EG-Nummer, index no, index number, index Nr, REACH, EINECS, UN no,
+  UN number, GTIN, unique formula, registration number, Registrierungsnummer, molecular formula,
+  molecular weight, chemical formula, chemical family, product type, product form, product use,
+  product class, product group, recommended, relevant identified, identified use, intended use,
+  uses advised, use of the, restriction, other means of, additional identification, emergency,
+  telephone, phone, address, e-mail, website, revision, version, date of, issue date, print date,
+  utilisation, usage recommandé, autres moyens, type de produit, forme du produit, adresse,
+  numéro d'appel, numéro de téléphone, date de, relevante identifizierte, Verwendung, Produktform,
+  Notruf, Telefon, Anschrift, usos pertinentes, uso recomendado, usos identificados, otros medios,
+  dirección, fecha de`;
+
+/** Values that state that there is no value. */
+export const EMPTY_VALUES = `N/A, ND, none, none known, not available, not applicable, not assigned,
+  no data available, no information available, unknown, mixture, substance, aucun, aucune, mélange,
+  sans objet, non disponible, non applicable, keine, entfällt, nicht verfügbar, nicht anwendbar,
+  Gemisch, ninguno, ninguna, no disponible, no aplicable, no aplica, mezcla`;

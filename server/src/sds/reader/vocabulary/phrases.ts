@@ -1,0 +1,36 @@
+import { foldText } from '@reagentry/domain';
+
+/**
+ * Returns only the letters of `text`, folded, with number signs spelled "no". Vocabulary compares
+ * in this form, because PDFs often yield headings such as "I de nt ific a t ion".
+ */
+export function compactText(text: string): string {
+  return foldText(text)
+    .replace(/#/g, 'no')
+    .replace(/°/g, 'o')
+    .replace(/\(s\)|[^a-z]/g, '');
+}
+
+/** Parses a comma-separated list of phrases into their compact forms. */
+export function parsePhrases(phraseList: string): string[] {
+  return phraseList.split(',').map(compactText).filter(Boolean);
+}
+
+/** Returns every phrase of `firstList` followed by every phrase of `secondList`. */
+export function combinePhrases(firstList: string, secondList: string): string {
+  const endings = secondList.split(',');
+  return firstList
+    .split(',')
+    .flatMap((beginning) => endings.map((ending) => `${beginning} ${ending}`))
+    .join(',');
+}
+
+/** Compiles a pattern that finds any phrase of `phraseList` anywhere in compact text. */
+export function compileSearchPattern(phraseList: string): RegExp {
+  return new RegExp(parsePhrases(phraseList).join('|'));
+}
+
+/** Compiles a pattern that finds any phrase of `phraseList` at the start of compact text. */
+export function compilePrefixPattern(phraseList: string): RegExp {
+  return new RegExp(`^(?:${parsePhrases(phraseList).join('|')})`);
+}
