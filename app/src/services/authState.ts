@@ -6,11 +6,11 @@ export type Credentials = LoginResponse;
 
 export interface AuthState {
   credentials: Credentials | null;
-  /** True if the last sign-in ended with a 401 rather than a sign-out. */
-  hasExpired: boolean;
+  /** The email of the last user, if their sign-in ended with a 401 rather than a sign-out. */
+  expiredEmail: string | null;
 }
 
-export const authStore = createStore<AuthState>(() => ({ credentials: null, hasExpired: false }));
+export const authStore = createStore<AuthState>(() => ({ credentials: null, expiredEmail: null }));
 
 export function getCredentials(): Credentials | null {
   return authStore.getState().credentials;
@@ -18,7 +18,7 @@ export function getCredentials(): Credentials | null {
 
 /** Loads the stored credentials without a request, so the app starts signed in while offline. */
 export async function restoreCredentials(): Promise<void> {
-  authStore.setState({ credentials: await readStoredCredentials(), hasExpired: false });
+  authStore.setState({ credentials: await readStoredCredentials(), expiredEmail: null });
 }
 
 async function readStoredCredentials(): Promise<Credentials | null> {
@@ -33,18 +33,19 @@ async function readStoredCredentials(): Promise<Credentials | null> {
 
 export async function saveCredentials(credentials: Credentials): Promise<void> {
   await getAppDependencies().tokenStore.writeValue(JSON.stringify(credentials));
-  authStore.setState({ credentials, hasExpired: false });
+  authStore.setState({ credentials, expiredEmail: null });
 }
 
 export async function clearCredentials(): Promise<void> {
   await getAppDependencies().tokenStore.deleteValue();
-  authStore.setState({ credentials: null, hasExpired: false });
+  authStore.setState({ credentials: null, expiredEmail: null });
 }
 
 /** Signs out after a 401, unless `accessToken` has already been replaced by a newer sign-in. */
 export async function expireAccessToken(accessToken: string): Promise<void> {
-  if (getCredentials()?.accessToken !== accessToken) return;
-  authStore.setState({ credentials: null, hasExpired: true });
+  const credentials = getCredentials();
+  if (credentials?.accessToken !== accessToken) return;
+  authStore.setState({ credentials: null, expiredEmail: credentials.user.email });
   // If the deletion fails, the token is rejected again at the next launch.
   await getAppDependencies()
     .tokenStore.deleteValue()

@@ -1,3 +1,7 @@
+import { AccountScreen } from '../../screens/AccountScreen';
+import { ForgotPasswordScreen } from '../../screens/ForgotPasswordScreen';
+import { HomeScreen } from '../../screens/HomeScreen';
+import { SignInScreen } from '../../screens/SignInScreen';
 import type { ScreenRegistry, TabRegistry } from '../screenRegistry';
 
 export type SignedOutParams = {
@@ -5,6 +9,12 @@ export type SignedOutParams = {
   ForgotPassword: { email: string };
 };
 
-export const signedOutScreens: ScreenRegistry<keyof SignedOutParams> = {};
+export const signedOutScreens: ScreenRegistry<keyof SignedOutParams> = {
+  SignIn: { component: SignInScreen },
+  ForgotPassword: { component: ForgotPasswordScreen },
+};
 
-export const accountTabs: TabRegistry<'Home' | 'Account'> = {};
+export const accountTabs: TabRegistry<'Home' | 'Account'> = {
+  Home: HomeScreen,
+  Account: AccountScreen,
+};

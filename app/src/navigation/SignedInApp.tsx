@@ -1,0 +1,20 @@
+import type { User } from '@reagentry/domain';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import type { ReactElement } from 'react';
+import { CurrentUserContext } from '../hooks/useCurrentUser';
+import { useCurrentUserRefresh } from '../hooks/useCurrentUserRefresh';
+import { getPersistOptions, queryClient } from '../services/queryClient';
+import { RootNavigator } from './RootNavigator';
+import { SignedInServices } from './SignedInServices';
+
+export function SignedInApp({ user }: { user: User }): ReactElement {
+  useCurrentUserRefresh();
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={getPersistOptions(user.id)}>
+      <CurrentUserContext value={user}>
+        <SignedInServices />
+        <RootNavigator role={user.role} />
+      </CurrentUserContext>
+    </PersistQueryClientProvider>
+  );
+}
