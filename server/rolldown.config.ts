@@ -1,0 +1,13 @@
+import { defineConfig } from 'rolldown';
+
+export default defineConfig({
+  input: {
+    main: 'src/main.ts',
+    'create-organization': 'src/cli/create-organization.ts',
+  },
+  platform: 'node',
+  tsconfig: '../tsconfig.json',
+  // Bundles our own sources and the decorator runtime; other packages load from node_modules.
+  external: /^(?![./]|[A-Z]:|@reagentry\/|@oxc-project\/)[@a-z]/,
+  output: { dir: 'dist', format: 'esm', sourcemap: true, cleanDir: true, keepNames: true },
+});

@@ -1,0 +1,44 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { add, type Duration } from 'date-fns';
+import { type EntityManager, LessThan } from 'typeorm';
+import { AuthTokenEntity, type TokenPurpose } from '../database/entities';
+import type { Actor } from '../database/scope';
+
+export type TokenOwner = Pick<Actor, 'orgId' | 'userId'>;
+
+export const TOKEN_LIFETIMES: Record<TokenPurpose, Duration> = {
+  access: { days: 14 },
+  invitation: { days: 7 },
+  password_reset: { hours: 1 },
+};
+
+export function hashToken(token: string): string {
+  return createHash('sha256').update(token).digest('hex');
+}
+
+/** Returns a new random token, of which only the hash is stored. */
+export async function issueToken(
+  manager: EntityManager,
+  { orgId, userId }: TokenOwner,
+  purpose: TokenPurpose,
+): Promise<string> {
+  const token = randomBytes(32).toString('hex');
+  const now = new Date();
+  await manager.delete(AuthTokenEntity, { userId, expiresAt: LessThan(now) });
+  await manager.insert(AuthTokenEntity, {
+    tokenHash: hashToken(token),
+    orgId,
+    userId,
+    purpose,
+    expiresAt: add(now, TOKEN_LIFETIMES[purpose]),
+  });
+  return token;
+}
+
+export function buildSetPasswordUrl(publicUrl: string, token: string): string {
+  return `${publicUrl}/set-password?token=${token}`;
+}
+
+export function readBearerToken(authorization: string | undefined): string | null {
+  return /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1] ?? null;
+}

@@ -1,0 +1,55 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import { ConsoleLogger } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
+import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
+import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import type { ServerOptions } from './config/server-options';
+import { Database } from './database/database';
+import { registerRequestLogging } from './logging';
+import { ServerModule } from './server.module';
+
+// Fits a full sync call in which every scan describes a new product.
+const JSON_BODY_LIMIT_BYTES = 8 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
+
+/** Migrates the database and builds the server. The caller starts it with `listen`. */
+export async function createServer(options: ServerOptions): Promise<NestFastifyApplication> {
+  const adapter = new FastifyAdapter({
+    ...(options.tls && { https: options.tls }),
+    trustProxy: toFastifyTrustProxy(options.trustProxy),
+    bodyLimit: JSON_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+  });
+  const database = await Database.open(options.databaseUrl);
+  const server = await NestFactory.create<NestFastifyApplication>(
+    ServerModule.register(options, database),
+    adapter,
+    {
+      logger: new ConsoleLogger({ json: true, logLevels: [options.logLevel] }),
+      abortOnError: false,
+    },
+  );
+  // The set-password page, our only HTML, sets its own content security policy.
+  await server.register(helmet, { contentSecurityPolicy: false });
+  await server.register(multipart);
+
+  const fastify = server.getHttpAdapter().getInstance();
+  registerRequestLogging(fastify);
+  fastify.addHook('onRequest', (request, reply, done) => {
+    // Fastify refuses an empty JSON body, but a call that takes nothing needs none.
+    if (!hasBody(request)) delete request.raw.headers['content-type'];
+    void reply.header('cache-control', 'no-store');
+    done();
+  });
+  return server;
+}
+
+function hasBody({ headers }: FastifyRequest): boolean {
+  return Number(headers['content-length']) > 0 || headers['transfer-encoding'] !== undefined;
+}
+
+/** `true` trusts only the direct peer: trusting every hop would let clients forge an address. */
+function toFastifyTrustProxy(setting: string | undefined): FastifyServerOptions['trustProxy'] {
+  return setting === 'true' ? (_address, hop) => hop === 0 : setting;
+}

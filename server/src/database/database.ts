@@ -1,0 +1,72 @@
+import type { OnApplicationShutdown } from '@nestjs/common';
+import type pg from 'pg';
+import { DataSource, type EntityManager } from 'typeorm';
+import { prepareConnection } from './connection';
+import * as entities from './entities';
+import { migrateDatabase } from './migrate';
+import { prepareStatement } from './prepared-statement';
+import type { Actor, Scope } from './scope';
+import { SnakeCaseNamingStrategy } from './snake-case-naming-strategy';
+
+const POOL_SIZE = 16;
+
+const applyScope = prepareStatement(`
+  SELECT set_config('app.org_id', $1, true), set_config('app.user_id', $2, true),
+    set_config('app.role', $3, true), set_config('app.login_email', $4, true),
+    set_config('app.token_hash', $5, true)`);
+
+/** The only route to the tables. The data source is private, so every query has a scope. */
+export class Database implements OnApplicationShutdown {
+  private constructor(
+    private readonly dataSource: DataSource,
+    readonly connectionConfig: pg.ClientConfig,
+  ) {}
+
+  /** Connects and runs pending migrations. */
+  static async open(databaseUrl: string): Promise<Database> {
+    const config = await prepareConnection(databaseUrl);
+    await migrateDatabase(config);
+    const dataSource = new DataSource({
+      type: 'postgres',
+      installExtensions: false,
+      entities: Object.values(entities),
+      namingStrategy: new SnakeCaseNamingStrategy(),
+      poolSize: POOL_SIZE,
+      // Idle connections stay open because they hold the prepared statements' plans.
+      extra: { ...config, idleTimeoutMillis: 0, keepAlive: true },
+    });
+    return new Database(await dataSource.initialize(), config);
+  }
+
+  /** Runs `work` in one transaction in which row-level security enforces `scope`. */
+  runTransaction<Result>(
+    scope: Scope,
+    work: (manager: EntityManager) => Promise<Result>,
+  ): Promise<Result> {
+    return this.dataSource.transaction(async (manager) => {
+      const values = [scope.orgId, scope.userId, scope.role, scope.loginEmail, scope.tokenHash];
+      await applyScope(
+        manager,
+        values.map((value) => value ?? ''),
+      );
+      return work(manager);
+    });
+  }
+
+  /** Resolves an access token in one round trip; the SQL function sets its own scope. */
+  async findActor(tokenHash: string): Promise<Actor | null> {
+    const [actor] = await this.dataSource.query<Actor[]>(
+      'SELECT user_id AS "userId", org_id AS "orgId", role FROM find_actor($1)',
+      [tokenHash],
+    );
+    return actor ?? null;
+  }
+
+  close(): Promise<void> {
+    return this.dataSource.destroy();
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.close();
+  }
+}

@@ -1,0 +1,6 @@
+import type { EntityManager } from 'typeorm';
+
+/** Waits for the advisory lock named `key`, and holds it until the transaction ends. */
+export async function acquireTransactionLock(manager: EntityManager, key: string): Promise<void> {
+  await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key]);
+}

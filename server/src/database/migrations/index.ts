@@ -1,0 +1,17 @@
+import { CreateAccounts1799370000001 } from './1799370000001-create-accounts';
+import { CreateLocations1799370000002 } from './1799370000002-create-locations';
+import { CreateProducts1799370000003 } from './1799370000003-create-products';
+import { CreateInventory1799370000004 } from './1799370000004-create-inventory';
+import { CreateCatalog1799370000005 } from './1799370000005-create-catalog';
+import { CreateSds1799370000006 } from './1799370000006-create-sds';
+import { CreateExports1799370000007 } from './1799370000007-create-exports';
+
+export const MIGRATIONS = [
+  CreateAccounts1799370000001,
+  CreateLocations1799370000002,
+  CreateProducts1799370000003,
+  CreateInventory1799370000004,
+  CreateCatalog1799370000005,
+  CreateSds1799370000006,
+  CreateExports1799370000007,
+];
