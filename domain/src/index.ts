@@ -15,5 +15,6 @@ export * from './api/sessions';
 export * from './labels';
 export * from './limits';
 export * from './matching';
+export * from './products';
 export * from './serial';
 export * from './text';
