@@ -14,7 +14,7 @@ export function LoadingState({ message }: { message?: string }): ReactElement {
     <View style={styles.loading}>
       <ActivityIndicator
         size="large"
-        aria-label={t('states.loading')}
+        accessibilityLabel={t('states.loading')}
         color={palette.primary.fill}
       />
       {message ? (

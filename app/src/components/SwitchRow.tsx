@@ -40,7 +40,7 @@ export function SwitchRow({
         </View>
       </Pressable>
       <Switch
-        aria-label={label}
+        accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
         thumbColor={LIGHT_PALETTE.surface}
