@@ -24,6 +24,7 @@ const matchBaseSchema = productDetailsSchema.extend({
 export const organizationMatchSchema = matchBaseSchema.extend({
   from: z.literal('organization'),
   productId: idSchema,
+  barcode: z.string().nullable(),
   approval: approvalSchema,
   rejectReason: z.string().nullable(),
   containerCount: z.int().describe('Active containers of the product in the organization'),

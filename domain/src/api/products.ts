@@ -32,6 +32,9 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
+export const productBarcodeSchema = z.object({ id: idSchema, barcode: z.string() });
+export type ProductBarcode = z.infer<typeof productBarcodeSchema>;
+
 export const productRejectionSchema = z.object({
   reason: z.string().trim().min(1).max(LIMITS.reasonLength),
 });
@@ -45,4 +48,8 @@ export type ProductQuery = z.infer<typeof productQuerySchema>;
 
 export const PRODUCT_ERRORS = {
   product_rejected: { status: 409, message: 'This product was rejected.' },
+  duplicate_product: {
+    status: 409,
+    message: 'Another product already has this name, manufacturer, size and part number.',
+  },
 } as const;

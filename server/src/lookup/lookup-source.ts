@@ -1,11 +1,6 @@
-export interface SourceProduct {
-  name: string;
-  size: string;
-  manufacturer: string;
-  partNumber: string | null;
-}
+import type { ProductDetails } from '@reagentry/domain';
 
 export interface LookupSource {
   /** Resolves to null for an unknown barcode, and rejects if the source failed. */
-  lookup(barcode: string): Promise<SourceProduct | null>;
+  lookup(barcode: string): Promise<ProductDetails | null>;
 }

@@ -33,7 +33,42 @@ export class ProductEntity {
   @Column('text')
   createdBy!: string;
 
-  /** Name, manufacturer and part number in lower case, for `LIKE`. */
+  /** Name, manufacturer, part number and size after `foldText`, for `LIKE`. */
   @Column('text')
   searchText!: string;
+
+  /** The name after `foldText`, for sorting and prefix search. */
+  @Column('text')
+  foldedName!: string;
+
+  @Column('text')
+  foldedManufacturer!: string;
+
+  /** The hash of `getProductIdentity`, unique within the organization. */
+  @Column('text')
+  identityHash!: string;
+
+  /** The hash of `getProductArticleKey`. */
+  @Column('text', { nullable: true })
+  articleHash!: string | null;
+}
+
+/** A code that finds a product. A product can have several codes, and a code several products. */
+@Entity('product_barcodes')
+export class ProductBarcodeEntity {
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
+  orgId!: string;
+
+  @Column('uuid')
+  productId!: string;
+
+  @Column('text')
+  barcode!: string;
+
+  /** The hash of `getProductKey(barcode)`. */
+  @Column('text')
+  keyHash!: string;
 }
