@@ -1,11 +1,10 @@
 import type { InMemoryApi } from '@reagentry/dev/stand-ins/app/inMemoryApi';
-import { noopCrashLogger } from '@reagentry/dev/stand-ins/app/noopCrashLogger';
 import type { User } from '@reagentry/domain';
 import { act, renderAsync, waitFor } from '@testing-library/react-native';
 import { createApp } from '../App';
 import type { AppDependencies } from '../src/config/appDependencies';
 import { navigationRef } from '../src/navigation/RootNavigator';
-import type { TokenStore } from '../src/services/tokenStore';
+import { createTestDependencies } from './testDependencies';
 
 interface RenderOptions extends Partial<AppDependencies> {
   api: InMemoryApi;
@@ -15,29 +14,9 @@ interface RenderOptions extends Partial<AppDependencies> {
   route?: [name: string, params?: object];
 }
 
-export function createMemoryTokenStore(initialValue: string | null = null): TokenStore {
-  let storedValue = initialValue;
-  return {
-    readValue: async () => storedValue,
-    writeValue: async (value) => {
-      storedValue = value;
-    },
-    deleteValue: async () => {
-      storedValue = null;
-    },
-  };
-}
-
 /** Renders the whole app against `api`, and returns the dependencies that it runs on. */
 export async function renderApp({ api, user, route, ...overrides }: RenderOptions) {
-  const dependencies: AppDependencies = {
-    apiClient: api,
-    tokenStore: createMemoryTokenStore(user && JSON.stringify(api.issueCredentials(user))),
-    crashLogger: noopCrashLogger,
-    PdfView: () => null,
-    openSettings: jest.fn(async () => undefined),
-    ...overrides,
-  };
+  const dependencies = { ...createTestDependencies(api, user), ...overrides };
   const App = createApp(dependencies);
   await renderAsync(<App />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));

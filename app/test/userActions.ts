@@ -1,8 +1,8 @@
 import { IN_MEMORY_PASSWORD } from '@reagentry/dev/stand-ins/app/inMemoryApi';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export async function submitSignIn(email: string, password = IN_MEMORY_PASSWORD) {

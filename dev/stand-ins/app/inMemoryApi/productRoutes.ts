@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   decodeLabel,
+  getProductIdentity,
   getProductKey,
   getProductKeys,
   lookupQuerySchema,
@@ -11,7 +12,6 @@ import {
   type ProductMatch,
   type User,
 } from '@reagentry/domain';
-import { getProductIdentity } from '@reagentry/domain/src/products';
 import barcodeMap from '../../server/barcodeMap.json';
 import { filterByQuery, requireAdmin, toPage, type Routes } from './routing';
 import { getRow, type Tables } from './tables';

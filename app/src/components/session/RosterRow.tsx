@@ -1,0 +1,75 @@
+import type { RosterEntry } from '@reagentry/domain';
+import type { TFunction } from 'i18next';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ApprovalBadge, AppText, Badge, IconButton, RowCard } from '..';
+import { SPACING } from '../../theme';
+import { formatRecentTime } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
+import { CATEGORY_APPEARANCES } from './categoryAppearances';
+
+type LocalEntry = RosterEntry & { isQueued: boolean };
+
+interface RosterRowProps {
+  entry: LocalEntry;
+  onOpen?: (entry: LocalEntry) => void;
+  onUndo?: (entry: LocalEntry) => void;
+}
+
+function describeLocation(t: TFunction<'session'>, entry: RosterEntry): string {
+  if (entry.category === 'not_seen') return t('entry.expectedAt', { location: entry.locationName });
+  return joinDetails([
+    entry.movedFromName && t('entry.movedFrom', { location: entry.movedFromName }),
+    entry.isElsewhere ? t('entry.nowAt', { location: entry.locationName }) : null,
+  ]);
+}
+
+export const RosterRow = memo(function RosterRow({
+  entry,
+  onOpen,
+  onUndo,
+}: RosterRowProps): ReactElement {
+  const { t } = useTranslation('session');
+  const { serial, category, scannedAt, scannedByName } = entry;
+  const details = joinDetails([
+    describeLocation(t, entry),
+    scannedByName,
+    scannedAt && formatRecentTime(scannedAt),
+  ]);
+
+  return (
+    <RowCard
+      title={joinDetails([entry.productName, entry.size]) || t('entry.unidentified')}
+      code={serial}
+      onPress={onOpen && (() => onOpen(entry))}
+      actions={
+        onUndo && (
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('undo.action', { serial })}
+            onPress={() => onUndo(entry)}
+          />
+        )
+      }
+    >
+      <AppText variant="detail" color="muted">
+        {details}
+      </AppText>
+      <View style={styles.badges}>
+        <Badge {...CATEGORY_APPEARANCES[category]} label={t(`filters.${category}`)} />
+        {entry.isQueued && (
+          <Badge tone="attention" icon="cloud-upload-outline" label={t('entry.queued')} />
+        )}
+        {entry.isDisposed && (
+          <Badge tone="danger" icon="trash-outline" label={t('entry.disposed')} />
+        )}
+        {entry.approval !== 'approved' && <ApprovalBadge approval={entry.approval} />}
+      </View>
+    </RowCard>
+  );
+});
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+});

@@ -1,0 +1,53 @@
+import type { Session, Tally } from '@reagentry/domain';
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText, Card, ProgressBar } from '..';
+import { SPACING } from '../../theme';
+import { formatRecentTime } from '../../utils/dates';
+import { SessionStatusBadge } from './SessionStatusBadge';
+
+interface SessionProgressCardProps {
+  session: Session;
+  /** Unlike `session.tally`, this includes the phone's queued scans. */
+  tally: Tally;
+}
+
+function describeStatusChange(t: TFunction<'session'>, session: Session): string {
+  if (session.status === 'completed' && session.completedAt) {
+    return t('completedAt', { time: formatRecentTime(session.completedAt) });
+  }
+  if (session.reopenedAt) return t('reopenedAt', { time: formatRecentTime(session.reopenedAt) });
+  return t('startedBy', { time: formatRecentTime(session.startedAt), name: session.startedByName });
+}
+
+export function SessionProgressCard({ session, tally }: SessionProgressCardProps): ReactElement {
+  const { t } = useTranslation('session');
+  const total = tally.counted + tally.notSeen;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <AppText variant="title">{t('progress', { counted: tally.counted, total })}</AppText>
+        <View>
+          <SessionStatusBadge status={session.status} />
+        </View>
+      </View>
+      <ProgressBar label={t('progressLabel')} value={tally.counted} max={total} />
+      <AppText variant="detail" color="muted">
+        {describeStatusChange(t, session)}
+      </AppText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+  },
+});

@@ -1,0 +1,46 @@
+import type { RosterEntry, Tally } from '@reagentry/domain';
+
+export const ROSTER_FILTERS = ['counted', 'found', 'moved_in', 'new', 'not_seen'] as const;
+export type RosterFilter = (typeof ROSTER_FILTERS)[number];
+
+const TALLY_FIELDS: Record<RosterFilter, keyof Tally> = {
+  counted: 'counted',
+  found: 'found',
+  moved_in: 'movedIn',
+  new: 'new',
+  not_seen: 'notSeen',
+};
+
+export function getFilterCount(tally: Tally, filter: RosterFilter): number {
+  return tally[TALLY_FIELDS[filter]];
+}
+
+// Compares code units: on Android, Hermes calls into Java for each `localeCompare`.
+function compareText(first: string, second: string): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
+}
+
+function compareByLatestScan(first: RosterEntry, second: RosterEntry): number {
+  return compareText(second.scannedAt ?? '', first.scannedAt ?? '');
+}
+
+function compareByShelfAndName(first: RosterEntry, second: RosterEntry): number {
+  return (
+    compareText(first.locationName, second.locationName) ||
+    compareText(first.productName.toLowerCase(), second.productName.toLowerCase()) ||
+    compareText(first.serial, second.serial)
+  );
+}
+
+/** Returns the entries that `filter` shows: the latest scan first, or unseen ones by shelf. */
+export function filterRoster<Entry extends RosterEntry>(
+  entries: readonly Entry[],
+  filter: RosterFilter,
+): Entry[] {
+  return entries
+    .filter(({ category }) =>
+      filter === 'counted' ? category !== 'not_seen' : category === filter,
+    )
+    .sort(filter === 'not_seen' ? compareByShelfAndName : compareByLatestScan);
+}
