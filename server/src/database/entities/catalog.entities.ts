@@ -1,5 +1,6 @@
 import { Column, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
+/** The hash columns hold the keys that `catalog/catalog-keys.ts` defines. */
 @Entity('catalog_entries')
 export class CatalogEntryEntity {
   @PrimaryGeneratedColumn('identity', { type: 'bigint' })
@@ -8,8 +9,20 @@ export class CatalogEntryEntity {
   @Column('uuid')
   orgId!: string;
 
+  @Column('uuid')
+  itemHash!: string;
+
+  @Column('uuid', { nullable: true })
+  barcodeHash!: string | null;
+
+  @Column('uuid', { nullable: true })
+  articleHash!: string | null;
+
+  @Column('uuid')
+  nameHash!: string;
+
   @Column('text', { nullable: true })
-  barcode!: string | null;
+  barcodeKey!: string | null;
 
   @Column('text')
   name!: string;

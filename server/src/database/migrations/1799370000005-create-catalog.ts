@@ -7,13 +7,21 @@ export class CreateCatalog1799370000005 implements MigrationInterface {
       CREATE TABLE catalog_entries (
         id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
         org_id uuid NOT NULL REFERENCES organizations,
-        barcode text,
+        item_hash uuid NOT NULL,
+        barcode_hash uuid,
+        article_hash uuid,
+        name_hash uuid NOT NULL,
+        barcode_key text,
         name text NOT NULL,
         size text NOT NULL,
         manufacturer text NOT NULL,
         part_number text,
         sds_url text
       );
+      CREATE INDEX ON catalog_entries (org_id);
+      CREATE UNIQUE INDEX ON catalog_entries (barcode_hash, org_id) WHERE barcode_hash IS NOT NULL;
+      CREATE INDEX ON catalog_entries (article_hash, org_id) WHERE article_hash IS NOT NULL;
+      CREATE INDEX ON catalog_entries (name_hash, org_id) WHERE sds_url IS NOT NULL;
       ${buildRowSecuritySql('catalog_entries', { select: ANY_ROLE, insert: IS_ADMIN, update: IS_ADMIN })}
     `);
   }
