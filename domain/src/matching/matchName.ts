@@ -1,5 +1,11 @@
 import { getIdentifyingWords } from './manufacturer';
-import { isPreparationName, isSameName, parseName, type ParsedName } from './productName';
+import {
+  isIdenticalName,
+  isPreparationName,
+  isSameName,
+  parseName,
+  type ParsedName,
+} from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
 /** Returns the names that denote the product of `sheet`. */
@@ -31,11 +37,16 @@ export function getProductNameVariants(product: MatchableProduct): ParsedName[] 
     });
 }
 
-/** Returns the name on `sheet` that denotes `product`. */
+/**
+ * Returns the name on `sheet` that denotes `product`, given that no part number matched. Where both
+ * have numbers, and so disagree on them, the names must also agree in grade and purity.
+ */
 export function findMatchingName(product: MatchableProduct, sheet: SheetFacts): string | undefined {
+  const hasOtherNumbers = /\d/.test(product.partNumber ?? '') && sheet.partNumbers.length > 0;
+  const isMatch = hasOtherNumbers ? isIdenticalName : isSameName;
   const variants = getProductNameVariants(product);
   return getSheetNames(sheet).find((name) => {
     const sheetName = parseName(name);
-    return variants.some((variant) => isSameName(variant, sheetName));
+    return variants.some((variant) => isMatch(variant, sheetName));
   });
 }

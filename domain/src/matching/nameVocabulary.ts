@@ -50,3 +50,7 @@ export const KIT_COMPONENT_MARKERS: [RegExp, RegExp][] = [
   ],
   [/\b(?:resin[ae]?|harz)\b/, /\b(?:hardener|harter|durcisseur|endurecedor)\b/],
 ];
+
+/** Substances usually sold diluted, for which "99%" is a concentration and not a purity. */
+export const USUALLY_DILUTED =
+  /nitri[cq]|salpetersa|hydrofluor|fluorh[iy]dr|flusssa|perch?lori|hydrazin|peroxi|amm?onia/;

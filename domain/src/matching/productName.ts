@@ -5,6 +5,7 @@ import {
   ORDERING_WORDS,
   SOLUTION_WORDS,
   SPELLING_VARIANTS,
+  USUALLY_DILUTED,
 } from './nameVocabulary';
 
 export interface ParsedName {
@@ -12,6 +13,7 @@ export interface ParsedName {
   tokens: string[];
   /** One entry for each of `OPTIONAL_DETAILS`, empty where the name does not state it. */
   details: string[];
+  grades: string[];
 }
 
 const GRADE_PATTERNS = GRADE_PHRASES.split(',')
@@ -26,21 +28,36 @@ const PACK_SIZE = /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?)| [gl]))\)?$/;
 const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
 const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
+const ABBREVIATION = /^(.+?) \(([A-Z]{2,6})\)/;
 const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|\(-\)/gu;
+
+/** Removes a parenthesized abbreviation of the words before it, as in "Tetrahydrofuran (THF)". */
+function stripAbbreviation(name: string): string {
+  return name.replace(ABBREVIATION, (match, words: string, letters: string) => {
+    const isRomanNumeral = /^[IVX]+$/.test(letters);
+    const subsequence = [...letters].map((letter) => `[^${letter}]*${letter}`).join('');
+    const isAbbreviation = new RegExp(`^(?=${letters[0]})${subsequence}`, 'i').test(words);
+    return isAbbreviation && !isRomanNumeral ? words : match;
+  });
+}
 
 export function parseName(name: string): ParsedName {
   let text = SPELLING_VARIANTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    foldText(name).replace(/\s+/g, ' ').trim(),
+    foldText(stripAbbreviation(name)).replace(/\s+/g, ' ').trim(),
   );
   const details: string[] = [];
   for (const pattern of OPTIONAL_DETAILS) {
     details.push(pattern.exec(text)?.[1]?.replace(',', '.').replace(' ', '') ?? '');
-    text = text.replace(pattern, ' ');
+    if (pattern !== PURITY || !USUALLY_DILUTED.test(text)) text = text.replace(pattern, ' ');
   }
   if (CONCENTRATION.test(text)) text = text.replace(SOLUTION_WORDS, ' ');
   const tokens = foldUmlautDigraphs(text.replace(GRADE, ' ')).match(TOKEN) ?? [];
-  return { tokens: tokens.map((token) => token.replace(/,/g, '.')), details };
+  return {
+    tokens: tokens.map((token) => token.replace(/,/g, '.')),
+    details,
+    grades: text.match(GRADE) ?? [],
+  };
 }
 
 function isNumber(token: string | undefined): boolean {
@@ -70,13 +87,18 @@ export function isSameName(first: ParsedName, second: ParsedName): boolean {
   );
 }
 
-/** Tests whether most words of the shorter name are in the other. Never a match by itself. */
+/** Tests for the same name, with the same grades and details. */
+export function isIdenticalName(first: ParsedName, second: ParsedName): boolean {
+  const getQualifiers = ({ details, grades }: ParsedName): string => [...details, ...grades].join();
+  return isSameName(first, second) && getQualifiers(first) === getQualifiers(second);
+}
+
+/** Tests whether one name contains every token of the other. Never a match by itself. */
 export function areNamesRelated(first: string, second: string): boolean {
-  const getWords = (name: string): Set<string> =>
-    new Set(parseName(name).tokens.filter((token) => token.length > 2));
-  const [firstWords, secondWords] = [getWords(first), getWords(second)];
-  const sharedCount = [...firstWords].filter((word) => secondWords.has(word)).length;
-  return sharedCount > Math.min(firstWords.size, secondWords.size) / 2;
+  const [shorter = [], longer = []] = [first, second]
+    .map((name) => parseName(name).tokens)
+    .sort((firstTokens, secondTokens) => firstTokens.length - secondTokens.length);
+  return shorter.length > 0 && shorter.every((token) => longer.includes(token));
 }
 
 function findKitComponent(name: string, markers: RegExp[]): RegExp | undefined {

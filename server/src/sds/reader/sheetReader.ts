@@ -25,6 +25,7 @@ export class SheetReader implements OnModuleDestroy {
   private readonly options: SheetReaderOptions;
   private readonly limitConcurrency: LimitFunction;
   private processes: ReaderProcess[] = [];
+  private isClosed = false;
 
   constructor(options: Partial<SheetReaderOptions> = {}) {
     this.options = { ...DEFAULT_OPTIONS, ...options };
@@ -38,10 +39,12 @@ export class SheetReader implements OnModuleDestroy {
   }
 
   onModuleDestroy(): void {
+    this.isClosed = true;
     for (const readerProcess of this.processes) readerProcess.stop();
   }
 
   private acquireProcess(): ReaderProcess {
+    if (this.isClosed) throw new Error('SheetReader is closed');
     this.processes = this.processes.filter(({ state }) => state !== 'stopped');
     const idleProcess = this.processes.find(({ state }) => state === 'idle');
     if (idleProcess) return idleProcess;

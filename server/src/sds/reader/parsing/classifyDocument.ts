@@ -1,6 +1,8 @@
 import { joinCells, type TextLine } from '../sheetText';
 import { GUIDE_PHRASES, LOOK_ALIKE_TITLES, SDS_TITLES } from '../vocabulary/documentKinds';
 import { compactText, compilePrefixPattern, compileSearchPattern } from '../vocabulary/phrases';
+import { isCompanyName, isContactDetail } from './companies';
+import { stripLabel } from './labels';
 import { parseHeading, type Heading, type Outline } from './sections';
 
 export interface DocumentEvidence {
@@ -14,21 +16,20 @@ const TITLE_LINE_COUNT = 12;
 const MAX_TITLE_LETTERS = 70;
 const MAX_GUIDE_PHRASE_COUNT = 3;
 const MIN_LETTERS_PER_PAGE = 10;
-const MIN_WORD_SHARE = 0.2;
+const MIN_GARBLED_LENGTH = 1000;
 
 /** How many of the sixteen topics a document must cover, by the strength of the other evidence. */
-const MIN_TOPIC_COUNTS = { titledAndIdentified: 3, titled: 6, numbered: 8, untitled: 12 };
+const MIN_TOPIC_COUNTS = { titledAndNumbered: 3, titled: 6, numbered: 8, untitled: 12 };
 
 const SDS_TITLE = compilePrefixPattern(SDS_TITLES);
 const LOOK_ALIKE_TITLE = compileSearchPattern(LOOK_ALIKE_TITLES);
 const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
 
-/** Scans yield no text, and fonts without a character map yield symbols that form no words. */
-export function hasReadableText(text: string, pageCount: number): boolean {
-  const letterCount = (text.match(/\p{L}{3,}/gu) ?? []).join('').length;
-  return (
-    letterCount >= MIN_LETTERS_PER_PAGE * pageCount && letterCount > MIN_WORD_SHARE * text.length
-  );
+/** Scans yield no text, and fonts without a character map yield text in no language. */
+export function hasReadableText(text: string, pageCount: number, language: string | null): boolean {
+  const letterCount = text.replace(/\P{L}/gu, '').length;
+  const isGarbled = language === null && text.length >= MIN_GARBLED_LENGTH;
+  return letterCount >= MIN_LETTERS_PER_PAGE * pageCount && !isGarbled;
 }
 
 /** Classifies the first title above the first numbered section. */
@@ -50,6 +51,13 @@ function countTopics(headings: Heading[]): number {
   return new Set(headings.map(({ topic }) => topic)).size;
 }
 
+/** Tests for a company or its address inside section 1, which a poster about sheets lacks. */
+function hasSupplierContact(identification: TextLine[]): boolean {
+  const headingIndex = identification.findIndex((line) => parseHeading(line));
+  const sectionCells = headingIndex === -1 ? [] : identification.slice(headingIndex).flat();
+  return sectionCells.some(({ text }) => isContactDetail(text) || isCompanyName(stripLabel(text)));
+}
+
 /** Decides by structure. Some sheets have no title, and some other documents use it. */
 export function isSafetyDataSheet(evidence: DocumentEvidence): boolean {
   const { text, outline, hasLabelledProduct, hasManufacturer } = evidence;
@@ -58,15 +66,19 @@ export function isSafetyDataSheet(evidence: DocumentEvidence): boolean {
   if (title === 'lookAlike' || guidePhraseCount > MAX_GUIDE_PHRASE_COUNT) return false;
 
   const topicCount = countTopics(outline.headings);
-  if (title === 'sds') {
-    if (hasLabelledProduct && hasManufacturer) {
-      return topicCount >= MIN_TOPIC_COUNTS.titledAndIdentified;
-    }
-    return (hasLabelledProduct || hasManufacturer) && topicCount >= MIN_TOPIC_COUNTS.titled;
-  }
   const numberedTopicCount = countTopics(outline.headings.filter(({ isNumbered }) => isNumbered));
+  if (title === null) {
+    return (
+      hasLabelledProduct &&
+      (numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled)
+    );
+  }
+  if (topicCount >= MIN_TOPIC_COUNTS.titled) {
+    return hasLabelledProduct || hasSupplierContact(outline.identification);
+  }
   return (
     hasLabelledProduct &&
-    (numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled)
+    hasManufacturer &&
+    numberedTopicCount >= MIN_TOPIC_COUNTS.titledAndNumbered
   );
 }

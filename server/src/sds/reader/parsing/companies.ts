@@ -1,7 +1,7 @@
 import { findKnownManufacturer, type SheetFacts } from '@reagentry/domain';
 import { findCellInColumn, joinCells, type TextLine } from '../sheetText';
 import { isEmptyValue, selectFields, type Field } from './fields';
-import { startsWithLabel } from './labels';
+import { startsWithLabel, stripLabel } from './labels';
 import { parseHeading } from './sections';
 
 export type Companies = Pick<SheetFacts, 'manufacturer' | 'brand' | 'otherManufacturers'>;
@@ -59,7 +59,7 @@ function findEvidentCompanies(lines: TextLine[]): string[] {
   return lines
     .filter((line) => !parseHeading(line))
     .flat()
-    .flatMap(({ text }) => parseCompany(text.replace(/^[^:]*:\s*/, '')) ?? [])
+    .flatMap(({ text }) => parseCompany(stripLabel(text)) ?? [])
     .filter((name) => isCompanyName(name) || findKnownManufacturer(name));
 }
 

@@ -1,7 +1,7 @@
 import { findCellInColumn, type TextCell, type TextLine } from '../sheetText';
 import { EMPTY_VALUES, type FieldKind } from '../vocabulary/fieldLabels';
 import { compactText, parsePhrases } from '../vocabulary/phrases';
-import { parseLabel, startsWithLabel } from './labels';
+import { parseLabel, splitAtLabels, startsWithLabel } from './labels';
 import { parseHeading } from './sections';
 
 export interface Field {
@@ -14,10 +14,12 @@ export interface Field {
 /** In points. Cells whose starts differ by less are in one column. */
 export const ALIGNMENT_TOLERANCE = 12;
 const MAX_VALUE_INDENT = 220;
+const PLACEHOLDER = /^[[<][^\]>]*[\]>]$/;
 
 const emptyValues = new Set(parsePhrases(EMPTY_VALUES));
 
 export function isEmptyValue(text: string): boolean {
+  if (PLACEHOLDER.test(text)) return true;
   return !/\d/.test(text) && (!/\p{L}/u.test(text) || emptyValues.has(compactText(text)));
 }
 
@@ -65,8 +67,9 @@ function readField(line: TextLine, label: TextCell, linesBelow: TextLine[]): Fie
   return { kind, label, rows: rows.filter((row) => row.length > 0) };
 }
 
-/** Returns the labelled fields of `lines`, in reading order. */
-export function findFields(lines: TextLine[]): Field[] {
+/** Returns the labelled fields of `section`, in reading order. */
+export function findFields(section: TextLine[]): Field[] {
+  const lines = section.map((line) => line.flatMap(splitAtLabels));
   return lines.flatMap((line, lineIndex) =>
     parseHeading(line)?.isNumbered
       ? []

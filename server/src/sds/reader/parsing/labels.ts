@@ -1,3 +1,4 @@
+import type { TextCell } from '../sheetText';
 import { FIELD_LABELS, OTHER_LABELS, type FieldKind } from '../vocabulary/fieldLabels';
 import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
 
@@ -18,11 +19,22 @@ const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d]*)\s*(?=:|$)/;
 const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
+const otherLabels = new Set(parsePhrases(OTHER_LABELS));
 const kindsByLabel = new Map(
   Object.entries(FIELD_LABELS).flatMap(([kind, phrases]) =>
     parsePhrases(phrases).map((phrase) => [phrase, kind as FieldKind] as const),
   ),
 );
+
+/** A part number's label may have one more word in front, as in "Northfield Catalog No.". */
+function findKind(labelText: string): FieldKind | undefined {
+  const kind = kindsByLabel.get(compactText(labelText));
+  const [, ...otherWords] = labelText.split(' ');
+  if (kind || otherWords.length < 2) return kind;
+  return kindsByLabel.get(compactText(otherWords.join(''))) === 'partNumber'
+    ? 'partNumber'
+    : undefined;
+}
 
 /** Returns the longest known label that `cellText` starts with. */
 export function parseLabel(cellText: string): Label | null {
@@ -31,7 +43,7 @@ export function parseLabel(cellText: string): Label | null {
   for (const wordEnd of [...labelText.matchAll(WORD_END)].reverse()) {
     const endIndex = wordEnd.index + wordEnd[0].length;
     const phrase = compactText(text.slice(0, endIndex));
-    const kind = kindsByLabel.get(phrase);
+    const kind = findKind(text.slice(0, endIndex));
     if (!kind) continue;
 
     const remainder = text.slice(endIndex).replace(LABEL_QUALIFIER, '');
@@ -53,4 +65,26 @@ export function startsWithLabel(cellText: string): boolean {
     OTHER_LABEL.test(compactText(cellText)) ||
     parseLabel(cellText) !== null
   );
+}
+
+/** Splits a cell that holds several fields, as in "Product name: Primer Product code: 100". */
+export function splitAtLabels(cell: TextCell): TextCell[] {
+  const { text, x, endX } = cell;
+  const nextLabel = [...text.matchAll(/ (?=(\p{Lu}[^:]{2,40}):)/gu)].find(
+    ({ index, 1: labelText = '' }) => {
+      const phrase = compactText(labelText);
+      return index > text.indexOf(':') && (kindsByLabel.has(phrase) || otherLabels.has(phrase));
+    },
+  );
+  if (!nextLabel) return [cell];
+  const splitX = x + ((endX - x) * nextLabel.index) / text.length;
+  return [
+    { text: text.slice(0, nextLabel.index), x, endX: splitX },
+    ...splitAtLabels({ text: text.slice(nextLabel.index + 1), x: splitX, endX }),
+  ];
+}
+
+/** Returns the text after the first colon of `cellText`, or all of it. */
+export function stripLabel(cellText: string): string {
+  return cellText.replace(/^[^:]*:\s*/, '');
 }

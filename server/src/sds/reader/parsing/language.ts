@@ -11,8 +11,12 @@ const languagesByWord = new Map(
 
 /** Returns the ISO 639-1 code of the language whose common words are most frequent in `text`. */
 export function detectLanguage(text: string): string | null {
+  const words = foldText(text.slice(0, SAMPLE_LENGTH)).split(/[^a-z]+/);
+  // Words of one or two letters also occur by chance in garbled text.
+  if (!words.some((word) => word.length > 2 && languagesByWord.has(word))) return null;
+
   const wordCounts = new Map<string, number>();
-  for (const word of foldText(text.slice(0, SAMPLE_LENGTH)).split(/[^a-z]+/)) {
+  for (const word of words) {
     const language = languagesByWord.get(word);
     if (language) wordCounts.set(language, (wordCounts.get(language) ?? 0) + 1);
   }

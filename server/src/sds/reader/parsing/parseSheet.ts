@@ -35,7 +35,8 @@ function createEmptyFacts(pageCount: number): SheetFacts {
 export function parseSheet(pages: TextPage[]): SheetFacts {
   const text = pages.flat().map(joinCells).join('\n');
   const emptyFacts = createEmptyFacts(pages.length);
-  if (!hasReadableText(text, pages.length)) return emptyFacts;
+  const language = detectLanguage(text);
+  if (!hasReadableText(text, pages.length, language)) return emptyFacts;
 
   const outline = buildOutline(pages);
   const { identification } = outline;
@@ -51,7 +52,6 @@ export function parseSheet(pages: TextPage[]): SheetFacts {
     hasManufacturer: companies.manufacturer !== null,
   });
 
-  const language = detectLanguage(text);
   const dates = findSheetDates(pages);
   const textFingerprint = computeFingerprint(pages, dates);
   const documentFacts = { ...emptyFacts, isSds, language, textFingerprint };

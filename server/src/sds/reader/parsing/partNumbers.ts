@@ -6,6 +6,9 @@ const LIST_SEPARATOR = /[,;|•()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4
 const QUANTITY =
   /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
 const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
+/** A CAS, EC, UN, food additive or refrigerant number, or a molecular formula. */
+const CHEMICAL_IDENTIFIER =
+  /(?:^|\s)(?:\d+-\d{2}-\d|\d{3}-\d{3}-\d|UN ?\d{4}|[ER][ -]?\d{3}[a-z]?|(?:[A-Z][a-z]?\d{0,2}){2,12})(?:$|[,;])/;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
 const LETTER_CODE = /^[A-Z]{1,4}(?:-[A-Za-z]{1,4})?$/;
 const DATE = /^\d{1,2}([./])\d{1,2}\1\d{2,4}$/;
@@ -58,8 +61,7 @@ export function findPartNumbers(
   const numericFields = selectFields(fields, ['identifier', 'material', 'synonyms']).filter(
     ({ rows }) => {
       const text = rows[0]?.[0]?.text ?? '';
-      // Three digits in a row tell a number from a formula such as C2H2.
-      return text !== productName && isNumberList(text) && /\d{3}|\d-|-\d/.test(text);
+      return text !== productName && isNumberList(text) && !CHEMICAL_IDENTIFIER.test(text);
     },
   );
   const labelledNumbers = [...selectFields(fields, ['partNumber']), ...numericFields].flatMap(

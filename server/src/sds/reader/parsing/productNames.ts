@@ -18,6 +18,8 @@ const FULL_ROW_LENGTH = 70;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 const HEADER_BOILERPLATE =
   /^(?:according|in accordance|conform|complies|prepared|per |gemäß|selon|según|de acuerdo|page|seite|página|copyright|©)/i;
+/** A short row that cannot start anything: a concentration, a component or a lower-case word. */
+const NAME_ENDING = /^(?:\(?[\d.,]+ ?(?:%|[MN]\b).{0,20}|\(?Part [AB]\)?|\p{Ll}+)$/u;
 const ALIAS_SEPARATOR = /;| (?:also )?known as /i;
 // Never a comma: "Acetic acid, sodium salt" is one name.
 const SYNONYM_SEPARATOR = /[;*•|]| \/ /;
@@ -38,7 +40,8 @@ function readName({ label, rows }: Field): string {
     const text = readRow(row);
     const isUnderValue = rowX > label.x + ALIGNMENT_TOLERANCE && rowX < (firstRow[0]?.endX ?? 0);
     const isUnfinished = name.length > FULL_ROW_LENGTH || /[,-]$|\([^)]*$/.test(name);
-    if (!(isUnderValue || isUnfinished) || text === name || isCompanyName(text)) break;
+    const isContinuation = isUnderValue || isUnfinished || NAME_ENDING.test(text);
+    if (!isContinuation || text === name || isCompanyName(text)) break;
     name += /\S-$/.test(name) ? text : ` ${text}`;
   }
   return name;

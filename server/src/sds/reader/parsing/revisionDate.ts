@@ -61,8 +61,13 @@ export function findRevisionDate(
   );
   const regionalOrder = getRegionalOrder(outline, language);
   const resolveRole = (role: DateRole): string | null => {
-    const date = dates.find((candidate) => candidate.role === role);
-    return date ? resolveDate(date, dates, regionalOrder) : null;
+    const candidates = dates.filter((date) => date.role === role);
+    const headerDate = candidates.find(({ line }) => outline.identification.includes(line));
+    // Elsewhere the dates may form a revision history, in either order.
+    const readings = (headerDate ? [headerDate] : candidates).flatMap(
+      (date) => resolveDate(date, dates, regionalOrder) ?? [],
+    );
+    return readings.sort().at(-1) ?? null;
   };
 
   const revisionDate = resolveRole('revision');

@@ -1,0 +1,206 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
+import { matchSheet } from './matchSheet';
+
+const buildProduct = (fields) => ({
+  manufacturer: 'Northfield',
+  name: 'Unrelated',
+  partNumber: null,
+  ...fields,
+});
+const buildSheet = (fields) => ({
+  isSds: true,
+  manufacturer: 'Northfield Inc.',
+  productName: 'Boric acid',
+  partNumbers: [],
+  brand: null,
+  otherManufacturers: [],
+  otherNames: [],
+  synonyms: [],
+  documentNumbers: [],
+  ...fields,
+});
+const getMatchKind = (product, sheet) =>
+  matchSheet(buildProduct(product), buildSheet(sheet))?.matchedBy ?? null;
+
+describe('matching by part number', () => {
+  it('reports the printed maker and number', () => {
+    const product = buildProduct({ partNumber: 'b 1040' });
+    expect(matchSheet(product, buildSheet({ partNumbers: ['B-1039', 'B-1040'] }))).toEqual({
+      matchedBy: 'partNumber',
+      manufacturer: 'Northfield Inc.',
+      value: 'B-1040',
+    });
+  });
+
+  it.each([
+    ['Merck', 'B0394-500G', 'Sigma-Aldrich', 'B0394', 'partNumber'],
+    ['Merck', '1.00165.1000', 'Merck KGaA', '100165', 'partNumber'],
+    ['Fisher', 'AC180570010', 'Acros Organics', '180570000', 'partNumber'],
+    ['Roth', '6943.2', 'Carl Roth GmbH + Co. KG', '6943', 'partNumber'],
+    ['Sigma', 'B039', 'Sigma-Aldrich', 'B0394', null],
+    ['Sigma', '100165-5G', 'Merck KGaA', '100165', null],
+    ['Merck', '1.00165.1000', 'Sigma-Aldrich', '100165', null],
+    ['Fisher', 'A108-96', 'Alfa Aesar', 'A10896', null],
+    ['Pierce', '28341', 'Alfa Aesar', '28341', null],
+    ['Northfield', '4410-2', 'Northfield', '4410-1', null],
+    ['Talwerk', 'B0394', 'Northfield', 'B0394', null],
+  ])(
+    'judges %s %s against %s %s as %s',
+    (manufacturer, partNumber, sheetMaker, printed, expected) => {
+      const sheet = { manufacturer: sheetMaker, partNumbers: [printed] };
+      expect(getMatchKind({ manufacturer, partNumber }, sheet)).toBe(expected);
+    },
+  );
+
+  describe.each([
+    ['an unknown suffix', '4410-2', { partNumbers: ['4410'] }],
+    ['a lost leading zero', '5089', { partNumbers: ['05089'] }],
+    ['a document number', '001013', { documentNumbers: ['001013'] }],
+  ])('with %s', (_, partNumber, sheet) => {
+    it('matches if the names are related', () => {
+      expect(getMatchKind({ partNumber, name: 'Boric acid powder' }, sheet)).toBe('partNumber');
+    });
+
+    it('does not match otherwise', () => {
+      expect(getMatchKind({ partNumber, name: 'Nitric acid' }, sheet)).toBeNull();
+    });
+  });
+
+  it('refuses an unknown suffix whose product has another concentration', () => {
+    const sheet = { productName: 'Nitric acid 1%', partNumbers: ['4410'] };
+    expect(getMatchKind({ partNumber: '4410-10', name: 'Nitric acid 10%' }, sheet)).toBeNull();
+  });
+
+  it('refuses the other component of a kit that has one number', () => {
+    const sheet = { productName: 'EPOXY PTB', partNumbers: ['8320'] };
+    expect(getMatchKind({ name: 'Epoxy, Part A', partNumber: '8320' }, sheet)).toBeNull();
+  });
+});
+
+describe('matching by name', () => {
+  it.each([
+    ['calcium phosphate, dibasic', 'Calcium Phosphate Dibasic'],
+    ['Aluminium sulphate', 'Aluminum sulfate'],
+    ['Acetone', 'Acétone (Certified ACS), ≥99.5%'],
+    ['Methanol 2.5 L', 'Methanol for HPLC'],
+    ['10% nitric acid solution', 'Nitric Acid, 10 % v/v'],
+    ['Thread locker 77', 'NORTHFIELD® Threadlocker 77'],
+    ['Northfield Zinc Primer', 'Zinc Primer'],
+    ['Salzsaeure 0,5 M', 'Salzsäure 0.5M'],
+    ['Dimethyl sulfoxide', 'Dimethyl sulfoxide (DMSO)'],
+  ])('matches %s with %s', (name, productName) => {
+    expect(getMatchKind({ name }, { productName })).toBe('name');
+  });
+
+  it.each([
+    ['Potassium nitrite', 'Potassium nitrate'],
+    ['Potassium', 'Potassium nitrate'],
+    ['Nitric acid 1%', 'Nitric acid 10%'],
+    ['Nitric acid 1.0%', 'Nitric acid 10%'],
+    ['Nitric acid', 'Nitric acid solution'],
+    ['Nitric acid', 'Nitric acid 99%'],
+    ['Ethanol 96%', 'Ethanol 99.8%'],
+    ['Calcium phosphate monobasic', 'Calcium phosphate dibasic'],
+    ['Epoxy Part A', 'Epoxy Part B'],
+    ['Epoxy', 'Epoxy (Part B)'],
+    ['Iron(II) chloride', 'Iron(III) chloride'],
+    ['Chloride of iron', 'Chloride of iron (III)'],
+    ['2-Methyl-1-butanol', '1-Methyl-2-butanol'],
+    ['(R)-Limonene', '(S)-Limonene'],
+    ['(+)-Carvone', '(-)-Carvone'],
+    ['Water in methanol', 'Methanol in water'],
+    ['Contact Cleaner', 'Contact Cleaner (Aerosol)'],
+    ['Contact Cleaner', 'Contact Cleaner (BULK)'],
+    ['ACS', 'HPLC'],
+  ])('tells %s from %s', (name, productName) => {
+    expect(getMatchKind({ name }, { productName })).toBeNull();
+  });
+
+  it('falls back to the name when the part number is not on the sheet', () => {
+    const product = { name: 'Boric acid', partNumber: 'B2000' };
+    expect(getMatchKind(product, { partNumbers: ['B1040'] })).toBe('name');
+  });
+
+  it('does not fall back to another grade that has its own number', () => {
+    const sheet = { productName: 'Boric acid, USP', partNumbers: ['B1040'] };
+    expect(getMatchKind({ name: 'Boric acid', partNumber: 'B2000' }, sheet)).toBeNull();
+  });
+
+  it('does not fall back to another article of the same product line', () => {
+    const product = { name: 'Boric acid', partNumber: '128-XL' };
+    expect(getMatchKind(product, { partNumbers: ['12-XL'] })).toBeNull();
+  });
+
+  it('finds a part number that the sheet prints as the name', () => {
+    expect(getMatchKind({ partNumber: '243' }, { productName: 'NORTHFIELD 243' })).toBe('name');
+  });
+
+  it('matches a synonym of a substance', () => {
+    const sheet = { productName: '2-Propanol', synonyms: ['Isopropanol'] };
+    expect(getMatchKind({ name: 'Isopropanol' }, sheet)).toBe('name');
+  });
+
+  it('ignores the synonyms of a dilution', () => {
+    const sheet = { productName: '2-Propanol 70%', synonyms: ['Isopropanol'] };
+    expect(getMatchKind({ name: 'Isopropanol' }, sheet)).toBeNull();
+  });
+
+  it('never matches two different concentrations', () => {
+    const percentages = fc.integer({ min: 1, max: 1000 }).map((tenths) => tenths / 10);
+    fc.assert(
+      fc.property(fc.uniqueArray(percentages, { minLength: 2 }), ([first, second]) => {
+        const sheet = { productName: `Ethanol, ${second} %` };
+        expect(getMatchKind({ name: `Ethanol ${first}%` }, sheet)).toBeNull();
+      }),
+      { seed: 1 },
+    );
+  });
+});
+
+describe('matching the manufacturer', () => {
+  it.each([
+    ['a Brand field', { brand: 'Brightline' }, 'name'],
+    ['a web domain', { otherManufacturers: ['brightline.com'] }, 'name'],
+    ['the start of the product name', { productName: 'Brightline Boric acid' }, 'name'],
+    ['nothing', {}, null],
+  ])('judges a brand that is printed in %s', (_, sheet, expected) => {
+    expect(getMatchKind({ manufacturer: 'Brightline', name: 'Boric acid' }, sheet)).toBe(expected);
+  });
+});
+
+it.each([false, null])('never matches a document whose isSds is %s', (isSds) => {
+  expect(getMatchKind({ name: 'Boric acid' }, { isSds })).toBeNull();
+});
+
+it('finds every matching sheet through the index keys', () => {
+  const makers = fc.constantFrom('Sigma', 'Merck', 'Acros', 'Fisher', 'Northfield');
+  const names = fc.constantFrom('Boric acid', 'Acid, boric', 'Northfield Boric acid', 'Sigma 4410');
+  const numbers = fc.constantFrom(
+    '100165',
+    '1.00165.1000',
+    '100165-5G',
+    'AC180570010',
+    '18057',
+    '04410',
+    '4410-2',
+    '4410',
+  );
+  const products = fc.record({ manufacturer: makers, name: names, partNumber: fc.option(numbers) });
+  const sheets = fc
+    .record({
+      manufacturer: makers,
+      productName: names,
+      partNumbers: fc.array(numbers, { maxLength: 2 }),
+    })
+    .map(buildSheet);
+  fc.assert(
+    fc.property(products, sheets, (product, sheet) => {
+      fc.pre(matchSheet(product, sheet) !== null);
+      const indexKeys = getSheetIndexKeys(sheet);
+      expect(getProductLookupKeys(product).some((key) => indexKeys.includes(key))).toBe(true);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});

@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+import { buildSheetText, IDENTIFICATION, LATER_SECTIONS, toPage } from '../test/sampleText';
+import { parseSheet } from './parseSheet';
+
+const classifyText = (text) => parseSheet([toPage(text)]).isSds;
+
+const SHARED_SECTIONS = 'Composition\nPhysical properties\nHandling and storage\nFirst aid';
+
+describe('document classification', () => {
+  it.each([
+    ['a complete sheet', buildSheetText()],
+    ['a sheet without a title', IDENTIFICATION + LATER_SECTIONS],
+    ['letter-spaced headings', IDENTIFICATION + LATER_SECTIONS.replace(/[a-z](?=[a-z])/gi, '$& ')],
+  ])('accepts %s', (_, text) => {
+    expect(classifyText(text)).toBe(true);
+  });
+
+  it.each([
+    ['a technical data sheet', `Technical Data Sheet${IDENTIFICATION}\n${SHARED_SECTIONS}`],
+    [
+      'a leaflet that cites the SDS',
+      `See the Safety Data Sheet${IDENTIFICATION}\n${SHARED_SECTIONS}`,
+    ],
+    [
+      'a leaflet that offers the SDS',
+      `Safety data sheet available on request${IDENTIFICATION}\n${SHARED_SECTIONS}`,
+    ],
+    [
+      'a procedure with the same sections',
+      `Standard Operating Procedure${IDENTIFICATION}${LATER_SECTIONS}`,
+    ],
+    ['a letter with the title', `Safety Data Sheet${IDENTIFICATION}\nThis article needs none.`],
+    ['a list of the sections', `Safety Data Sheets${LATER_SECTIONS}`],
+    ['a poster by a company', `Safety Data Sheets\nNorthfield Inc.${LATER_SECTIONS}`],
+    ['a blank form', buildSheetText({ identification: 'Product name: ____\n    Company: ____' })],
+    ['a template', buildSheetText({ identification: 'Product name: [Name]\n    Company: <Name>' })],
+    ['a guide', buildSheetText().replace(/^ +\d+\..*/gm, '$&\nThis section describes it.')],
+    ['a short note', 'Minutes of the safety meeting'],
+  ])('refuses %s', (_, text) => {
+    expect(classifyText(text)).toBe(false);
+  });
+
+  it.each([
+    ['no text', ''],
+    ['only a page number', 'Page 1 of 1'],
+    ['symbols from an unmapped font', '!"#$ %&\'( )*+,- ./012 345 6789: ;<=>?@ABC '.repeat(40)],
+  ])('is undecided for %s', (_, text) => {
+    expect(classifyText(text)).toBeNull();
+  });
+});

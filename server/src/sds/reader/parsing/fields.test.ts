@@ -1,0 +1,101 @@
+import { describe, expect, it } from 'vitest';
+import { buildSheetText, IDENTIFICATION, toPage } from '../test/sampleText';
+import { parseSheet } from './parseSheet';
+
+const joinLines = (lines) => lines.join('\n    ');
+const parseParts = (parts) => parseSheet([toPage(buildSheetText(parts))]);
+const parseIdentification = (lines) => parseParts({ identification: joinLines(lines) });
+
+describe('product name', () => {
+  it.each([
+    ['beside its label', ['Trade name      :   Zinc Primer']],
+    ['after a dotted leader', ['PRODUCT NAME......: Zinc Primer']],
+    ['after a label without a colon', ['Product name Zinc Primer']],
+    ['after a letter-spaced label', ['P ro duc t N a me:  Zinc Primer']],
+    ['under a subheading', ['1.1. Product identifier', 'Zinc Primer', 'For steel only']],
+    ['on two rows', ['Product name     Zinc', '                 Primer', 'Color     Gray']],
+    ['beside another field', ['Product name:   Zinc Primer     Region:   Canada']],
+    ['before another field in its cell', ['Product name: Zinc Primer Product code: ZP-100']],
+    ['after a numeric identifier', ['Product identifier: 771234', 'Name: Zinc Primer']],
+    ['after a similar label', ['Product form: Paste', 'Product: Zinc Primer']],
+    ['without a label', ['Zinc Primer']],
+  ])('is read %s', (_, lines) => {
+    const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
+    expect(facts.productName).toBe('Zinc Primer');
+  });
+
+  it('keeps a wrapped concentration that is not indented', () => {
+    const facts = parseIdentification(['Product name: Nitric acid', '10% v/v', IDENTIFICATION]);
+    expect(facts.productName).toBe('Nitric acid 10% v/v');
+  });
+
+  it('does not split a synonym at its comma', () => {
+    const facts = parseIdentification(['Synonyms: Acetic acid, zinc salt; E650', IDENTIFICATION]);
+    expect(facts.synonyms).toEqual(['Acetic acid, zinc salt', 'E650']);
+  });
+});
+
+describe('part numbers', () => {
+  it.each([
+    [
+      ['Cat No. :     B12-1; B12-4;', '              B12-500'],
+      ['B12-1', 'B12-4', 'B12-500'],
+    ],
+    [
+      ['Product Identification Numbers', '70-0001-5     70-0002-3'],
+      ['70-0001-5', '70-0002-3'],
+    ],
+    [['Product code   No. 05089 (Item# 1003708)'], ['05089', '1003708']],
+    [['Part Number(s): 12-XL, 8-XL & XL-TS'], ['12-XL', '8-XL', 'XL-TS']],
+    [['Item #: 4410 (500 mL), 4411 (2.5 L)'], ['4410', '4411']],
+    [['Related Part # 417-55ML, 417-1L'], ['417-55ML', '417-1L']],
+    [['Product identifier: 771234'], ['771234']],
+    [['Other means of identification: NF-2040'], ['NF-2040']],
+    [['Other means of identification: 7664-93-9'], []],
+    [['Synonyms: C2H2; UN 1001'], []],
+    [['Synonyms: E330'], []],
+    [['Product code: Not available'], []],
+    [['CAS No.: 67-64-1', 'Zip code: 45400'], []],
+  ])('reads %j as %j', (lines, expected) => {
+    expect(parseIdentification([...lines, IDENTIFICATION]).partNumbers).toEqual(expected);
+  });
+});
+
+describe('manufacturer', () => {
+  it.each([
+    [['Supplier:   Northfield Labs, 12 Mill Road, Dayton'], 'Northfield Labs'],
+    [['Company           Emergency number', 'Northfield        555-010-0100'], 'Northfield'],
+    [['Emergency: 3E Company', 'Northfield, LLC P.O. Box 9'], 'Northfield, LLC'],
+    [['Northfield Science', '12 Mill Road'], 'Northfield Science'],
+    [['Website: www.northfield.com'], 'northfield.com'],
+  ])('reads %j as %s', (lines, expected) => {
+    const facts = parseIdentification(['Product name: Zinc Primer', ...lines]);
+    expect(facts.manufacturer).toBe(expected);
+  });
+
+  it('falls back to the page footer', () => {
+    const facts = parseParts({
+      identification: 'Product name: Zinc Primer',
+      closing: '© 2021 Northfield Inc. All rights reserved.',
+    });
+    expect(facts.manufacturer).toBe('Northfield Inc.');
+  });
+
+  it('records a parent company and a web domain', () => {
+    const facts = parseIdentification([IDENTIFICATION, 'A division of Talwerk AG', 'sds@nf.com']);
+    expect(facts.otherManufacturers).toEqual(['Talwerk AG', 'nf.com']);
+  });
+});
+
+describe('signal word', () => {
+  it.each([
+    [['Signal word (GHS-US)   : Danger'], 'Danger'],
+    [['Signal Word', 'WARNING!'], 'Warning'],
+    [['Emergency overview: Clear liquid. Danger! Corrosive.'], 'Danger'],
+    [['WARNING: CAUSES EYE IRRITATION.'], 'Warning'],
+    [['Signal word: None', 'WARNING: Keep away from children.'], null],
+    [['Danger of cumulative effects.'], null],
+  ])('reads %j as %s', (lines, expected) => {
+    expect(parseParts({ hazards: joinLines(lines) }).signalWord).toBe(expected);
+  });
+});
