@@ -1,5 +1,5 @@
 // "(R)" is a trademark sign only directly after a word. Elsewhere it is a stereodescriptor.
-const TRADEMARK_SIGNS = /[™®©℠]|\(tm\)|\b\(r\)(?!-)/gi;
+const TRADEMARK_SIGNS = /[™®©℠]|\((?:tm|mc)\)|\b\(r\)(?!-)/gi;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const DASHES = /[\u00ad\u2010-\u2015\u2212]/g;
 const LETTER_REPLACEMENTS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l' };

@@ -7,6 +7,7 @@ import {
 } from './companyWords';
 import { foldText, foldUmlautDigraphs } from './foldText';
 import { AMBIGUOUS_ALIASES, MANUFACTURER_FAMILIES } from './manufacturerFamilies';
+import { memoize } from './memoize';
 
 export interface KnownManufacturer {
   family: string;
@@ -53,7 +54,7 @@ const manufacturersByAlias = new Map<string, KnownManufacturer>(
 );
 
 /** Returns the family and brand of the longest alias that `name` starts with. */
-export function findKnownManufacturer(name: string): KnownManufacturer | null {
+export const findKnownManufacturer = memoize((name): KnownManufacturer | null => {
   const words = getCompanyWords(name);
   for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
     const alias = words.slice(0, wordCount).join('');
@@ -69,7 +70,7 @@ export function findKnownManufacturer(name: string): KnownManufacturer | null {
     if (namesNoOtherCompany || !ambiguousAliases.has(alias)) return manufacturer;
   }
   return null;
-}
+});
 
 /** Returns the folded words of a company's name, without its legal form, trade or territory. */
 export function getIdentifyingWords(name: string): string[] {
@@ -80,10 +81,10 @@ export function getIdentifyingWords(name: string): string[] {
 }
 
 /** Returns a key that is equal for all the names and spellings of one manufacturer family. */
-export function getManufacturerKey(name: string): string {
+export const getManufacturerKey = memoize((name): string => {
   const key = findKnownManufacturer(name)?.family ?? getIdentifyingWords(name).join('');
   return key || toComparisonKey(name);
-}
+});
 
 /** Tests whether `text`, a company or product name, starts with the whole of `manufacturer`. */
 export function startsWithManufacturer(text: string, manufacturer: string): boolean {

@@ -1,2 +1,2 @@
-export { SheetReadError, type SheetReadFailure } from './sheetReadError';
-export { SheetReader } from './sheetReader';
+export { SheetReadError, type SheetReadFailure } from './sheet-read-error';
+export { SheetReader } from './sheet-reader';

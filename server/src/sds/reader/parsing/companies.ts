@@ -1,5 +1,5 @@
 import { findKnownManufacturer, type SheetFacts } from '@reagentry/domain';
-import { findCellInColumn, joinCells, type TextLine } from '../sheetText';
+import { findCellInColumn, joinCells, type TextLine } from '../sheet-text';
 import { isEmptyValue, selectFields, type Field } from './fields';
 import { startsWithLabel, stripLabel } from './labels';
 import { parseHeading } from './sections';
@@ -48,19 +48,25 @@ function parseCompany(text: string): string | null {
   return isOtherText ? null : name.trim();
 }
 
-function readCompany({ rows }: Field): string | null {
-  const texts = rows.slice(0, MAX_BLOCK_ROWS).map((row) => row[0]?.text ?? '');
-  const [firstText = '', ...otherTexts] = texts;
-  return parseCompany(firstText) ?? parseCompany(otherTexts.find(isCompanyName) ?? '');
+/** Tests whether a legal form or the table of families marks `name` as a company. */
+function isEvidentCompany(name: string): boolean {
+  return isCompanyName(name) || findKnownManufacturer(name) !== null;
 }
 
-/** Returns the names that a legal form or the table of families marks as companies. */
+function readCompany({ kind, rows }: Field): string | null {
+  const texts = rows.slice(0, MAX_BLOCK_ROWS).map((row) => row[0]?.text ?? '');
+  const [firstName = null, ...otherNames] = texts.map(parseCompany);
+  // Under a subheading, a country or a department may precede the company.
+  if (firstName && (kind !== 'supplierHeading' || isEvidentCompany(firstName))) return firstName;
+  return otherNames.find((name) => name && isEvidentCompany(name)) ?? firstName;
+}
+
 function findEvidentCompanies(lines: TextLine[]): string[] {
   return lines
     .filter((line) => !parseHeading(line))
     .flat()
     .flatMap(({ text }) => parseCompany(stripLabel(text)) ?? [])
-    .filter((name) => isCompanyName(name) || findKnownManufacturer(name));
+    .filter(isEvidentCompany);
 }
 
 function findNamesAboveAddresses(lines: TextLine[]): string[] {
@@ -89,9 +95,9 @@ export function findCompanies(
 ): Companies {
   const brand = selectFields(fields, ['brand']).map(readCompany).find(Boolean) ?? null;
   const companies = [
-    ...selectFields(fields, ['manufacturer', 'supplierHeading']).flatMap(
-      (field) => readCompany(field) ?? [],
-    ),
+    ...fields
+      .filter(({ kind }) => kind === 'manufacturer' || kind === 'supplierHeading')
+      .flatMap((field) => readCompany(field) ?? []),
     ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
   ];
   if (companies.length === 0) {

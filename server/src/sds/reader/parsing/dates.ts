@@ -1,5 +1,5 @@
 import { isExists } from 'date-fns/isExists';
-import { MONTH_NAMES } from '../vocabulary/dateWords';
+import { MONTH_NAMES } from '../vocabulary/date-words';
 import { parsePhrases } from '../vocabulary/phrases';
 
 export type DateOrder = 'dayFirst' | 'monthFirst';

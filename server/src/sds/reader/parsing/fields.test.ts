@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, IDENTIFICATION, toPage } from '../test/sampleText';
-import { parseSheet } from './parseSheet';
+import { buildSheetText, IDENTIFICATION, toPage } from '../test/sample-text';
+import { parseSheet } from './parse-sheet';
 
 const joinLines = (lines) => lines.join('\n    ');
 const parseParts = (parts) => parseSheet([toPage(buildSheetText(parts))]);

@@ -1,7 +1,7 @@
-import { findCellInColumn, type TextCell, type TextLine } from '../sheetText';
-import { EMPTY_VALUES, type FieldKind } from '../vocabulary/fieldLabels';
+import { findCellInColumn, type TextCell, type TextLine } from '../sheet-text';
+import { EMPTY_VALUES, type FieldKind } from '../vocabulary/field-labels';
 import { compactText, parsePhrases } from '../vocabulary/phrases';
-import { parseLabel, splitAtLabels, startsWithLabel } from './labels';
+import { attachColons, parseLabel, splitAtLabels, startsWithLabel } from './labels';
 import { parseHeading } from './sections';
 
 export interface Field {
@@ -23,13 +23,10 @@ export function isEmptyValue(text: string): boolean {
   return !/\d/.test(text) && (!/\p{L}/u.test(text) || emptyValues.has(compactText(text)));
 }
 
-/** Returns the leading cells of `cells` that are not labels, without their leading colons. */
+/** Returns the leading cells of `cells` that are not labels. */
 function takeValueCells(cells: TextCell[]): TextLine {
-  const contentCells = cells
-    .map((cell) => ({ ...cell, text: cell.text.replace(/^[:·•\s]+/, '') }))
-    .filter(({ text }) => text !== '');
-  const labelIndex = contentCells.findIndex(({ text }) => startsWithLabel(text));
-  return labelIndex === -1 ? contentCells : contentCells.slice(0, labelIndex);
+  const labelIndex = cells.findIndex(({ text }) => startsWithLabel(text));
+  return labelIndex === -1 ? cells : cells.slice(0, labelIndex);
 }
 
 /** Returns the rows under `label` that start left of `columnEndX`, up to the next label. */
@@ -69,7 +66,7 @@ function readField(line: TextLine, label: TextCell, linesBelow: TextLine[]): Fie
 
 /** Returns the labelled fields of `section`, in reading order. */
 export function findFields(section: TextLine[]): Field[] {
-  const lines = section.map((line) => line.flatMap(splitAtLabels));
+  const lines = section.map((line) => attachColons(line).flatMap(splitAtLabels));
   return lines.flatMap((line, lineIndex) =>
     parseHeading(line)?.isNumbered
       ? []

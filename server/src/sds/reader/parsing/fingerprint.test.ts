@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, toPage } from '../test/sampleText';
-import { parseSheet } from './parseSheet';
+import { buildSheetText, toPage } from '../test/sample-text';
+import { parseSheet } from './parse-sheet';
 
 const getFingerprint = (header) => parseSheet([toPage(buildSheetText({ header }))]).textFingerprint;
 

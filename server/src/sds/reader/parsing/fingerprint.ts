@@ -1,18 +1,27 @@
 import { createHash } from 'node:crypto';
 import { foldText } from '@reagentry/domain';
-import type { TextPage } from '../sheetText';
-import type { SheetDate } from './dateRoles';
+import type { TextPage } from '../sheet-text';
+import type { SheetDate } from './date-roles';
 
-/** Browsers and SDS authoring tools stamp the print date in a margin, without a label. */
-function isPrintDate({ role, isInPageMargin }: SheetDate): boolean {
-  return role === 'print' || (role === 'unlabelled' && isInPageMargin);
+/**
+ * Browsers and authoring tools also stamp the print date in a margin, without a label. Some call it
+ * the date of issue, beside a separate revision date.
+ */
+function selectPrintDates(dates: SheetDate[]): SheetDate[] {
+  const hasRevisionDate = dates.some(({ role }) => role === 'revision');
+  return dates.filter(
+    ({ role, isInPageMargin }) =>
+      role === 'print' ||
+      (role === 'unlabelled' && isInPageMargin) ||
+      (role === 'issue' && hasRevisionDate),
+  );
 }
 
 /** Hashes the text without print dates and white space, so that reprints hash alike. */
 export function computeFingerprint(pages: TextPage[], dates: SheetDate[]): string {
   const textsByCell = new Map(pages.flat(2).map((cell) => [cell, foldText(cell.text)]));
   // From right to left, so that each removal leaves the remaining indexes valid.
-  for (const { cell, startIndex, endIndex } of dates.filter(isPrintDate).reverse()) {
+  for (const { cell, startIndex, endIndex } of selectPrintDates(dates).reverse()) {
     const text = textsByCell.get(cell) ?? '';
     textsByCell.set(cell, text.slice(0, startIndex) + text.slice(endIndex));
   }

@@ -1,6 +1,11 @@
-import type { TextCell } from '../sheetText';
-import { FIELD_LABELS, OTHER_LABELS, type FieldKind } from '../vocabulary/fieldLabels';
-import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
+import type { TextCell, TextLine } from '../sheet-text';
+import { FIELD_LABELS, OTHER_LABELS, type FieldKind } from '../vocabulary/field-labels';
+import {
+  compactText,
+  compilePrefixPattern,
+  parsePhrases,
+  toWordSetKey,
+} from '../vocabulary/phrases';
 
 export interface Label {
   kind: FieldKind;
@@ -20,20 +25,25 @@ const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
 const otherLabels = new Set(parsePhrases(OTHER_LABELS));
-const kindsByLabel = new Map(
-  Object.entries(FIELD_LABELS).flatMap(([kind, phrases]) =>
-    parsePhrases(phrases).map((phrase) => [phrase, kind as FieldKind] as const),
-  ),
-);
+const kindsByLabel = indexLabels(compactText);
+const kindsByWordSet = indexLabels(toWordSetKey);
 
-/** A part number's label may have one more word in front, as in "Northfield Catalog No.". */
+function indexLabels(toKey: (phrase: string) => string): Map<string, FieldKind> {
+  return new Map(
+    Object.entries(FIELD_LABELS).flatMap(([kind, phrases]) =>
+      phrases.split(',').map((phrase) => [toKey(phrase), kind as FieldKind] as const),
+    ),
+  );
+}
+
 function findKind(labelText: string): FieldKind | undefined {
-  const kind = kindsByLabel.get(compactText(labelText));
+  const kind =
+    kindsByLabel.get(compactText(labelText)) ?? kindsByWordSet.get(toWordSetKey(labelText));
   const [, ...otherWords] = labelText.split(' ');
   if (kind || otherWords.length < 2) return kind;
-  return kindsByLabel.get(compactText(otherWords.join(''))) === 'partNumber'
-    ? 'partNumber'
-    : undefined;
+  // A part number's label may have one more word in front, as in "Northfield Catalog No.".
+  const isPartNumberLabel = kindsByLabel.get(compactText(otherWords.join(''))) === 'partNumber';
+  return isPartNumberLabel ? 'partNumber' : undefined;
 }
 
 /** Returns the longest known label that `cellText` starts with. */
@@ -87,4 +97,15 @@ export function splitAtLabels(cell: TextCell): TextCell[] {
 /** Returns the text after the first colon of `cellText`, or all of it. */
 export function stripLabel(cellText: string): string {
   return cellText.replace(/^[^:]*:\s*/, '');
+}
+
+/** Moves a colon that starts a cell to the cell before it, which it marks as a label. */
+export function attachColons(line: TextLine): TextLine {
+  return line
+    .map((cell, index) => {
+      const text = cell.text.replace(/^[:·•\s]+|^\*$/, '');
+      const isLabel = text !== '' && line[index + 1]?.text.startsWith(':');
+      return { ...cell, text: isLabel ? `${text}:` : text };
+    })
+    .filter(({ text }) => text !== '');
 }

@@ -1,12 +1,12 @@
 import { foldText } from '@reagentry/domain';
-import { joinCells, type TextLine, type TextPage } from '../sheetText';
+import { joinCells, type TextLine, type TextPage } from '../sheet-text';
 import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
 import {
   FULL_IDENTIFICATION_HEADINGS,
   SECTION_HEADINGS,
   SECTION_WORDS,
   type SectionTopic,
-} from '../vocabulary/sectionHeadings';
+} from '../vocabulary/section-headings';
 
 export interface Heading {
   topic: SectionTopic;

@@ -1,14 +1,30 @@
 import { foldText } from '@reagentry/domain';
 
+const FUNCTION_WORDS = new Set('of the s de du des d l la le del el der'.split(' '));
+
+function splitWords(text: string): string[] {
+  const spelledText = foldText(text)
+    .replaceAll('#', ' no')
+    .replaceAll('°', 'o')
+    .replaceAll('(s)', '');
+  return spelledText.match(/[a-z]+/g) ?? [];
+}
+
 /**
  * Returns only the letters of `text`, folded, with number signs spelled "no". Vocabulary compares
  * in this form, because PDFs often yield headings such as "I de nt ific a t ion".
  */
 export function compactText(text: string): string {
-  return foldText(text)
-    .replace(/#/g, 'no')
-    .replace(/°/g, 'o')
-    .replace(/\(s\)|[^a-z]/g, '');
+  return splitWords(text).join('');
+}
+
+/** Returns a key that ignores word order, plurals and function words, which translations vary. */
+export function toWordSetKey(text: string): string {
+  return splitWords(text)
+    .filter((word) => !FUNCTION_WORDS.has(word))
+    .map((word) => word.replace(/s$/, ''))
+    .sort()
+    .join(' ');
 }
 
 /** Parses a comma-separated list of phrases into their compact forms. */

@@ -1,4 +1,4 @@
-import type { TextCell, TextLine, TextPage } from '../sheetText';
+import type { TextCell, TextLine, TextPage } from '../sheet-text';
 
 /** A string as the PDF draws it. Lengths are in points, from the page's top left corner. */
 export interface TextRun {

@@ -5,8 +5,8 @@ import { es } from 'date-fns/locale/es';
 import { fr } from 'date-fns/locale/fr';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, toPage } from '../test/sampleText';
-import { parseSheet } from './parseSheet';
+import { buildSheetText, toPage } from '../test/sample-text';
+import { parseSheet } from './parse-sheet';
 
 const readRevisionDate = (parts) => parseSheet([toPage(buildSheetText(parts))]).revisionDate;
 

@@ -29,15 +29,15 @@ export const FIELD_LABELS = {
     Produkt, Stoffname, Bezeichnung, Bezeichnung des Stoffs, Bezeichnung des Stoffes,
     Produktbeschreibung, producto, nombre, nombre de la sustancia, identificación de la sustancia,
     descripción del producto, denominación`,
-  chemicalName: `chemical name, common name, description, nom chimique, chemische Bezeichnung,
+  chemicalName: `chemical name, common name, chemical description, description, nom chimique, chemische Bezeichnung,
     chemischer Name, nombre químico`,
   synonyms: `synonym, synonyms, other names, common names, other means of identification, synonyme,
-    synonymes, autres moyens d'identification, andere Bezeichnungen, sinónimo, sinónimos,
+    synonymes, nom alternatif, autres désignations, alternative name, alternativer Name, autres moyens d'identification, andere Bezeichnungen, sinónimo, sinónimos,
     otros medios de identificación`,
   partNumber: `${combinePhrases(
     `product, prod, catalog, catalogue, cat, part, item, article, art, stock, material, order,
       reorder, sales, model, SKU, IDH, product identification, product catalog, product part,
-      product item, manufacturer product, manufacturer's product, kit, Artikel, Produkt, Katalog,
+      product item, manufacturer product, manufacturer's product, kit, UPC, Artikel, Produkt, Katalog,
       Bestell`,
     NUMBER_WORDS,
   )}, ${combinePhrases(
@@ -49,7 +49,7 @@ export const FIELD_LABELS = {
   )}, SKU, SKUs, P/N, REF, code, codes, código, référence, referencia, product reference`,
   /** A number on some sheets, and the name on others. */
   material: 'material',
-  documentNumber: `${combinePhrases('SDS, MSDS, SDB, FDS, safety data sheet', NUMBER_WORDS)},
+  documentNumber: `${combinePhrases('SDS, MSDS, SDB, FDS, safety data sheet, document', NUMBER_WORDS)},
     ${combinePhrases(ROMANCE_NUMBER_WORDS, 'FDS, de FDS, de la FDS, HDS, de HDS')}`,
   brand: 'brand, brand name, marque, Marke, marca',
   manufacturer: `${combinePhrases(
@@ -57,7 +57,7 @@ export const FIELD_LABELS = {
     ', name, address, name and address, name & address, identification, information, details',
   )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
     distributed by, marketed by, importer, vendor, responsible party, name of manufacturer,
-    name of supplier, supplier identifier, initial supplier identifier, fabricant, fournisseur,
+    name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, fournisseur,
     société, entreprise, raison sociale, producteur, distributeur, nom de la société,
     nom du fabricant, nom du fournisseur, nom de l'entreprise, fabriqué par, Hersteller, Lieferant,
     Firma, Firmenname, Firmenbezeichnung, Unternehmen, Bezeichnung des Unternehmens,
@@ -66,12 +66,12 @@ export const FIELD_LABELS = {
   supplierHeading: `details of the supplier of the safety data sheet, details of the supplier,
     details of the manufacturer or supplier, details of manufacturer or importer,
     renseignements concernant le fournisseur de la fiche de données de sécurité,
-    données relatives au fournisseur, Angaben zum Hersteller, Angaben zum Lieferanten,
+    données relatives au fournisseur, détails du fournisseur, Angaben zum Hersteller, Angaben zum Lieferanten,
     Einzelheiten zum Lieferanten der das Sicherheitsdatenblatt bereitstellt,
     datos del proveedor de la ficha de datos de seguridad, datos del proveedor,
     datos del proveedor o fabricante, datos sobre el proveedor`,
   signalWord: `signal word, signal words, GHS signal word, mention d'avertissement, mot indicateur,
-    mot de signal, mot d'avertissement, Signalwort, palabra de advertencia, palabra de señal,
+    mot de signal, terme d'avertissement, mot d'avertissement, Signalwort, palabra de advertencia, palabra de señal,
     palabras de advertencia, palabra de aviso`,
 };
 
@@ -80,7 +80,7 @@ export type FieldKind = keyof typeof FIELD_LABELS;
 /** How the labels of other fields begin. Such a label ends the value before it. */
 export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no CAS, numéro CAS,
   EC no, EC number, EG-Nr, EG-Nummer, index no, index number, index Nr, REACH, EINECS, UN no,
-  UN number, GTIN, unique formula, registration number, Registrierungsnummer, molecular formula,
+  UN number, GTIN, EPA reg, unique formula, registration number, Registrierungsnummer, molecular formula,
   molecular weight, chemical formula, chemical family, product type, product form, product use,
   product class, product group, recommended, relevant identified, identified use, intended use,
   uses advised, use of the, restriction, other means of, additional identification, emergency,

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, IDENTIFICATION, LATER_SECTIONS, toPage } from '../test/sampleText';
-import { parseSheet } from './parseSheet';
+import { buildSheetText, IDENTIFICATION, LATER_SECTIONS, toPage } from '../test/sample-text';
+import { parseSheet } from './parse-sheet';
 
 const classifyText = (text) => parseSheet([toPage(text)]).isSds;
 

@@ -1,16 +1,16 @@
 import type { SheetFacts } from '@reagentry/domain';
-import { joinCells, type TextPage } from '../sheetText';
-import { hasReadableText, isSafetyDataSheet } from './classifyDocument';
+import { joinCells, type TextPage } from '../sheet-text';
+import { hasReadableText, isSafetyDataSheet } from './classify-document';
 import { findCompanies } from './companies';
-import { findSheetDates, FOOTER_LINE_COUNT } from './dateRoles';
+import { findSheetDates, FOOTER_LINE_COUNT } from './date-roles';
 import { findFields } from './fields';
 import { computeFingerprint } from './fingerprint';
 import { detectLanguage } from './language';
-import { findDocumentNumbers, findPartNumbers } from './partNumbers';
-import { findProductNames, findUnlabelledName } from './productNames';
-import { findRevisionDate } from './revisionDate';
+import { findDocumentNumbers, findPartNumbers } from './part-numbers';
+import { findProductNames, findUnlabelledName } from './product-names';
+import { findRevisionDate } from './revision-date';
 import { buildOutline } from './sections';
-import { findSignalWord } from './signalWord';
+import { findSignalWord } from './signal-word';
 
 function createEmptyFacts(pageCount: number): SheetFacts {
   return {

@@ -1,6 +1,6 @@
-import { joinCells } from '../sheetText';
-import type { DateRole } from '../vocabulary/dateWords';
-import type { SheetDate } from './dateRoles';
+import { joinCells } from '../sheet-text';
+import type { DateRole } from '../vocabulary/date-words';
+import type { SheetDate } from './date-roles';
 import type { DateOrder } from './dates';
 import type { Outline } from './sections';
 

@@ -2,8 +2,8 @@ import { availableParallelism } from 'node:os';
 import type { OnModuleDestroy } from '@nestjs/common';
 import { LIMITS, type SheetFacts } from '@reagentry/domain';
 import pLimit, { type LimitFunction } from 'p-limit';
-import { ReaderProcess } from './readerProcess';
-import { SheetReadError } from './sheetReadError';
+import { ReaderProcess } from './reader-process';
+import { SheetReadError } from './sheet-read-error';
 
 export interface SheetReaderOptions {
   processCount: number;

@@ -1,9 +1,9 @@
 import { LIMITS } from '@reagentry/domain';
 import { getResolvedPDFJS } from 'unpdf';
 import type { PDFPageProxy } from 'unpdf/pdfjs';
-import { SheetReadError } from '../sheetReadError';
-import type { TextPage } from '../sheetText';
-import { layoutPage, type TextRun } from './layoutPage';
+import { SheetReadError } from '../sheet-read-error';
+import type { TextPage } from '../sheet-text';
+import { layoutPage, type TextRun } from './layout-page';
 
 type Matrix = [number, number, number, number, number, number];
 

@@ -1,5 +1,5 @@
-import { joinCells, type TextLine } from '../sheetText';
-import { GUIDE_PHRASES, LOOK_ALIKE_TITLES, SDS_TITLES } from '../vocabulary/documentKinds';
+import { joinCells, type TextLine } from '../sheet-text';
+import { GUIDE_PHRASES, LOOK_ALIKE_TITLES, SDS_TITLES } from '../vocabulary/document-kinds';
 import { compactText, compilePrefixPattern, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
 import { stripLabel } from './labels';

@@ -1,11 +1,11 @@
-import type { TextLine } from '../sheetText';
+import type { TextLine } from '../sheet-text';
 import { isEmptyValue, selectFields, type Field } from './fields';
 
 const MAX_NUMBER_COUNT = 500;
 const LIST_SEPARATOR = /[,;|•()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
 const QUANTITY =
   /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
-const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
+const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
 /** A CAS, EC, UN, food additive or refrigerant number, or a molecular formula. */
 const CHEMICAL_IDENTIFIER =
   /(?:^|\s)(?:\d+-\d{2}-\d|\d{3}-\d{3}-\d|UN ?\d{4}|[ER][ -]?\d{3}[a-z]?|(?:[A-Z][a-z]?\d{0,2}){2,12})(?:$|[,;])/;
@@ -45,10 +45,12 @@ export function isNumberList(text: string): boolean {
 
 function readNumbers({ rows }: Field): string[] {
   const endIndex = rows.findIndex((row, index) => index > 0 && !isNumberList(row[0]?.text ?? ''));
-  const numbers = (endIndex === -1 ? rows : rows.slice(0, endIndex))
+  const texts = (endIndex === -1 ? rows : rows.slice(0, endIndex))
     .flat()
-    .filter(({ text }, index) => index === 0 || isNumberList(text))
-    .flatMap(({ text }) => parseNumberList(text));
+    .map(({ text }) => text)
+    .filter((text, index) => index === 0 || isNumberList(text));
+  // A number may wrap at one of its hyphens.
+  const numbers = texts.join('\n').replace(/\b-\n/g, '-').split('\n').flatMap(parseNumberList);
   return numbers.some((number) => /\d/.test(number)) ? numbers : [];
 }
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { drawText, positionText, renderPdf } from '../test/samplePdf';
-import { extractPages } from './extractPages';
+import { drawText, positionText, renderPdf } from '../test/sample-pdf';
+import { extractPages } from './extract-pages';
 
 const TABLE = positionText(`
     Product name     Zinc Primer

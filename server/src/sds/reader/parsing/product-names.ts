@@ -1,11 +1,11 @@
 import { LIMITS, type SheetFacts } from '@reagentry/domain';
-import { joinCells, type TextLine } from '../sheetText';
-import { SDS_TITLES } from '../vocabulary/documentKinds';
+import { joinCells, type TextLine } from '../sheet-text';
+import { SDS_TITLES } from '../vocabulary/document-kinds';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
 import { ALIGNMENT_TOLERANCE, isEmptyValue, selectFields, type Field } from './fields';
 import { startsWithLabel } from './labels';
-import { isNumberList } from './partNumbers';
+import { isNumberList } from './part-numbers';
 import { parseHeading } from './sections';
 
 export type ProductNames = Pick<SheetFacts, 'productName' | 'otherNames' | 'synonyms'>;
@@ -20,7 +20,8 @@ const HEADER_BOILERPLATE =
   /^(?:according|in accordance|conform|complies|prepared|per |gemäß|selon|según|de acuerdo|page|seite|página|copyright|©)/i;
 /** A short row that cannot start anything: a concentration, a component or a lower-case word. */
 const NAME_ENDING = /^(?:\(?[\d.,]+ ?(?:%|[MN]\b).{0,20}|\(?Part [AB]\)?|\p{Ll}+)$/u;
-const ALIAS_SEPARATOR = /;| (?:also )?known as /i;
+const ALIAS_SEPARATOR =
+  /;| (?:also )?known as | ?\((?:formerly|previously|anciennement|ehemals|früher|antes):? ([^)]*)\)/i;
 // Never a comma: "Acetic acid, sodium salt" is one name.
 const SYNONYM_SEPARATOR = /[;*•|]| \/ /;
 
@@ -29,6 +30,12 @@ function readRow(row: TextLine): string {
     ({ x }, index) => x - (row[index - 1]?.endX ?? x) > MAX_GAP_IN_NAME,
   );
   return joinCells(gapIndex === -1 ? row : row.slice(0, gapIndex));
+}
+
+function appendRow(name: string, rowText: string): string {
+  const isHyphenatedWord = /\p{Ll}-$/u.test(name) && /^\p{Ll}/u.test(rowText);
+  if (isHyphenatedWord) return name.slice(0, -1) + rowText;
+  return /\S-$/.test(name) ? name + rowText : `${name} ${rowText}`;
 }
 
 /** Joins the rows over which a name wraps. A truncated name could equal another product's. */
@@ -42,7 +49,7 @@ function readName({ label, rows }: Field): string {
     const isUnfinished = name.length > FULL_ROW_LENGTH || /[,-]$|\([^)]*$/.test(name);
     const isContinuation = isUnderValue || isUnfinished || NAME_ENDING.test(text);
     if (!isContinuation || text === name || isCompanyName(text)) break;
-    name += /\S-$/.test(name) ? text : ` ${text}`;
+    name = appendRow(name, text);
   }
   return name;
 }
@@ -85,7 +92,9 @@ export function findProductNames(fields: Field[]): ProductNames {
     fallbackNames[0] ??
     null;
 
-  const otherNames = cleanNames(tradeNames.flatMap((name) => name.split(ALIAS_SEPARATOR)));
+  const otherNames = cleanNames(
+    tradeNames.flatMap((name) => name.split(ALIAS_SEPARATOR).filter(Boolean)),
+  );
   const synonyms = selectFields(fields, ['synonyms']).flatMap(({ rows }) =>
     rows.map(readRow).join(' ').split(SYNONYM_SEPARATOR),
   );

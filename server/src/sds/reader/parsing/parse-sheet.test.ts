@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, toPage } from '../test/sampleText';
-import { parseSheet } from './parseSheet';
+import { buildSheetText, toPage } from '../test/sample-text';
+import { parseSheet } from './parse-sheet';
 
 const parseText = (text) => parseSheet([toPage(text)]);
 

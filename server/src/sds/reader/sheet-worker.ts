@@ -2,9 +2,9 @@
 import { constants, getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import type { SheetFacts } from '@reagentry/domain';
-import { extractPages } from './extraction/extractPages';
-import { parseSheet } from './parsing/parseSheet';
-import { SheetReadError, type SheetReadFailure } from './sheetReadError';
+import { extractPages } from './extraction/extract-pages';
+import { parseSheet } from './parsing/parse-sheet';
+import { SheetReadError, type SheetReadFailure } from './sheet-read-error';
 
 export type WorkerReply = { facts: SheetFacts } | { failure: SheetReadFailure };
 

@@ -1,5 +1,5 @@
 import type { SheetFacts } from '@reagentry/domain';
-import { joinCells, type TextLine } from '../sheetText';
+import { joinCells, type TextLine } from '../sheet-text';
 import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
 import { findFields, selectFields } from './fields';
 

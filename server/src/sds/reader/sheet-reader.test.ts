@@ -1,8 +1,8 @@
 import { LIMITS } from '@reagentry/domain';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import { SheetReader } from './sheetReader';
-import { drawText, positionText, renderPdf } from './test/samplePdf';
-import { buildSheetText } from './test/sampleText';
+import { SheetReader } from './sheet-reader';
+import { drawText, positionText, renderPdf } from './test/sample-pdf';
+import { buildSheetText } from './test/sample-text';
 
 function renderSheet(productName = 'Zinc Primer', options = {}) {
   const identification = `Product name: ${productName}\n    Company: Northfield Inc.`;

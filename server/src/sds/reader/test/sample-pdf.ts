@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { toPage } from './sampleText';
+import { toPage } from './sample-text';
 
 const LINE_HEIGHT = 14;
 

@@ -1,4 +1,4 @@
-import type { TextPage } from '../sheetText';
+import type { TextPage } from '../sheet-text';
 
 export const CHARACTER_WIDTH = 4.8;
 

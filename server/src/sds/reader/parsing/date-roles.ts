@@ -1,6 +1,6 @@
 import { foldText } from '@reagentry/domain';
-import { findCellInColumn, type TextCell, type TextLine, type TextPage } from '../sheetText';
-import { DATE_KEYWORDS, SHORT_ISSUE_LABELS, type DateRole } from '../vocabulary/dateWords';
+import { findCellInColumn, type TextCell, type TextLine, type TextPage } from '../sheet-text';
+import { DATE_KEYWORDS, SHORT_ISSUE_LABELS, type DateRole } from '../vocabulary/date-words';
 import { compactText, compileSearchPattern, parsePhrases } from '../vocabulary/phrases';
 import { findDates, type DateMatch } from './dates';
 

@@ -2,13 +2,13 @@ import { fork, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { extname } from 'node:path';
 import type { SheetFacts } from '@reagentry/domain';
-import { SheetReadError } from './sheetReadError';
-import type { SheetReaderOptions } from './sheetReader';
-import type { WorkerReply } from './sheetWorker';
+import { SheetReadError } from './sheet-read-error';
+import type { SheetReaderOptions } from './sheet-reader';
+import type { WorkerReply } from './sheet-worker';
 
 // The build emits the worker as an entry of its own, beside the chunk that contains this module.
 const MODULE_EXTENSION = extname(import.meta.url);
-const WORKER_FILE_NAME = `sheetWorker${MODULE_EXTENSION}`;
+const WORKER_FILE_NAME = `sheet-worker${MODULE_EXTENSION}`;
 const LOADER_ARGUMENTS =
   MODULE_EXTENSION === '.ts' ? ['--import', '@swc-node/register/esm-register'] : [];
 
