@@ -1,9 +1,29 @@
 // JavaScript, because Expo transpiles app.config.ts but not the modules that it imports.
 
+const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
+const { version } = require('./package.json');
+
+const ANDROID_STORAGE_LIMIT_MB = 100;
 const LIGHT_BACKGROUND = '#F7F4EC';
 const BRAND_COLOR = '#0B6470';
 const CAMERA_PERMISSION_TEXT =
   'Reagentry uses the camera to read the barcodes and serial labels on containers. No pictures are kept.';
+
+/**
+ * Raises AsyncStorage's 6 MB limit, so that stored rosters cannot crowd out the scan queue.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+function withAndroidStorageLimit(config) {
+  return withGradleProperties(config, (modConfig) => ({
+    ...modConfig,
+    modResults: AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      modConfig.modResults,
+      'AsyncStorage_db_size_in_MB',
+      String(ANDROID_STORAGE_LIMIT_MB),
+    ),
+  }));
+}
 
 /**
  * Returns the Expo configuration that every entry point shares.
@@ -12,10 +32,10 @@ const CAMERA_PERMISSION_TEXT =
  * @returns {import('expo/config').ExpoConfig}
  */
 function createExpoConfig(assetDirectory) {
-  return {
+  return withAndroidStorageLimit({
     name: 'Reagentry',
     slug: 'reagentry',
-    version: require('./package.json').version,
+    version,
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
@@ -65,7 +85,7 @@ function createExpoConfig(assetDirectory) {
       '@config-plugins/react-native-blob-util',
       '@config-plugins/react-native-pdf',
     ],
-  };
+  });
 }
 
 module.exports = { createExpoConfig };
