@@ -11,6 +11,7 @@ const ERROR_CODE_BY_CONSTRAINT: Record<string, ApiErrorCode> = {
   users_email_key: 'email_in_use',
   locations_sibling_name_key: 'location_name_in_use',
   containers_serial_key: 'duplicate_serial',
+  products_identity_key: 'duplicate_product',
 };
 
 /** Keys are SQLSTATE codes or their two-character classes. */
