@@ -1,0 +1,19 @@
+import type { FetchQueryOptions } from '@tanstack/react-query';
+import { queryClient } from '../queryClient';
+import { refreshRoster } from './rosterCache';
+import { listStoredSessionIds } from './rosterStorage';
+
+/** The query schedules refreshes and holds their error. The data is in `rosterStore`. */
+export function getRosterQueryOptions(sessionId: string): FetchQueryOptions<null> {
+  return {
+    queryKey: ['sessions', sessionId, 'roster'],
+    queryFn: () => refreshRoster(sessionId).then(() => null),
+  };
+}
+
+/** Updates every stored roster, which also removes those of sessions completed since. */
+export async function refreshStoredRosters(): Promise<void> {
+  for (const sessionId of await listStoredSessionIds().catch(() => [])) {
+    await queryClient.prefetchQuery(getRosterQueryOptions(sessionId));
+  }
+}
