@@ -17,6 +17,8 @@ const MAX_TITLE_LETTERS = 70;
 const MAX_GUIDE_PHRASE_COUNT = 3;
 const MIN_LETTERS_PER_PAGE = 10;
 const MIN_GARBLED_LENGTH = 1000;
+const MIN_WORD_SHARE = 0.1;
+const MAX_VOWELLESS_SHARE = 0.2;
 
 /** How many of the sixteen topics a document must cover, by the strength of the other evidence. */
 const MIN_TOPIC_COUNTS = { titledAndNumbered: 3, titled: 6, numbered: 8, untitled: 12 };
@@ -25,11 +27,19 @@ const SDS_TITLE = compilePrefixPattern(SDS_TITLES);
 const LOOK_ALIKE_TITLE = compileSearchPattern(LOOK_ALIKE_TITLES);
 const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
 
-/** Scans yield no text, and fonts without a character map yield text in no language. */
-export function hasReadableText(text: string, pageCount: number, language: string | null): boolean {
-  const letterCount = text.replace(/\P{L}/gu, '').length;
-  const isGarbled = language === null && text.length >= MIN_GARBLED_LENGTH;
-  return letterCount >= MIN_LETTERS_PER_PAGE * pageCount && !isGarbled;
+/** A font without a character map yields symbols, or letters that form no words. */
+function isGarbled(text: string): boolean {
+  if (text.length < MIN_GARBLED_LENGTH) return false;
+  const words = text.match(/[a-z]{4,}/gi) ?? [];
+  const vowellessWords = words.filter((word) => !/[aeiouy]/i.test(word));
+  return (
+    words.join('').length < MIN_WORD_SHARE * text.length ||
+    vowellessWords.length > MAX_VOWELLESS_SHARE * words.length
+  );
+}
+
+export function hasText(text: string, pageCount: number): boolean {
+  return text.replace(/\P{L}/gu, '').length >= MIN_LETTERS_PER_PAGE * pageCount;
 }
 
 /** Classifies the first title above the first numbered section. */
@@ -59,7 +69,7 @@ function hasSupplierContact(identification: TextLine[]): boolean {
 }
 
 /** Decides by structure. Some sheets have no title, and some other documents use it. */
-export function isSafetyDataSheet(evidence: DocumentEvidence): boolean {
+function hasSdsStructure(evidence: DocumentEvidence): boolean {
   const { text, outline, hasLabelledProduct, hasManufacturer } = evidence;
   const title = classifyTitle(outline.identification);
   const guidePhraseCount = compactText(text).match(GUIDE_PHRASE)?.length ?? 0;
@@ -81,4 +91,10 @@ export function isSafetyDataSheet(evidence: DocumentEvidence): boolean {
     hasManufacturer &&
     numberedTopicCount >= MIN_TOPIC_COUNTS.titledAndNumbered
   );
+}
+
+/** Returns whether the document is an SDS, or null if its text is too garbled to tell. */
+export function classifyDocument(evidence: DocumentEvidence): boolean | null {
+  if (hasSdsStructure(evidence)) return true;
+  return isGarbled(evidence.text) ? null : false;
 }

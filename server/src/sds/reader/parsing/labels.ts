@@ -14,8 +14,12 @@ export interface Label {
 }
 
 const MAX_LABEL_LENGTH = 100;
-/** A shorter label, such as "Product", needs a colon or a gap to be told from ordinary text. */
-const MIN_UNDELIMITED_LETTERS = 9;
+/** A shorter label ("Product", "Compagnie") needs a colon or a gap to be told from a value. */
+const DEFAULT_UNDELIMITED_LETTERS = 9;
+const MIN_UNDELIMITED_LETTERS: Partial<Record<FieldKind, number>> = {
+  partNumber: 3,
+  manufacturer: 10,
+};
 
 const LIST_MARKER = /^[^\p{L}\d#]*(?:\d{1,2}(?: ?\. ?\d{1,2})*[.)]?\s*(?=\p{L}{2})|[a-e]\)\s*)?/u;
 const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
@@ -49,7 +53,7 @@ function findKind(labelText: string): FieldKind | undefined {
 /** Returns the longest known label that `cellText` starts with. */
 export function parseLabel(cellText: string): Label | null {
   const text = cellText.replace(LIST_MARKER, '');
-  const [labelText = ''] = text.slice(0, MAX_LABEL_LENGTH).split(/[:\d]/);
+  const [labelText = ''] = text.slice(0, MAX_LABEL_LENGTH).split(/[:\d]| \((?!s\))/);
   for (const wordEnd of [...labelText.matchAll(WORD_END)].reverse()) {
     const endIndex = wordEnd.index + wordEnd[0].length;
     const phrase = compactText(text.slice(0, endIndex));
@@ -61,7 +65,8 @@ export function parseLabel(cellText: string): Label | null {
     if (delimiter) return { kind, inlineValue: remainder.slice(delimiter[0].length) };
 
     const inlineValue = UNDELIMITED_VALUE.exec(remainder)?.[1];
-    const isDistinct = phrase.length >= MIN_UNDELIMITED_LETTERS || kind === 'partNumber';
+    const isDistinct =
+      phrase.length >= (MIN_UNDELIMITED_LETTERS[kind] ?? DEFAULT_UNDELIMITED_LETTERS);
     return inlineValue && isDistinct ? { kind, inlineValue } : null;
   }
   return null;

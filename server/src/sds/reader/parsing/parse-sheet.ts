@@ -1,6 +1,6 @@
 import type { SheetFacts } from '@reagentry/domain';
 import { joinCells, type TextPage } from '../sheet-text';
-import { hasReadableText, isSafetyDataSheet } from './classify-document';
+import { classifyDocument, hasText } from './classify-document';
 import { findCompanies } from './companies';
 import { findSheetDates, FOOTER_LINE_COUNT } from './date-roles';
 import { findFields } from './fields';
@@ -35,8 +35,7 @@ function createEmptyFacts(pageCount: number): SheetFacts {
 export function parseSheet(pages: TextPage[]): SheetFacts {
   const text = pages.flat().map(joinCells).join('\n');
   const emptyFacts = createEmptyFacts(pages.length);
-  const language = detectLanguage(text);
-  if (!hasReadableText(text, pages.length, language)) return emptyFacts;
+  if (!hasText(text, pages.length)) return emptyFacts;
 
   const outline = buildOutline(pages);
   const { identification } = outline;
@@ -45,13 +44,15 @@ export function parseSheet(pages: TextPage[]): SheetFacts {
   const partNumbers = findPartNumbers(identification, fields, names.productName);
   const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
   const companies = findCompanies(identification, footer, fields, names.productName);
-  const isSds = isSafetyDataSheet({
+  const isSds = classifyDocument({
     text,
     outline,
     hasLabelledProduct: names.productName !== null || partNumbers.length > 0,
     hasManufacturer: companies.manufacturer !== null,
   });
+  if (isSds === null) return emptyFacts;
 
+  const language = detectLanguage(text);
   const dates = findSheetDates(pages);
   const textFingerprint = computeFingerprint(pages, dates);
   const documentFacts = { ...emptyFacts, isSds, language, textFingerprint };
