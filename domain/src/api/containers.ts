@@ -58,6 +58,13 @@ export type ContainerQuery = z.infer<typeof containerQuerySchema>;
 export const containerMoveSchema = z.object({ locationId: idSchema, sessionId: idSchema });
 export type ContainerMove = z.infer<typeof containerMoveSchema>;
 
+export const containerRestoreSchema = z
+  .object({
+    locationId: idSchema.optional().describe("Used only if the container's location was deleted"),
+  })
+  .default({});
+export type ContainerRestore = z.infer<typeof containerRestoreSchema>;
+
 export const containerEventTypeSchema = z.enum([
   'created',
   'counted',
@@ -82,6 +89,8 @@ export type ContainerEvent = z.infer<typeof containerEventSchema>;
 export const CONTAINER_ERRORS = {
   duplicate_serial: { status: 409, message: 'Serial already assigned' },
   session_completed: { status: 409, message: 'This session is completed. Reopen it to continue.' },
+  container_disposed: { status: 409, message: 'This container is disposed. Restore it first.' },
+  location_deleted: { status: 409, message: 'That location was deleted.' },
 } as const;
 
 export function formatDuplicateSerialMessage(productName: string, locationName: string): string {

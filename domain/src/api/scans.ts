@@ -29,6 +29,9 @@ export const scanSchema = containerContentsSchema.extend({
 });
 export type Scan = z.infer<typeof scanSchema>;
 
+export const serialInputSchema = scanSchema.pick({ serial: true, restore: true });
+export type SerialInput = z.infer<typeof serialInputSchema>;
+
 /** Only `id` is validated here: a malformed scan yields `invalid` and never blocks the rest. */
 export const syncInputSchema = z.object({
   sentAt: timestampSchema,

@@ -1,5 +1,23 @@
-import type { ContainerStatus, CountCategory, SessionStatus } from '@reagentry/domain';
-import { Column, CreateDateColumn, Entity, PrimaryColumn, PrimaryGeneratedColumn } from 'typeorm';
+import type {
+  ContainerEventType,
+  ContainerStatus,
+  CountCategory,
+  SessionEvent,
+  SessionStatus,
+  Tally,
+} from '@reagentry/domain';
+import {
+  Column,
+  CreateDateColumn,
+  Entity,
+  JoinColumn,
+  ManyToOne,
+  PrimaryColumn,
+  PrimaryGeneratedColumn,
+} from 'typeorm';
+import { UserEntity } from './account.entities';
+import { LocationEntity } from './location.entities';
+import { ProductEntity } from './product.entities';
 
 @Entity('sessions')
 export class SessionEntity {
@@ -26,6 +44,38 @@ export class SessionEntity {
 
   @Column('timestamptz', { nullable: true })
   reopenedAt!: Date | null;
+
+  /** Null while the session is open. */
+  @Column('jsonb', { nullable: true })
+  completedTally!: Tally | null;
+}
+
+@Entity('session_events')
+export class SessionEventEntity {
+  @PrimaryGeneratedColumn('identity', { type: 'bigint' })
+  id!: string;
+
+  @Column('uuid')
+  orgId!: string;
+
+  @Column('uuid')
+  sessionId!: string;
+
+  @Column('text')
+  type!: SessionEvent['type'];
+
+  @CreateDateColumn({ type: 'timestamptz' })
+  occurredAt!: Date;
+
+  @Column('text')
+  userId!: string;
+
+  @Column('jsonb', { nullable: true })
+  tally!: Tally | null;
+
+  @ManyToOne(() => UserEntity)
+  @JoinColumn({ name: 'user_id' })
+  user!: UserEntity;
 }
 
 @Entity('containers')
@@ -60,11 +110,60 @@ export class ContainerEntity {
   @Column('timestamptz', { nullable: true })
   lastCountedAt!: Date | null;
 
+  /** When a scan or move last established `locationId`. An older scan cannot change it. */
+  @Column('timestamptz')
+  sightedAt!: Date;
+
   @CreateDateColumn({ type: 'timestamptz' })
   createdAt!: Date;
 
   @Column('timestamptz')
   updatedAt!: Date;
+
+  @ManyToOne(() => ProductEntity)
+  @JoinColumn({ name: 'product_id' })
+  product!: ProductEntity;
+
+  @ManyToOne(() => LocationEntity)
+  @JoinColumn({ name: 'location_id' })
+  location!: LocationEntity;
+}
+
+@Entity('container_events')
+export class ContainerEventEntity {
+  @PrimaryGeneratedColumn('identity', { type: 'bigint' })
+  id!: string;
+
+  @Column('uuid')
+  containerId!: string;
+
+  @Column('text')
+  type!: ContainerEventType;
+
+  @Column('timestamptz')
+  occurredAt!: Date;
+
+  @Column('uuid', { nullable: true })
+  sessionId!: string | null;
+
+  /** The container's location just before the event was written, whether or not it moved. */
+  @Column('uuid')
+  previousLocationId!: string;
+
+  @Column('uuid')
+  locationId!: string;
+
+  @ManyToOne(() => UserEntity)
+  @JoinColumn({ name: 'user_id' })
+  user!: UserEntity;
+
+  @ManyToOne(() => LocationEntity)
+  @JoinColumn({ name: 'previous_location_id' })
+  previousLocation!: LocationEntity;
+
+  @ManyToOne(() => LocationEntity)
+  @JoinColumn({ name: 'location_id' })
+  location!: LocationEntity;
 }
 
 @Entity('session_items')
@@ -86,4 +185,27 @@ export class SessionItemEntity {
 
   @Column('text')
   scannedBy!: string;
+
+  /** False if Move counted the container, which does not set `lastCountedAt`. */
+  @Column('boolean')
+  isScan!: boolean;
+
+  /** With `previousSightedAt`, the state that an undo returns to. Null for a new container. */
+  @Column('uuid', { nullable: true })
+  previousLocationId!: string | null;
+
+  @Column('timestamptz', { nullable: true })
+  previousSightedAt!: Date | null;
+
+  @ManyToOne(() => ContainerEntity)
+  @JoinColumn({ name: 'container_id' })
+  container!: ContainerEntity;
+
+  @ManyToOne(() => UserEntity)
+  @JoinColumn({ name: 'scanned_by' })
+  user!: UserEntity;
+
+  @ManyToOne(() => LocationEntity)
+  @JoinColumn({ name: 'previous_location_id' })
+  previousLocation!: LocationEntity | null;
 }

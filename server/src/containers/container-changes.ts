@@ -1,0 +1,82 @@
+import type { EntityManager } from 'typeorm';
+import type {
+  ContainerEntity,
+  ContainerEventEntity,
+  SessionItemEntity,
+} from '../database/entities';
+import { prepareStatement } from '../database/prepared-statement';
+import type { Actor } from '../database/scope';
+
+export type ContainerState = Omit<
+  ContainerEntity,
+  'orgId' | 'createdAt' | 'updatedAt' | 'product' | 'location'
+>;
+
+export type EventDraft = Pick<
+  ContainerEventEntity,
+  'type' | 'occurredAt' | 'sessionId' | 'previousLocationId' | 'locationId'
+>;
+
+export type ItemDraft = Pick<
+  SessionItemEntity,
+  'sessionId' | 'category' | 'scannedAt' | 'isScan' | 'previousLocationId' | 'previousSightedAt'
+>;
+
+/** A container's next state, the history that explains it, and the item that counts it. */
+export interface ContainerChange {
+  container: ContainerState;
+  events: EventDraft[];
+  item?: ItemDraft;
+}
+
+// Rows are inserted in serial order, so that two batches of new containers cannot deadlock.
+const upsertChanges = prepareStatement(`
+  WITH saved_containers AS (
+    INSERT INTO containers (org_id, id, serial, product_id, location_id, status, lot, expiry,
+      last_seen_session_id, last_counted_at, sighted_at)
+    SELECT $1, * FROM json_to_recordset($3) AS container (
+      id uuid, serial text COLLATE "C", "productId" uuid, "locationId" uuid, status text, lot text,
+      expiry date, "lastSeenSessionId" uuid, "lastCountedAt" timestamptz, "sightedAt" timestamptz)
+    ORDER BY serial
+    ON CONFLICT (id, org_id) DO UPDATE SET location_id = excluded.location_id,
+      status = excluded.status, last_seen_session_id = excluded.last_seen_session_id,
+      last_counted_at = excluded.last_counted_at, sighted_at = excluded.sighted_at,
+      updated_at = now()
+  ), saved_items AS (
+    INSERT INTO session_items (org_id, scanned_by, container_id, session_id, category, scanned_at,
+      is_scan, previous_location_id, previous_sighted_at)
+    SELECT $1, $2, * FROM json_to_recordset($4) AS item (
+      "containerId" uuid, "sessionId" uuid, category text, "scannedAt" timestamptz,
+      "isScan" boolean, "previousLocationId" uuid, "previousSightedAt" timestamptz)
+  )
+  INSERT INTO container_events (org_id, user_id, container_id, type, occurred_at, session_id,
+    previous_location_id, location_id)
+  SELECT $1, $2, * FROM json_to_recordset($5) AS event (
+    "containerId" uuid, type text, "occurredAt" timestamptz, "sessionId" uuid,
+    "previousLocationId" uuid, "locationId" uuid)`);
+
+/**
+ * Writes containers with their items and history in one statement. The caller holds the row lock
+ * of each existing container, and passes at most one change per container.
+ */
+export async function saveContainerChanges(
+  manager: EntityManager,
+  actor: Actor,
+  changes: ContainerChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const containers = changes.map(({ container }) => container);
+  const items = changes.flatMap(({ container, item }) =>
+    item ? [{ containerId: container.id, ...item }] : [],
+  );
+  const history = changes.flatMap(({ container, events }) =>
+    events.map((event) => ({ containerId: container.id, ...event })),
+  );
+  await upsertChanges(manager, [
+    actor.orgId,
+    actor.userId,
+    JSON.stringify(containers),
+    JSON.stringify(items),
+    JSON.stringify(history),
+  ]);
+}

@@ -1,0 +1,62 @@
+import type { ScanResult } from '@reagentry/domain';
+import type { ContainerChange, ContainerState } from '../../containers/container-changes';
+import type { ProductResolution } from '../../products/resolve-products';
+import { decideScan, type PastMove, type ScanContext, type TimedScan } from './decide-scan';
+
+export type AppliedScan = Pick<ScanResult, 'id' | 'outcome' | 'containerId'>;
+
+/** What the database holds for one batch of scans, read under lock. */
+export interface BatchState {
+  session: ScanContext['session'];
+  containers: ContainerState[];
+  countedContainerIds: string[];
+  appliedScans: AppliedScan[];
+  movesByContainerId: Map<string, PastMove[]>;
+  resolutionByScan: Map<TimedScan, ProductResolution | undefined>;
+}
+
+export interface BatchPlan {
+  /** One result per scan, in the order sent. */
+  results: ScanResult[];
+  changes: ContainerChange[];
+  newlyAppliedScans: AppliedScan[];
+}
+
+/** Decides the scans in order, each one seeing the effects of those before it. Pure. */
+export function planBatch(scans: TimedScan[], state: BatchState): BatchPlan {
+  const containerBySerial = new Map(state.containers.map((row) => [row.serial, row]));
+  const appliedScanById = new Map(state.appliedScans.map((row) => [row.id, row]));
+  const countedIds = new Set(state.countedContainerIds);
+  const plan: BatchPlan = { results: [], changes: [], newlyAppliedScans: [] };
+
+  for (const scan of scans) {
+    const previousResult = appliedScanById.get(scan.id);
+    if (previousResult) {
+      plan.results.push(previousResult);
+      continue;
+    }
+
+    const container = containerBySerial.get(scan.serial);
+    const { verdict, change } = decideScan(scan, {
+      session: state.session,
+      container,
+      isCounted: container !== undefined && countedIds.has(container.id),
+      moves: (container && state.movesByContainerId.get(container.id)) ?? [],
+      resolution: state.resolutionByScan.get(scan),
+    });
+    const result = { id: scan.id, ...verdict };
+    plan.results.push(result);
+
+    // A conflict is not recorded, so that a resend is decided afresh.
+    if (result.outcome === 'counted' || result.outcome === 'already_counted') {
+      plan.newlyAppliedScans.push(result);
+      appliedScanById.set(scan.id, result);
+    }
+    if (change) {
+      plan.changes.push(change);
+      containerBySerial.set(scan.serial, change.container);
+      countedIds.add(change.container.id);
+    }
+  }
+  return plan;
+}
