@@ -3,7 +3,7 @@
 const { AndroidConfig, withGradleProperties } = require('expo/config-plugins');
 const { version } = require('./package.json');
 
-const ANDROID_STORAGE_LIMIT_MB = 100;
+const ANDROID_STORAGE_LIMIT_MB = 200;
 const LIGHT_BACKGROUND = '#F7F4EC';
 const BRAND_COLOR = '#0B6470';
 const CAMERA_PERMISSION_TEXT =

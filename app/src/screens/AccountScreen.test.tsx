@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { HttpError } from '@reagentry/dev/stand-ins/app/inMemoryApi';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp';
 import { createTestOrganization } from '../../test/testOrganization';
 import { pressButton, submitSignIn } from '../../test/userActions';
 import { getAuthHeaders } from '../services/api';
+import { deviceQueues } from '../services/scanQueue/deviceQueues';
 
 async function renderAccount() {
   const organization = createTestOrganization();
@@ -54,6 +55,17 @@ describe('Account', () => {
 });
 
 describe('signing out', () => {
+  it('says how many scans are queued', async () => {
+    const { api, member, room, startSession } = await renderAccount();
+    const scan = { sessionId: startSession(room).id, serial: 'ORG-AB12CD34' };
+    api.isReachable = false;
+    await act(() => deviceQueues.getQueue(member.id).enqueueScan(scan));
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/^1 scan is still queued/)).toBeOnTheScreen();
+  });
+
   it('revokes the token on the server', async () => {
     const { api } = await renderAccount();
     const headers = getAuthHeaders();

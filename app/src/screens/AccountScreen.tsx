@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   AppText,
+  Banner,
   Button,
   Card,
   ConfirmSheet,
@@ -14,6 +15,7 @@ import {
 } from '../components';
 import { useAuthState } from '../hooks/useAuthState';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useQueueCounts } from '../hooks/useScanQueue';
 import { signOut } from '../services/auth';
 import { THEME_SETTINGS, updatePreferences, usePreferencesStore } from '../stores/preferencesStore';
 
@@ -22,6 +24,8 @@ export function AccountScreen(): ReactElement {
   const user = useCurrentUser();
   const { credentials } = useAuthState();
   const preferences = usePreferencesStore();
+  const { queuedCount, conflictCount } = useQueueCounts();
+  const unsyncedCount = queuedCount + conflictCount;
   const signOutMutation = useMutation({ mutationFn: signOut });
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
@@ -75,7 +79,11 @@ export function AccountScreen(): ReactElement {
         error={signOutMutation.error}
         onConfirm={() => signOutMutation.mutate()}
         onClose={() => setIsConfirmingSignOut(false)}
-      />
+      >
+        {unsyncedCount > 0 && (
+          <Banner tone="attention" message={t('signOut.queuedScans', { count: unsyncedCount })} />
+        )}
+      </ConfirmSheet>
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, EmptyState, QueryFallback, ScreenFrame, Section } from '../components';
 import { OfflineBanner } from '../components/account/OfflineBanner';
 import { OpenSessionsCard } from '../components/account/OpenSessionsCard';
+import { QueueBanner } from '../components/scanning/QueueBanner';
 import { SessionRow } from '../components/session/SessionRow';
 import { useAuthState } from '../hooks/useAuthState';
 import { useIsAdmin } from '../hooks/useCurrentUser';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
       onRefresh={overview.refetch}
     >
       <OfflineBanner />
+      <QueueBanner />
       <OpenSessionsCard
         openCount={overview.data?.openCount}
         isStarting={isStarting}

@@ -1,20 +1,19 @@
 import type { RosterEntry } from '@reagentry/domain';
 import type { TFunction } from 'i18next';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ApprovalBadge, AppText, Badge, IconButton, RowCard } from '..';
+import type { RosterViewEntry } from '../../services/roster/rosterView';
 import { SPACING } from '../../theme';
 import { formatRecentTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
 
-type LocalEntry = RosterEntry & { isQueued: boolean };
-
 interface RosterRowProps {
-  entry: LocalEntry;
-  onOpen?: (entry: LocalEntry) => void;
-  onUndo?: (entry: LocalEntry) => void;
+  entry: RosterViewEntry;
+  onOpen: () => void;
+  onUndo?: () => void;
 }
 
 function describeLocation(t: TFunction<'session'>, entry: RosterEntry): string {
@@ -25,11 +24,7 @@ function describeLocation(t: TFunction<'session'>, entry: RosterEntry): string {
   ]);
 }
 
-export const RosterRow = memo(function RosterRow({
-  entry,
-  onOpen,
-  onUndo,
-}: RosterRowProps): ReactElement {
+export function RosterRow({ entry, onOpen, onUndo }: RosterRowProps): ReactElement {
   const { t } = useTranslation('session');
   const { serial, category, scannedAt, scannedByName } = entry;
   const details = joinDetails([
@@ -40,15 +35,15 @@ export const RosterRow = memo(function RosterRow({
 
   return (
     <RowCard
-      title={joinDetails([entry.productName, entry.size]) || t('entry.unidentified')}
+      title={joinDetails([entry.productName, entry.size])}
       code={serial}
-      onPress={onOpen && (() => onOpen(entry))}
+      onPress={entry.source === 'server' ? onOpen : undefined}
       actions={
         onUndo && (
           <IconButton
             icon="arrow-undo-outline"
             label={t('undo.action', { serial })}
-            onPress={() => onUndo(entry)}
+            onPress={onUndo}
           />
         )
       }
@@ -57,7 +52,9 @@ export const RosterRow = memo(function RosterRow({
         {details}
       </AppText>
       <View style={styles.badges}>
-        <Badge {...CATEGORY_APPEARANCES[category]} label={t(`filters.${category}`)} />
+        {entry.source !== 'unchecked_scan' && (
+          <Badge {...CATEGORY_APPEARANCES[category]} label={t(`filters.${category}`)} />
+        )}
         {entry.isQueued && (
           <Badge tone="attention" icon="cloud-upload-outline" label={t('entry.queued')} />
         )}
@@ -68,7 +65,7 @@ export const RosterRow = memo(function RosterRow({
       </View>
     </RowCard>
   );
-});
+}
 
 const styles = StyleSheet.create({
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },

@@ -1,4 +1,5 @@
 import { SessionHistoryScreen } from '../../screens/SessionHistoryScreen';
+import { SessionScreen } from '../../screens/SessionScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type SessionParams = {
@@ -7,5 +8,6 @@ export type SessionParams = {
 };
 
 export const sessionScreens: ScreenRegistry<keyof SessionParams> = {
+  Session: { component: SessionScreen },
   SessionHistory: { component: SessionHistoryScreen },
 };

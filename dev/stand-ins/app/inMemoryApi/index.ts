@@ -13,6 +13,7 @@ import { containerRoutes } from './containerRoutes';
 import { exportRoutes } from './exportRoutes';
 import { productRoutes } from './productRoutes';
 import { HttpError, matchRoute, type RouteHandler, type Routes } from './routing';
+import { sdsRoutes } from './sdsRoutes';
 import { sessionRoutes } from './sessionRoutes';
 import { Tables } from './tables';
 
@@ -26,6 +27,7 @@ const ROUTES: Routes = {
   ...userRoutes,
   ...locationRoutes,
   ...productRoutes,
+  ...sdsRoutes,
   ...containerRoutes,
   ...sessionRoutes,
   ...exportRoutes,

@@ -90,6 +90,7 @@ function countContainer(
   if (outcome === 'counted') {
     const previousLocationId = container.locationId;
     session.items.push({
+      scanId: id,
       containerId,
       category,
       scannedAt,

@@ -135,11 +135,11 @@ export const sessionRoutes: Routes = {
     const session = getOpenSession(context.tables, context.ids[0]);
     return applyScan(context, session, { id: randomUUID(), serial, scannedAt: getTimestamp() });
   },
-  'DELETE /sessions/:id/items/:containerId': ({ tables, ids }) => {
+  'DELETE /sessions/:id/items/:containerId': ({ tables, ids, query }) => {
     const session = getOpenSession(tables, ids[0]);
     const container = getRow(tables.containers, ids[1]);
     const item = findItem(session, container.id);
-    if (!item) throw new HttpError('not_found');
+    if (!item || (query.scanId && query.scanId !== item.scanId)) throw new HttpError('not_found');
     session.items = session.items.filter((other) => other !== item);
     if (container.lastSeenSessionId !== session.id) return;
     container.locationId = item.previousLocationId;

@@ -17,6 +17,7 @@ export type LocationRow = Omit<Location, 'path'>;
 export type ContainerRow = Omit<Container, 'product' | 'location'>;
 
 export interface ItemRow {
+  scanId: string;
   containerId: string;
   category: CountCategory;
   scannedAt: string;
@@ -40,6 +41,8 @@ export class Tables {
   sessions: SessionRow[] = [];
   exports: ExportJob[] = [];
   appliedScans: ScanResult[] = [];
+  /** What the SDS search returns for every product. */
+  sdsDocuments: { documentId: string; documentUrl: string }[] = [];
   sdsRejections: { productId: string; documentUrl: string }[] = [];
   acceptedSdsUrls = new Map<string, string>();
 }
