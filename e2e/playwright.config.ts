@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../dev/testing/chromium';
+
+export default defineConfig({
+  globalSetup: './support/global-setup.ts',
+  outputDir: 'results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: getChromiumLaunchOptions(),
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});
