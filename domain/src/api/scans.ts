@@ -32,6 +32,11 @@ export type Scan = z.infer<typeof scanSchema>;
 export const serialInputSchema = scanSchema.pick({ serial: true, restore: true });
 export type SerialInput = z.infer<typeof serialInputSchema>;
 
+export const undoQuerySchema = z.object({
+  scanId: idSchema.optional().describe('Undo only if this scan counted the container'),
+});
+export type UndoQuery = z.infer<typeof undoQuerySchema>;
+
 /** Only `id` is validated here: a malformed scan yields `invalid` and never blocks the rest. */
 export const syncInputSchema = z.object({
   sentAt: timestampSchema,

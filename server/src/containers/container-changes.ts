@@ -19,7 +19,7 @@ export type EventDraft = Pick<
 
 export type ItemDraft = Pick<
   SessionItemEntity,
-  'sessionId' | 'category' | 'scannedAt' | 'isScan' | 'previousLocationId' | 'previousSightedAt'
+  'sessionId' | 'category' | 'scannedAt' | 'scanId' | 'previousLocationId' | 'previousSightedAt'
 >;
 
 /** A container's next state, the history that explains it, and the item that counts it. */
@@ -27,6 +27,24 @@ export interface ContainerChange {
   container: ContainerState;
   events: EventDraft[];
   item?: ItemDraft;
+}
+
+export interface LockedContainer {
+  container: ContainerState;
+  /** The database's time once the lock was held, so no earlier than any previous change. */
+  lockedAt: Date;
+}
+
+/** Builds the change that applies `update` now and records it as one event of `type`. */
+export function buildChange(
+  { container, lockedAt }: LockedContainer,
+  type: EventDraft['type'],
+  update: Partial<ContainerState>,
+  sessionId: string | null = null,
+): ContainerChange {
+  const updated = { ...container, ...update };
+  const locations = { previousLocationId: container.locationId, locationId: updated.locationId };
+  return { container: updated, events: [{ type, occurredAt: lockedAt, sessionId, ...locations }] };
 }
 
 // Rows are inserted in serial order, so that two batches of new containers cannot deadlock.
@@ -44,10 +62,10 @@ const upsertChanges = prepareStatement(`
       updated_at = now()
   ), saved_items AS (
     INSERT INTO session_items (org_id, scanned_by, container_id, session_id, category, scanned_at,
-      is_scan, previous_location_id, previous_sighted_at)
+      scan_id, previous_location_id, previous_sighted_at)
     SELECT $1, $2, * FROM json_to_recordset($4) AS item (
       "containerId" uuid, "sessionId" uuid, category text, "scannedAt" timestamptz,
-      "isScan" boolean, "previousLocationId" uuid, "previousSightedAt" timestamptz)
+      "scanId" uuid, "previousLocationId" uuid, "previousSightedAt" timestamptz)
   )
   INSERT INTO container_events (org_id, user_id, container_id, type, occurred_at, session_id,
     previous_location_id, location_id)

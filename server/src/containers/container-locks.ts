@@ -1,8 +1,10 @@
+import { canHoldContainers } from '@reagentry/domain';
 import { type EntityManager, In, IsNull } from 'typeorm';
 import { LocationEntity } from '../database/entities';
 import { prepareStatement } from '../database/prepared-statement';
-import { requireFound } from '../http/api-error';
-import type { ContainerState } from './container-changes';
+import { ApiError, requireFound } from '../http/api-error';
+import { requireLocation } from '../locations/location-tree';
+import type { ContainerState, LockedContainer } from './container-changes';
 
 // Every transaction locks in one order: the session, containers by serial, then locations.
 
@@ -22,16 +24,10 @@ const selectClock = prepareStatement<{ time: Date }>(
   'SELECT clock_timestamp()::timestamptz(3) AS time',
 );
 
-export interface LockedContainer {
-  container: ContainerState;
-  /** The database's time once the lock was held, so no earlier than any previous change. */
-  lockedAt: Date;
-}
-
 export async function lockContainer(manager: EntityManager, id: string): Promise<LockedContainer> {
   const [container] = await lockById(manager, [id]);
-  const [clock] = await selectClock(manager, []);
-  return { container: requireFound(container, 'Container'), lockedAt: clock!.time };
+  const [clock] = (await selectClock(manager, [])) as [{ time: Date }];
+  return { container: requireFound(container, 'Container'), lockedAt: clock.time };
 }
 
 export function lockContainersBySerial(
@@ -39,6 +35,14 @@ export function lockContainersBySerial(
   serials: string[],
 ): Promise<ContainerState[]> {
   return lockBySerials(manager, [serials]);
+}
+
+/** Blocks the location's deletion until the commit. Throws unless it can hold containers. */
+export async function lockRoomOrShelf(manager: EntityManager, id: string): Promise<void> {
+  const { level } = await requireLocation(manager, id, 'pessimistic_read');
+  if (!canHoldContainers(level)) {
+    throw new ApiError('invalid_input', `locationId: expected a room or a shelf, not a ${level}`);
+  }
 }
 
 /** Returns those of `ids` that are not deleted, and blocks their deletion until the commit. */

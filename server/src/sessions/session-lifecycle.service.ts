@@ -1,13 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { canHoldContainers, type Session, type SessionEvent } from '@reagentry/domain';
+import type { Session, SessionEvent } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
-import { lockExistingLocations } from '../containers/container-locks';
+import { lockExistingLocations, lockRoomOrShelf } from '../containers/container-locks';
 import { Database } from '../database/database';
 import { SessionEntity, SessionEventEntity } from '../database/entities';
 import { acquireTransactionLock } from '../database/locks';
 import type { Actor } from '../database/scope';
 import { ApiError, requireFound } from '../http/api-error';
-import { requireLocation } from '../locations/location-tree';
 import { requireSession } from './session-queries';
 import { buildTallySql, NOT_SEEN_CONTAINERS } from './session-sql';
 
@@ -34,10 +33,7 @@ export class SessionLifecycleService {
       const openSessionId = await lockOpenSessionId(manager, locationId);
       if (openSessionId) return requireSession(manager, openSessionId);
 
-      const { level } = await requireLocation(manager, locationId, 'pessimistic_read');
-      if (!canHoldContainers(level)) {
-        throw new ApiError('invalid_input', 'A session counts a room or a shelf.');
-      }
+      await lockRoomOrShelf(manager, locationId);
       const session = manager.create(SessionEntity, {
         orgId: actor.orgId,
         locationId,

@@ -20,6 +20,7 @@ import {
   syncInputSchema,
   type SyncResponse,
   syncResponseSchema,
+  undoQuerySchema,
 } from '@reagentry/domain';
 import { createZodDto } from 'nestjs-zod';
 import type { Actor } from '../database/scope';
@@ -34,6 +35,7 @@ class SessionQueryDto extends createZodDto(sessionQuerySchema) {}
 class SessionInputDto extends createZodDto(sessionInputSchema) {}
 class SerialInputDto extends createZodDto(serialInputSchema) {}
 class SyncInputDto extends createZodDto(syncInputSchema) {}
+class UndoQueryDto extends createZodDto(undoQuerySchema) {}
 
 @Controller('sessions')
 export class SessionsController {
@@ -46,7 +48,10 @@ export class SessionsController {
 
   @Get()
   @Documented('List sessions, the most recently changed first', createPageSchema(sessionSchema))
-  listSessions(@CurrentActor() actor: Actor, @Query() query: SessionQueryDto): Promise<Page<Session>> {
+  listSessions(
+    @CurrentActor() actor: Actor,
+    @Query() query: SessionQueryDto,
+  ): Promise<Page<Session>> {
     return this.sessions.listSessions(actor, query);
   }
 
@@ -84,40 +89,65 @@ export class SessionsController {
 
   @Get(':id/history')
   @Documented('List starts, completions and reopenings', createPageSchema(sessionEventSchema))
-  listHistory(@CurrentActor() actor: Actor, @IdParam() id: string, @Query() { cursor }: PageQueryDto): Promise<Page<SessionEvent>> {
+  listHistory(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Query() { cursor }: PageQueryDto,
+  ): Promise<Page<SessionEvent>> {
     return this.sessions.listHistory(actor, id, cursor);
   }
 
   @Get(':id/roster')
   @Documented('Get the changes to the counted and not-seen containers', rosterDeltaSchema)
-  getRosterDelta(@CurrentActor() actor: Actor, @IdParam() id: string, @Query() { cursor }: PageQueryDto): Promise<RosterDelta> {
+  getRosterDelta(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Query() { cursor }: PageQueryDto,
+  ): Promise<RosterDelta> {
     return this.roster.getDelta(actor, id, cursor);
   }
 
   @Get(':id/items')
   @Documented('List counted containers, newest first', createPageSchema(sessionItemSchema))
-  listItems(@CurrentActor() actor: Actor, @IdParam() id: string, @Query() { cursor }: PageQueryDto): Promise<Page<SessionItem>> {
+  listItems(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Query() { cursor }: PageQueryDto,
+  ): Promise<Page<SessionItem>> {
     return this.sessions.listItems(actor, id, cursor);
   }
 
   @Post(':id/items')
   @HttpCode(200)
   @Documented('Count one serial', scanResultSchema)
-  countSerial(@CurrentActor() actor: Actor, @IdParam() id: string, @Body() input: SerialInputDto): Promise<ScanResult> {
+  countSerial(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body() input: SerialInputDto,
+  ): Promise<ScanResult> {
     return this.scans.countScan(actor, id, input);
   }
 
   @Delete(':id/items/:containerId')
   @HttpCode(204)
   @Documented('Undo a scan')
-  undoScan(@CurrentActor() actor: Actor, @IdParam() id: string, @IdParam('containerId') containerId: string): Promise<void> {
-    return this.scans.undoScan(actor, id, containerId);
+  undoScan(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @IdParam('containerId') containerId: string,
+    @Query() { scanId }: UndoQueryDto,
+  ): Promise<void> {
+    return this.scans.undoScan(actor, { sessionId: id, containerId, scanId });
   }
 
   @Post(':id/sync')
   @HttpCode(200)
   @Documented('Count queued scans in the order sent', syncResponseSchema)
-  syncScans(@CurrentActor() actor: Actor, @IdParam() id: string, @Body() input: SyncInputDto): Promise<SyncResponse> {
+  syncScans(
+    @CurrentActor() actor: Actor,
+    @IdParam() id: string,
+    @Body() input: SyncInputDto,
+  ): Promise<SyncResponse> {
     return this.scans.syncScans(actor, id, input);
   }
 }

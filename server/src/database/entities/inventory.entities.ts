@@ -186,9 +186,9 @@ export class SessionItemEntity {
   @Column('text')
   scannedBy!: string;
 
-  /** False if Move counted the container, which does not set `lastCountedAt`. */
-  @Column('boolean')
-  isScan!: boolean;
+  /** Null if Move counted the container, which does not set `lastCountedAt`. */
+  @Column('uuid', { nullable: true })
+  scanId!: string | null;
 
   /** With `previousSightedAt`, the state that an undo returns to. Null for a new container. */
   @Column('uuid', { nullable: true })

@@ -107,7 +107,7 @@ const COUNTS_SQL = `
     category text NOT NULL CHECK (category IN ('found', 'moved_in', 'new')),
     scanned_at timestamptz(3) NOT NULL,
     scanned_by text NOT NULL,
-    is_scan boolean NOT NULL DEFAULT true,
+    scan_id uuid,
     previous_location_id uuid,
     previous_sighted_at timestamptz(3),
     PRIMARY KEY (container_id, session_id),

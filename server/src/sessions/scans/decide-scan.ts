@@ -93,13 +93,19 @@ function createContainer(
       sightedAt: scannedAt,
     },
     events: [
-      { type: 'created', occurredAt: scannedAt, sessionId, previousLocationId: locationId, locationId },
+      {
+        type: 'created',
+        occurredAt: scannedAt,
+        sessionId,
+        previousLocationId: locationId,
+        locationId,
+      },
     ],
     item: {
       sessionId,
       category: 'new',
       scannedAt,
-      isScan: true,
+      scanId: id,
       previousLocationId: null,
       previousSightedAt: null,
     },
@@ -107,7 +113,7 @@ function createContainer(
 }
 
 function countContainer(
-  { scannedAt }: TimedScan,
+  { id, scannedAt }: TimedScan,
   container: ContainerState,
   { session, moves, isCounted }: ScanContext,
 ): ContainerChange {
@@ -145,7 +151,7 @@ function countContainer(
           sessionId: session.id,
           category: wasHere ? 'found' : 'moved_in',
           scannedAt,
-          isScan: true,
+          scanId: id,
           previousLocationId: locationIdAtScan,
           previousSightedAt: container.sightedAt,
         },

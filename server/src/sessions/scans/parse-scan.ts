@@ -16,7 +16,8 @@ const YEAR_ZERO = '0000';
 const storableScanSchema = scanSchema
   .refine(({ expiry }) => !expiry?.startsWith(YEAR_ZERO), 'expiry: not a valid date')
   .refine(
-    ({ lot, product }) => !NUL_OR_LONE_SURROGATE.test([lot, ...Object.values(product ?? {})].join()),
+    ({ lot, product }) =>
+      !NUL_OR_LONE_SURROGATE.test([lot, ...Object.values(product ?? {})].join()),
     'The text contains a character that cannot be saved.',
   );
 

@@ -13,7 +13,7 @@ import type { Actor } from '../../database/scope';
 import { ApiError } from '../../http/api-error';
 import { countScans, type ScanBatch } from './count-scans';
 import { parseScan } from './parse-scan';
-import { undoScan } from './undo-scan';
+import { undoScan, type UndoTarget } from './undo-scan';
 
 const MAX_ATTEMPT_COUNT = 20;
 const INSERT_RACE_CONSTRAINTS = ['containers_serial_key', 'applied_scans_pkey'];
@@ -49,10 +49,8 @@ export class ScansService {
     return result;
   }
 
-  undoScan(actor: Actor, sessionId: string, containerId: string): Promise<void> {
-    return this.database.runTransaction(actor, (manager) =>
-      undoScan(manager, actor, sessionId, containerId),
-    );
+  undoScan(actor: Actor, target: UndoTarget): Promise<void> {
+    return this.database.runTransaction(actor, (manager) => undoScan(manager, actor, target));
   }
 
   /**
@@ -74,5 +72,7 @@ export class ScansService {
 }
 
 function isInsertRace(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && INSERT_RACE_CONSTRAINTS.includes(error.constraint ?? '');
+  return (
+    error instanceof pg.DatabaseError && INSERT_RACE_CONSTRAINTS.includes(error.constraint ?? '')
+  );
 }

@@ -1,44 +1,47 @@
+import type { UndoQuery } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
-import { type ContainerState, saveContainerChanges } from '../../containers/container-changes';
+import {
+  buildChange,
+  type ContainerState,
+  saveContainerChanges,
+} from '../../containers/container-changes';
 import { lockContainer, lockExistingLocations } from '../../containers/container-locks';
 import { ContainerEntity, ContainerEventEntity, SessionItemEntity } from '../../database/entities';
 import type { Actor } from '../../database/scope';
 import { requireFound } from '../../http/api-error';
 import { lockOpenSession } from '../session-lock';
 
+export interface UndoTarget extends UndoQuery {
+  sessionId: string;
+  containerId: string;
+}
+
 /** Removes a container from an open session, and reverts what counting it there changed. */
 export async function undoScan(
   manager: EntityManager,
   actor: Actor,
-  sessionId: string,
-  containerId: string,
+  { sessionId, containerId, scanId }: UndoTarget,
 ): Promise<void> {
   await lockOpenSession(manager, sessionId);
-  const { container, lockedAt } = await lockContainer(manager, containerId);
+  const locked = await lockContainer(manager, containerId);
   const items = await manager.find(SessionItemEntity, {
     where: { containerId },
     order: { scannedAt: 'DESC' },
   });
   const undoneItem = requireFound(
-    items.find((item) => item.sessionId === sessionId),
+    items.find((item) => item.sessionId === sessionId && (!scanId || item.scanId === scanId)),
     'Scan',
   );
   const otherItems = items.filter((item) => item !== undoneItem);
 
   const reverted: ContainerState = {
-    ...(await revertSighting(manager, container, undoneItem)),
+    ...(await revertSighting(manager, locked.container, undoneItem)),
     lastSeenSessionId: otherItems[0]?.sessionId ?? null,
-    lastCountedAt: otherItems.find((item) => item.isScan)?.scannedAt ?? null,
+    lastCountedAt: otherItems.find((item) => item.scanId !== null)?.scannedAt ?? null,
   };
-  const event = {
-    type: 'scan_undone',
-    occurredAt: lockedAt,
-    sessionId,
-    previousLocationId: container.locationId,
-    locationId: reverted.locationId,
-  } as const;
+  const change = buildChange(locked, 'scan_undone', reverted, sessionId);
   await manager.delete(SessionItemEntity, { sessionId, containerId });
-  await saveContainerChanges(manager, actor, [{ container: reverted, events: [event] }]);
+  await saveContainerChanges(manager, actor, [change]);
 
   // A container that another session has counted exists, whatever became of its first scan.
   if (undoneItem.category === 'new' && otherItems.length === 0) {
