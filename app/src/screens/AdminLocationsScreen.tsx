@@ -18,6 +18,7 @@ export function AdminLocationsScreen(): ReactElement {
     return (
       <RowCard
         title={name}
+        accessibilityLabel={name}
         subtitle={level === 'shelf' ? undefined : t(`locations.${level}.open`)}
         onPress={level === 'shelf' ? undefined : () => browser.openLocation(location)}
         actions={
