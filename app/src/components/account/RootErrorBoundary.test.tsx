@@ -21,7 +21,7 @@ async function renderFailingScreen() {
 }
 
 describe('RootErrorBoundary', () => {
-  it('reports a render error once', () => {
+  it('reports a render error once', async () => {
     const { onError } = await renderFailingScreen();
 
     expect(onError.mock.calls).toEqual([[renderError]]);
