@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { InventoryClient } from '@reagentry/dev/testing/inventory-client';
 import { sessionItemSchema, sessionSchema } from '@reagentry/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { InventoryClient } from '../../test/inventory-fixture';
 import { setUpTestServer } from '../../test/test-server';
 
 const server = setUpTestServer();

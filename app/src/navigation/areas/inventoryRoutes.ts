@@ -1,7 +1,8 @@
 import type { ScreenRegistry, TabRegistry } from '../screenRegistry';
 
 export type InventoryParams = {
-  ContainerDetail: { containerId: string };
+  /** `sessionId` is the session it was opened from, in which Move is then recorded. */
+  ContainerDetail: { containerId: string; sessionId?: string };
 };
 
 export const inventoryScreens: ScreenRegistry<keyof InventoryParams> = {};
