@@ -2,8 +2,8 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { exportBrowserApp } from '../server/expo-cli';
+import { REPOSITORY_DIRECTORY } from './production-server';
 
-const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const APP_DIRECTORY = fileURLToPath(new URL('../browser/dist', import.meta.url));
 
 export interface AppServer {
