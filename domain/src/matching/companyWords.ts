@@ -17,7 +17,7 @@ export const DESCRIPTIVE_WORDS = `
   netherlands benelux nordic australia asia pacific india japan china`;
 
 /** Words that carry no meaning in a company's name. */
-export const CONNECTING_WORDS = 'the and und et y';
+export const CONNECTING_WORDS = 'the and und et y compagnie compañía';
 
 /** Words that start too many unrelated names to identify a company alone. */
 export const COMMON_LEADING_WORDS = `

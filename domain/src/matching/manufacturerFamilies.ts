@@ -46,7 +46,7 @@ export const MANUFACTURER_FAMILIES: Record<string, Record<string, string>> = {
   rustoleum: { rustoleum: 'Rust-Oleum, Zinsser, Varathane, Tremclad, Krud Kutter, Watco' },
   sherwinwilliams: {
     sherwinwilliams: 'Sherwin-Williams, Sherwin',
-    krylon: 'Krylon',
+    krylon: 'Krylon, Sprayon',
     minwax: 'Minwax',
     duplicolor: 'Dupli-Color',
     valspar: 'Valspar',

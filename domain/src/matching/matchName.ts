@@ -1,5 +1,6 @@
 import { getIdentifyingWords } from './manufacturer';
 import {
+  areNamesRelated,
   isIdenticalName,
   isPreparationName,
   isSameName,
@@ -12,19 +13,20 @@ import type { MatchableProduct, SheetFacts } from './sheetFacts';
 export function getSheetNames({ productName, otherNames, synonyms }: SheetFacts): string[] {
   if (!productName) return [];
   // The sheet of "Acetic acid 10%" lists "Ethanoic acid", which is the undiluted product.
-  const aliases = isPreparationName(productName)
-    ? otherNames.filter(isPreparationName)
-    : [...otherNames, ...synonyms];
-  return [productName, ...aliases];
+  if (isPreparationName(productName)) return [productName, ...otherNames.filter(isPreparationName)];
+  // A synonym that only adds or drops a word names a broader or narrower product.
+  const distinctSynonyms = synonyms.filter((synonym) => !areNamesRelated(synonym, productName));
+  return [productName, ...otherNames, ...distinctSynonyms];
 }
 
 /** Returns the ways a sheet might name `product`: with or without its brand and its number. */
 export function getProductNameVariants(product: MatchableProduct): ParsedName[] {
   const { manufacturer, name, partNumber } = product;
   const brandTokens = parseName(getIdentifyingWords(manufacturer).join(' ')).tokens;
-  const names = partNumber
-    ? [name, partNumber, `${partNumber} ${name}`, `${name} ${partNumber}`]
-    : [name];
+  const names =
+    partNumber && /\d/.test(partNumber)
+      ? [name, partNumber, `${partNumber} ${name}`, `${name} ${partNumber}`]
+      : [name];
   return names
     .map(parseName)
     .filter(({ tokens }) => tokens.length > 0)

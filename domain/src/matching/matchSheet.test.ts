@@ -147,6 +147,11 @@ describe('matching by name', () => {
     expect(getMatchKind({ name: 'Isopropanol' }, sheet)).toBeNull();
   });
 
+  it('ignores a synonym that drops a word of the name', () => {
+    const sheet = { productName: 'Zinc powder', synonyms: ['Zinc'] };
+    expect(getMatchKind({ name: 'Zinc' }, sheet)).toBeNull();
+  });
+
   it('never matches two different concentrations', () => {
     const percentages = fc.integer({ min: 1, max: 1000 }).map((tenths) => tenths / 10);
     fc.assert(

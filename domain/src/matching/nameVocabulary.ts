@@ -54,3 +54,5 @@ export const KIT_COMPONENT_MARKERS: [RegExp, RegExp][] = [
 /** Substances usually sold diluted, for which "99%" is a concentration and not a purity. */
 export const USUALLY_DILUTED =
   /nitri[cq]|salpetersa|hydrofluor|fluorh[iy]dr|flusssa|perch?lori|hydrazin|peroxi|amm?onia/;
+
+export const HYDRATION_WORDS = /h[iy]drat|anh[iy]dr|wasserfrei/;

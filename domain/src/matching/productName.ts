@@ -1,6 +1,7 @@
 import { foldText, foldUmlautDigraphs } from './foldText';
 import {
   GRADE_PHRASES,
+  HYDRATION_WORDS,
   KIT_COMPONENT_MARKERS,
   ORDERING_WORDS,
   SOLUTION_WORDS,
@@ -115,10 +116,10 @@ export function areDifferentKitComponents(first: string, second: string): boolea
   });
 }
 
-/** Tests whether `name` denotes a dilution or a kit's component. */
+/** Tests whether `name` denotes a dilution, a hydrate or a kit's component. */
 export function isPreparationName(name: string): boolean {
   const text = foldText(name).replace(PURITY, ' ');
-  return [CONCENTRATION, SOLUTION_WORDS, ...KIT_COMPONENT_MARKERS.flat()].some(
+  return [CONCENTRATION, SOLUTION_WORDS, HYDRATION_WORDS, ...KIT_COMPONENT_MARKERS.flat()].some(
     (pattern) => text.search(pattern) !== -1,
   );
 }

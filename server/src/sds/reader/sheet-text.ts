@@ -12,6 +12,9 @@ export type TextLine = TextCell[];
 /** The lines of a page, from top to bottom. */
 export type TextPage = TextLine[];
 
+export const HEADER_LINE_COUNT = 8;
+export const FOOTER_LINE_COUNT = 5;
+
 export function joinCells(line: TextLine): string {
   return line.map((cell) => cell.text).join(' ');
 }

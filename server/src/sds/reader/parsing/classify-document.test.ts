@@ -42,6 +42,7 @@ describe('document classification', () => {
 
   it.each([
     ['no text', ''],
+    ['shifted letters from an unmapped font', 'Vdihwb Gdwd Vkhhw '.repeat(80)],
     ['only a page number', 'Page 1 of 1'],
     ['symbols from an unmapped font', '!"#$ %&\'( )*+,- ./012 345 6789: ;<=>?@ABC '.repeat(40)],
   ])('is undecided for %s', (_, text) => {

@@ -12,7 +12,7 @@ export interface DocumentEvidence {
   hasManufacturer: boolean;
 }
 
-const TITLE_LINE_COUNT = 12;
+const TITLE_LINE_COUNT = 16;
 const MAX_TITLE_LETTERS = 70;
 const MAX_GUIDE_PHRASE_COUNT = 3;
 const MIN_LETTERS_PER_PAGE = 10;
@@ -77,15 +77,14 @@ function hasSdsStructure(evidence: DocumentEvidence): boolean {
 
   const topicCount = countTopics(outline.headings);
   const numberedTopicCount = countTopics(outline.headings.filter(({ isNumbered }) => isNumbered));
+  const isIdentified = hasLabelledProduct || hasSupplierContact(outline.identification);
   if (title === null) {
     return (
-      hasLabelledProduct &&
+      isIdentified &&
       (numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled)
     );
   }
-  if (topicCount >= MIN_TOPIC_COUNTS.titled) {
-    return hasLabelledProduct || hasSupplierContact(outline.identification);
-  }
+  if (topicCount >= MIN_TOPIC_COUNTS.titled) return isIdentified;
   return (
     hasLabelledProduct &&
     hasManufacturer &&

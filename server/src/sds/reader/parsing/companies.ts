@@ -1,5 +1,11 @@
 import { findKnownManufacturer, type SheetFacts } from '@reagentry/domain';
-import { findCellInColumn, joinCells, type TextLine } from '../sheet-text';
+import {
+  findCellInColumn,
+  FOOTER_LINE_COUNT,
+  joinCells,
+  type TextLine,
+  type TextPage,
+} from '../sheet-text';
 import { isEmptyValue, selectFields, type Field } from './fields';
 import { startsWithLabel, stripLabel } from './labels';
 import { parseHeading } from './sections';
@@ -11,19 +17,21 @@ const MAX_COMPANY_COUNT = 10;
 const MAX_BLOCK_ROWS = 3;
 
 const LEGAL_FORM =
-  '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|Ltée|Limited|LIMITED|Corp|CORP|Corporation|' +
+  '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|Ltée|Limitée|Limited|LIMITED|Corp|CORP|Corporation|' +
   'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|SE|PLC|plc|ULC|BVBA|SARL|' +
   'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S)(?![\\p{L}\\d/-])\\.?';
 const NAME_WITH_LEGAL_FORM = new RegExp(
-  `^[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]+${LEGAL_FORM})*`,
+  `^[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
   'u',
 );
 const INTRODUCTION =
   /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
 const ADDRESS =
-  /^(?:\d+[\w/-]*,? .*\b(?:st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d|(?:[A-Z]{1,2}-)?\d{4,5} \p{L})|\b[A-Z]{2},? \d{5}\b/iu;
+  /^(?:(?:\d[\w/-]*|one),? .*\b(?:plaza|st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d|(?:[A-Z]{1,2}-)?\d{4,5} \p{L})|\b[A-Z]{2},? \d{5}\b/iu;
 const PHONE_OR_LINK = /\d{3}[ .)-]+\d{3}[ .-]\d{4}|\+ ?\d{2}|^(?:tel|fax|ph)\b|@|www\.|https?:/i;
 const WEB_DOMAIN = /(?:@|www\.|https?:\/\/(?:www\.)?)((?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,6})\b/gi;
+const SENTENCE = /(?: \p{Ll}+){4}/u;
+const SUBSECTION_NUMBER = /^1\.\d/;
 const EMERGENCY_SERVICE =
   /chemtrec|chem-?tel|canutec|infotrac|carechem|verisk|\b3E\b|poison|giftinfo|giftnotruf|emergenc|urgence/i;
 
@@ -37,13 +45,14 @@ export function isCompanyName(text: string): boolean {
 
 /** Returns the company's name that `text` starts with, without the address after it. */
 function parseCompany(text: string): string | null {
-  const content = text.replace(INTRODUCTION, '');
+  const content = text.replace(/^: ?/, '').replace(INTRODUCTION, '');
   const name = NAME_WITH_LEGAL_FORM.exec(content)?.[0] ?? content.split(/,| [-–•·|] | \d{2,} /)[0];
   if (!name || name.length > MAX_COMPANY_LENGTH || !/\p{L}/u.test(name)) return null;
   const isOtherText =
     isEmptyValue(name) ||
     isContactDetail(name) ||
     startsWithLabel(name) ||
+    SUBSECTION_NUMBER.test(name) ||
     EMERGENCY_SERVICE.test(name);
   return isOtherText ? null : name.trim();
 }
@@ -54,10 +63,14 @@ function isEvidentCompany(name: string): boolean {
 }
 
 function readCompany({ kind, rows }: Field): string | null {
-  const texts = rows.slice(0, MAX_BLOCK_ROWS).map((row) => row[0]?.text ?? '');
+  const texts = rows
+    .slice(0, MAX_BLOCK_ROWS)
+    .flat()
+    .map(({ text }) => text);
   const [firstName = null, ...otherNames] = texts.map(parseCompany);
   // Under a subheading, a country or a department may precede the company.
-  if (firstName && (kind !== 'supplierHeading' || isEvidentCompany(firstName))) return firstName;
+  const isLabelledName = kind !== 'supplierHeading' && !SENTENCE.test(firstName ?? '');
+  if (firstName && (isLabelledName || isEvidentCompany(firstName))) return firstName;
   return otherNames.find((name) => name && isEvidentCompany(name)) ?? firstName;
 }
 
@@ -86,10 +99,10 @@ function findWebDomains(lines: TextLine[]): string[] {
     .filter((domain) => !EMERGENCY_SERVICE.test(domain));
 }
 
-/** Returns who issued the sheet. `footer` is used only if `lines` names no company. */
+/** Returns who issued the sheet. The rest of `pages` is used only if `lines` names no company. */
 export function findCompanies(
   lines: TextLine[],
-  footer: TextLine[],
+  pages: TextPage[],
   fields: Field[],
   productName: string | null,
 ): Companies {
@@ -101,10 +114,13 @@ export function findCompanies(
     ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
   ];
   if (companies.length === 0) {
+    const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
+    const contactLines = pages.flat().filter((line) => isContactDetail(joinCells(line)));
     companies.push(
       ...findNamesAboveAddresses(lines).slice(0, 1),
       ...findEvidentCompanies(footer),
       ...findWebDomains(footer),
+      ...findEvidentCompanies(contactLines).slice(0, 1),
     );
   }
   const [manufacturer = brand, ...others] = new Set([...companies, ...findWebDomains(lines)]);

@@ -1,5 +1,12 @@
 import { foldText } from '@reagentry/domain';
-import { findCellInColumn, type TextCell, type TextLine, type TextPage } from '../sheet-text';
+import {
+  findCellInColumn,
+  FOOTER_LINE_COUNT,
+  HEADER_LINE_COUNT,
+  type TextCell,
+  type TextLine,
+  type TextPage,
+} from '../sheet-text';
 import { DATE_KEYWORDS, SHORT_ISSUE_LABELS, type DateRole } from '../vocabulary/date-words';
 import { compactText, compileSearchPattern, parsePhrases } from '../vocabulary/phrases';
 import { findDates, type DateMatch } from './dates';
@@ -12,8 +19,6 @@ export interface SheetDate extends DateMatch {
   isInPageMargin: boolean;
 }
 
-const HEADER_LINE_COUNT = 8;
-export const FOOTER_LINE_COUNT = 5;
 /** Longer text before a date is a sentence, not a label. */
 const MAX_LABEL_LETTERS = 60;
 
@@ -47,12 +52,13 @@ function findRole(
   textBefore: string,
   cell: TextCell,
   line: TextLine,
-  lineAbove?: TextLine,
+  linesAbove: TextLine[],
 ): DateRole {
   const cellToLeft = line.findLast(({ x, text }) => x < cell.x && /[\p{L}\d]/u.test(text));
-  const labelTexts = /[a-z\d]/.test(textBefore)
+  const cellAbove = linesAbove.map((other) => findCellInColumn(other, cell)).findLast(Boolean);
+  const labelTexts = /[a-z]{3}|\d/.test(textBefore)
     ? [textBefore]
-    : [cellToLeft?.text, findCellInColumn(lineAbove, cell)?.text];
+    : [cellToLeft?.text, cellAbove?.text];
   const roles = labelTexts.map((text) => classifyLabel(getTextAfterLastDate(text ?? '')));
   return roles.find(Boolean) ?? 'unlabelled';
 }
@@ -66,7 +72,8 @@ export function findSheetDates(pages: TextPage[]): SheetDate[] {
       return line.flatMap((cell) => {
         const text = foldText(cell.text);
         return findDates(text).map((date) => {
-          const role = findRole(text.slice(0, date.startIndex), cell, line, page[lineIndex - 1]);
+          const linesAbove = page.slice(Math.max(lineIndex - 2, 0), lineIndex);
+          const role = findRole(text.slice(0, date.startIndex), cell, line, linesAbove);
           return { ...date, role, cell, line, isInPageMargin };
         });
       });

@@ -18,6 +18,9 @@ describe('product name', () => {
     ['before another field in its cell', ['Product name: Zinc Primer Product code: ZP-100']],
     ['after a numeric identifier', ['Product identifier: 771234', 'Name: Zinc Primer']],
     ['after a similar label', ['Product form: Paste', 'Product: Zinc Primer']],
+    ['beside a label on two rows', ['Identificateur du     Zinc Primer', 'produit']],
+    ['hyphenated over two rows', ['Trade name     Zinc Pri-', '               mer']],
+    ['where it runs into the next column', ['Product name:   Zinc Primer Item number:   100']],
     ['without a label', ['Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
@@ -27,6 +30,11 @@ describe('product name', () => {
   it('keeps a wrapped concentration that is not indented', () => {
     const facts = parseIdentification(['Product name: Nitric acid', '10% v/v', IDENTIFICATION]);
     expect(facts.productName).toBe('Nitric acid 10% v/v');
+  });
+
+  it('records the current and the former name of a renamed product', () => {
+    const facts = parseIdentification(['Trade name: Primer 20 (formerly Primer Z)']);
+    expect(facts.otherNames).toEqual(['Primer 20', 'Primer Z']);
   });
 
   it('does not split a synonym at its comma', () => {
@@ -50,6 +58,12 @@ describe('part numbers', () => {
     [['Item #: 4410 (500 mL), 4411 (2.5 L)'], ['4410', '4411']],
     [['Related Part # 417-55ML, 417-1L'], ['417-55ML', '417-1L']],
     [['Product identifier: 771234'], ['771234']],
+    [['Produit n°:   34100'], ['34100']],
+    [
+      ['Product numbers', '70-0001-5, 70-', '0002-3'],
+      ['70-0001-5', '70-0002-3'],
+    ],
+    [['Other means of identification   EPA 1234-56'], []],
     [['Other means of identification: NF-2040'], ['NF-2040']],
     [['Other means of identification: 7664-93-9'], []],
     [['Synonyms: C2H2; UN 1001'], []],
@@ -67,6 +81,7 @@ describe('manufacturer', () => {
     [['Company           Emergency number', 'Northfield        555-010-0100'], 'Northfield'],
     [['Emergency: 3E Company', 'Northfield, LLC P.O. Box 9'], 'Northfield, LLC'],
     [['Northfield Science', '12 Mill Road'], 'Northfield Science'],
+    [['1.3 Details of the supplier', 'France', 'Vallon SAS'], 'Vallon SAS'],
     [['Website: www.northfield.com'], 'northfield.com'],
   ])('reads %j as %s', (lines, expected) => {
     const facts = parseIdentification(['Product name: Zinc Primer', ...lines]);

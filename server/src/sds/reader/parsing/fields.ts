@@ -64,9 +64,25 @@ function readField(line: TextLine, label: TextCell, linesBelow: TextLine[]): Fie
   return { kind, label, rows: rows.filter((row) => row.length > 0) };
 }
 
+/** Joins each label that wraps in a table's first column, such as "Other means of identification". */
+function joinWrappedLabels(section: TextLine[]): TextLine[] {
+  const lines = section.map((line) => [...line]);
+  lines.forEach((line, lineIndex) => {
+    const nextLine = lines[lineIndex + 1] ?? [];
+    const [upper, lower] = [line[0], nextLine[0]];
+    if (!upper || !lower || line.length === 1) return;
+    const text = `${upper.text} ${lower.text}`;
+    if (Math.abs(upper.x - lower.x) < ALIGNMENT_TOLERANCE && parseLabel(text)?.inlineValue === '') {
+      line[0] = { ...upper, text };
+      nextLine.shift();
+    }
+  });
+  return lines;
+}
+
 /** Returns the labelled fields of `section`, in reading order. */
 export function findFields(section: TextLine[]): Field[] {
-  const lines = section.map((line) => attachColons(line).flatMap(splitAtLabels));
+  const lines = joinWrappedLabels(section).map((line) => attachColons(line).flatMap(splitAtLabels));
   return lines.flatMap((line, lineIndex) =>
     parseHeading(line)?.isNumbered
       ? []

@@ -6,6 +6,7 @@ const getFingerprint = (header) => parseSheet([toPage(buildSheetText({ header })
 
 describe('text fingerprint', () => {
   it.each([
+    ['Révision: 05.05.2019   Édition: 01.02.2020', 'Révision: 05.05.2019   Édition: 09.10.2023'],
     ['Print Date 1/2/2020', 'Print Date 11/28/2024'],
     [
       'Druckdatum 01.02.2020, überarbeitet 05.05.19',

@@ -21,7 +21,8 @@ const MIN_UNDELIMITED_LETTERS: Partial<Record<FieldKind, number>> = {
   manufacturer: 10,
 };
 
-const LIST_MARKER = /^[^\p{L}\d#]*(?:\d{1,2}(?: ?\. ?\d{1,2})*[.)]?\s*(?=\p{L}{2})|[a-e]\)\s*)?/u;
+const LIST_MARKER =
+  /^[^\p{L}\d#]*(?:\d{1,2}(?: ?\. ?\d{1,2})*[.)]?\s*(?=\p{L}{2})|[a-e]\)\s*|I )?/u;
 const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 /** A remark or an alternative label, as in "Name (as on label):" or "Manufacturer/Supplier:". */
 const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d]*)\s*(?=:|$)/;
@@ -88,7 +89,11 @@ export function splitAtLabels(cell: TextCell): TextCell[] {
   const nextLabel = [...text.matchAll(/ (?=(\p{Lu}[^:]{2,40}):)/gu)].find(
     ({ index, 1: labelText = '' }) => {
       const phrase = compactText(labelText);
-      return index > text.indexOf(':') && (kindsByLabel.has(phrase) || otherLabels.has(phrase));
+      if (index > text.indexOf(':')) return kindsByLabel.has(phrase) || otherLabels.has(phrase);
+      // A long value can run into the label of the next column.
+      return (
+        labelText.includes(' ') && kindsByLabel.get(phrase) === 'partNumber' && !parseLabel(text)
+      );
     },
   );
   if (!nextLabel) return [cell];

@@ -2,7 +2,7 @@ import type { SheetFacts } from '@reagentry/domain';
 import { joinCells, type TextPage } from '../sheet-text';
 import { classifyDocument, hasText } from './classify-document';
 import { findCompanies } from './companies';
-import { findSheetDates, FOOTER_LINE_COUNT } from './date-roles';
+import { findSheetDates } from './date-roles';
 import { findFields } from './fields';
 import { computeFingerprint } from './fingerprint';
 import { detectLanguage } from './language';
@@ -42,8 +42,7 @@ export function parseSheet(pages: TextPage[]): SheetFacts {
   const fields = findFields(identification);
   const names = findProductNames(fields);
   const partNumbers = findPartNumbers(identification, fields, names.productName);
-  const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
-  const companies = findCompanies(identification, footer, fields, names.productName);
+  const companies = findCompanies(identification, pages, fields, names.productName);
   const isSds = classifyDocument({
     text,
     outline,
@@ -62,7 +61,7 @@ export function parseSheet(pages: TextPage[]): SheetFacts {
     ...documentFacts,
     ...companies,
     ...names,
-    productName: names.productName ?? findUnlabelledName(identification),
+    productName: names.productName ?? findUnlabelledName(identification, companies.manufacturer),
     partNumbers,
     documentNumbers: findDocumentNumbers(fields),
     revisionDate: findRevisionDate(dates, outline, language),

@@ -9,6 +9,7 @@ const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\
 /** A CAS, EC, UN, food additive or refrigerant number, or a molecular formula. */
 const CHEMICAL_IDENTIFIER =
   /(?:^|\s)(?:\d+-\d{2}-\d|\d{3}-\d{3}-\d|UN ?\d{4}|[ER][ -]?\d{3}[a-z]?|(?:[A-Z][a-z]?\d{0,2}){2,12})(?:$|[,;])/;
+const PHONE_NUMBER = /\(\d{3}\) ?\d{3}-\d{4}/g;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
 const LETTER_CODE = /^[A-Z]{1,4}(?:-[A-Za-z]{1,4})?$/;
 const DATE = /^\d{1,2}([./])\d{1,2}\1\d{2,4}$/;
@@ -32,6 +33,7 @@ function parseNumberList(text: string): string[] {
   if (isCode(text) && !LIST_SEPARATOR.test(text)) return parseListItem(text);
   return text
     .replace(FOREIGN_IDENTIFIER, ',')
+    .replace(PHONE_NUMBER, ',')
     .replace(QUANTITY, ',')
     .split(LIST_SEPARATOR)
     .flatMap(parseListItem);
@@ -51,7 +53,7 @@ function readNumbers({ rows }: Field): string[] {
     .filter((text, index) => index === 0 || isNumberList(text));
   // A number may wrap at one of its hyphens.
   const numbers = texts.join('\n').replace(/\b-\n/g, '-').split('\n').flatMap(parseNumberList);
-  return numbers.some((number) => /\d/.test(number)) ? numbers : [];
+  return numbers.some((number) => number.length > 1 && /\d/.test(number)) ? numbers : [];
 }
 
 /** Returns the part numbers that the identification section prints. */

@@ -65,13 +65,13 @@ function isPlausibleName(text: string): boolean {
 }
 
 /** Returns the first free-standing text under the section's heading, or else in the page header. */
-export function findUnlabelledName(lines: TextLine[]): string | null {
+export function findUnlabelledName(lines: TextLine[], manufacturer: string | null): string | null {
   const headingIndex = lines.findIndex((line) => parseHeading(line));
   const linesBelow = lines.slice(headingIndex + 1, headingIndex + 4);
   const name = [...linesBelow, ...lines.slice(0, headingIndex + 1)]
     .filter((line) => !parseHeading(line))
     .map((line) => line[0]?.text ?? '')
-    .find(isPlausibleName);
+    .find((text) => text !== manufacturer && isPlausibleName(text));
   return name ?? null;
 }
 
@@ -84,7 +84,9 @@ function cleanNames(names: string[]): string[] {
 export function findProductNames(fields: Field[]): ProductNames {
   const tradeNames = cleanNames(selectFields(fields, ['productName', 'tradeName']).map(readName));
   const fallbackNames = cleanNames(
-    selectFields(fields, ['identifier', 'genericName', 'material', 'chemicalName']).map(readName),
+    selectFields(fields, ['identifier', 'genericName', 'material', 'chemicalName', 'brand']).map(
+      readName,
+    ),
   );
   const productName =
     tradeNames[0] ??

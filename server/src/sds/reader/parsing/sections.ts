@@ -50,6 +50,13 @@ export function parseHeading(line: TextLine): Heading | null {
   return topic ? { topic, isNumbered: title !== text } : null;
 }
 
+function findSecondColumnHeadings(lines: TextLine[]): Heading[] {
+  return lines
+    .flatMap((line) => line.slice(1))
+    .flatMap((cell) => parseHeading([cell]) ?? [])
+    .filter(({ isNumbered }) => isNumbered);
+}
+
 /** Tests whether `line` is the end of section 1's long heading, such as "COMPANY/UNDERTAKING". */
 function isWrappedHeading(line: TextLine, headingLine: TextLine): boolean {
   const text = joinCells(line);
@@ -86,7 +93,7 @@ export function buildOutline(pages: TextPage[]): Outline {
   const closingIndex = sections.findLast(({ topic }) => topic === 'other')?.lineIndex;
 
   return {
-    headings,
+    headings: [...headings, ...findSecondColumnHeadings(lines)],
     identification,
     summary: sliceUntil(['firstAid'], MAX_SUMMARY_LINES),
     closing: closingIndex === undefined ? (pages.at(-1) ?? []) : lines.slice(closingIndex),

@@ -9,10 +9,10 @@ export const DATE_KEYWORDS = {
   print: `print, generated, downloaded, retrieved, impression, imprim, Druck, impresión, impreso`,
   creation: `first, initial, original, creat, compilation, première, établissement, erste Ausgabe,
     ersten Ausgabe, Erstausgabe, primera, creación`,
-  revision: `revis, rev date, review, updat, alteration, modifi, amended, changed, mise à jour,
-    mis à jour, überarbeit, ueberarbeit, Änderung, geändert, Bearbeitung, aktualis, actualiz`,
+  revision: `revis, rev date, review, updat, alteration, modifi, amended, change, mise à jour,
+    mis à jour, überarbeit, ueberarbeit, Änderung, geändert, bearbeit, aktualis, actualiz`,
   issue: `issu, prepar, effective, version, edition, publi, validation, release, approv, émis,
-    parution, Ausgabe, Ausstellung, erstell, gültig ab, Fassung, expedición, elabora, edición`,
+    parution, date de la fiche, date de sortie, Ausgabe, Ausstellung, erstell, gültig ab, veröffentlich, Fassung, expedición, elabora, edición`,
 };
 
 export type DateRole = keyof typeof DATE_KEYWORDS | 'unlabelled';

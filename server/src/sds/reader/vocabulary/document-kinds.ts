@@ -1,5 +1,5 @@
-export const SDS_TITLES = `safety data sheet, material safety data, product safety data,
-  chemical safety data, GHS safety data, health and safety data, MSDS, fiche de données de,
+export const SDS_TITLES = `safety data sheet, material safety, product safety data,
+  chemical safety data, GHS safety data, health and safety data, MSDS, fiche de données de, fiche de donnée de,
   fiche signalétique, fiche de sécurité, fiche technique santé, fiche santé, Sicherheitsdatenblatt,
   EG-Sicherheitsdatenblatt, EU-Sicherheitsdatenblatt, ficha de datos de seguridad,
   fichas de datos de seguridad, hoja de datos de seguridad, hoja de seguridad, ficha de seguridad`;
@@ -7,7 +7,7 @@ export const SDS_TITLES = `safety data sheet, material safety data, product safe
 /** Titles of documents that share headings or fields with an SDS. */
 export const LOOK_ALIKE_TITLES = `standard operating, operating procedure, certificate of,
   technical data, technical bulletin, technical information sheet, product data sheet,
-  product specification, specification sheet, product information sheet, fact sheet,
+  product specification, specification sheet, product information sheet, fact sheet, ingredient disclosure, regulatory data sheet,
   article information sheet, risk assessment, COSHH assessment, chemical hygiene plan, user manual,
   user guide, instructions for use, chemical safety card, how to read, quick card, request form,
   packing list, packing slip, invoice, fiche technique, fiche toxicologique, certificat d'analyse,

@@ -7,14 +7,14 @@ const ROMANCE_NUMBER_WORDS = 'numéro, numéros, no, n, code, codes, código, c�
 export const FIELD_LABELS = {
   productName: `product name, product names, material name, commercial product name, MSDS name,
     SDS name, name of product, name of the product, product trade name, product name on label,
-    nom du produit, nom de produit, désignation du produit, Produktname, Produktbezeichnung,
+    nom du produit, nom de produit, désignation du produit, désignation de l'article, Produktname, Produktbezeichnung,
     Artikelbezeichnung, nombre del producto, nombre de producto, nombre comercial del producto`,
   tradeName: `trade name, trade names, commercial name, trade name/designation, label name,
-    trade name and synonyms, nom commercial, dénomination commerciale, désignation commerciale,
+    trade name and synonyms, trade/material name, product/trade name, nom commercial, dénomination commerciale, désignation commerciale,
     nom commercial du produit, marque commerciale, Handelsname, Handelsbezeichnung,
     nombre comercial, denominación comercial`,
   /** The name on most sheets, and the number on some. */
-  identifier: `product identifier, product identifiers, GHS product identifier, product identity,
+  identifier: `product identifier, product identifiers, GHS product identifier, product identity, material identification,
     product identifier used on the label, product identification, identificateur de produit,
     identificateur du produit, identificateurs de produit, identificateur SGH du produit,
     identifiant du produit, identification du produit, étiquette d'un produit,
@@ -43,7 +43,7 @@ export const FIELD_LABELS = {
   )}, ${combinePhrases(
     ROMANCE_NUMBER_WORDS,
     `produit, du produit, de produit, des produits, article, d'article, de l'article, catalogue,
-      de catalogue, de pièce, de stock, d'identification du produit, de producto, del producto,
+      de catalogue, de pièce, de stock, IDH, d'identification du produit, de producto, del producto,
       producto, de artículo, del artículo, de catálogo, de parte, de pieza,
       de identificación del producto`,
   )}, SKU, SKUs, P/N, REF, code, codes, código, référence, referencia, product reference`,
@@ -56,8 +56,8 @@ export const FIELD_LABELS = {
     `manufacturer, manufacturer's, company, supplier, supplier's, distributor, registered company`,
     ', name, address, name and address, name & address, identification, information, details',
   )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
-    distributed by, marketed by, importer, vendor, responsible party, name of manufacturer,
-    name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, fournisseur,
+    distributed by, imported by, marketed by, importer, vendor, responsible party, name of manufacturer,
+    name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
     société, entreprise, raison sociale, producteur, distributeur, nom de la société,
     nom du fabricant, nom du fournisseur, nom de l'entreprise, fabriqué par, Hersteller, Lieferant,
     Firma, Firmenname, Firmenbezeichnung, Unternehmen, Bezeichnung des Unternehmens,
@@ -92,6 +92,6 @@ export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no 
 
 /** Values that state that there is no value. */
 export const EMPTY_VALUES = `N/A, ND, none, none known, not available, not applicable, not assigned,
-  no data available, no information available, unknown, mixture, substance, aucun, aucune, mélange,
+  no data available, no information available, unknown, other, autres, mixture, substance, aucun, aucune, mélange,
   sans objet, non disponible, non applicable, keine, entfällt, nicht verfügbar, nicht anwendbar,
   Gemisch, ninguno, ninguna, no disponible, no aplicable, no aplica, mezcla`;

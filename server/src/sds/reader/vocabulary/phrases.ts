@@ -1,6 +1,6 @@
 import { foldText } from '@reagentry/domain';
 
-const FUNCTION_WORDS = new Set('of the s de du des d l la le del el der'.split(' '));
+const FUNCTION_WORDS = new Set('and of the s et de du des d l la le del el der'.split(' '));
 
 function splitWords(text: string): string[] {
   const spelledText = foldText(text)

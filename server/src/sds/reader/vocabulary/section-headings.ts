@@ -59,7 +59,7 @@ export const SECTION_HEADINGS = {
   identification: `identification, product and company, product & company, chemical product,
     product identification, product description, product information, company and product,
     material identification, substance identification, chemical identification,
-    renseignements sur le produit, Bezeichnung des Stoff, Stoff-/Zubereitungs, Identifizierung,
+    renseignements sur le produit, produit et entreprise, Bezeichnung des Stoff, Stoff-/Zubereitungs, Identifizierung,
     identificación, producto químico`,
 };
 
