@@ -4,6 +4,7 @@ export default defineConfig({
   input: {
     main: 'src/main.ts',
     'create-organization': 'src/cli/create-organization.ts',
+    'sheet-worker': 'src/sds/reader/sheet-worker.ts',
   },
   platform: 'node',
   tsconfig: '../tsconfig.json',

@@ -1,6 +1,7 @@
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { ServerOptions } from '@reagentry/server/src/config/server-options';
 import { createServer } from '@reagentry/server/src/create-server';
+import { barcodeMapSource } from '../stand-ins/server/barcode-map-source';
 
 type StandInServerOptions = Pick<ServerOptions, 'databaseUrl' | 'publicUrl' | 'mailer'> &
   Partial<Pick<ServerOptions, 'lookupSources' | 'sdsSources'>>;
@@ -15,7 +16,7 @@ export async function createStandInServer({
     ...options,
     logLevel: 'warn',
     trustedSourceHosts: [],
-    lookupSources,
+    lookupSources: [barcodeMapSource, ...lookupSources],
     sdsSources,
   });
 }
