@@ -6,6 +6,7 @@ import type { StackNavigation } from '../navigation/routes';
 import type { RosterViewEntry } from '../services/roster/rosterView';
 import { completeSession, reopenSession } from '../services/sessions';
 import { showErrorNotice, showNotice } from '../stores/noticeStore';
+import { useQueueCounts } from './useScanQueue';
 import type { SessionRoster } from './useSessionRoster';
 
 interface ConfirmedAction {
@@ -19,6 +20,7 @@ export interface SessionCompletion extends ConfirmedAction {
   isSheetOpen: boolean;
   /** True while the queue is being sent, when the tally may still change. */
   isSyncing: boolean;
+  conflictCount: number;
   openSheet: () => void;
 }
 
@@ -31,6 +33,7 @@ export interface ScanUndo extends ConfirmedAction {
 export function useSessionCompletion(sessionId: string, roster: SessionRoster): SessionCompletion {
   const { t } = useTranslation('session');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { queuedCount, conflictCount } = useQueueCounts(sessionId);
   const sync = useMutation({ mutationFn: () => roster.flushQueue().then(() => roster.refresh()) });
   const completion = useMutation({
     mutationFn: async () => {
@@ -44,12 +47,14 @@ export function useSessionCompletion(sessionId: string, roster: SessionRoster): 
       showNotice({ tone: 'success', message: t('complete.done') });
     },
   });
+  const syncError = queuedCount > 0 ? sync.error : roster.error;
 
   return {
     isSheetOpen,
+    conflictCount,
     isSyncing: sync.isPending,
     isBusy: sync.isPending || completion.isPending,
-    error: completion.isIdle ? (sync.error ?? roster.error) : completion.error,
+    error: completion.isIdle ? syncError : completion.error,
     openSheet: () => {
       completion.reset();
       sync.mutate();

@@ -9,7 +9,6 @@ import { SessionFooter } from '../components/session/SessionFooter';
 import { SessionMenuSheet } from '../components/session/SessionMenuSheet';
 import { SessionProgressCard } from '../components/session/SessionProgressCard';
 import { UndoSheet } from '../components/session/UndoSheet';
-import { useQueueCounts } from '../hooks/useScanQueue';
 import { useScanUndo, useSessionCompletion, useSessionReopening } from '../hooks/useSessionActions';
 import { useSessionRoster } from '../hooks/useSessionRoster';
 import type { ScreenProps } from '../navigation/routes';
@@ -20,7 +19,6 @@ export function SessionScreen({ navigation, route }: ScreenProps<'Session'>): Re
   const { sessionId } = route.params;
   const { t } = useTranslation('session');
   const roster = useSessionRoster(sessionId);
-  const { conflictCount } = useQueueCounts(sessionId);
   const completion = useSessionCompletion(sessionId, roster);
   const { isReopening, requestReopen } = useSessionReopening(sessionId, roster);
   const undo = useScanUndo(roster);
@@ -78,7 +76,7 @@ export function SessionScreen({ navigation, route }: ScreenProps<'Session'>): Re
         onSelect={(routeName) => navigation.navigate(routeName, { sessionId })}
         onClose={() => setIsMenuOpen(false)}
       />
-      <CompletionSheet completion={completion} tally={tally} conflictCount={conflictCount} />
+      <CompletionSheet completion={completion} tally={tally} />
       <UndoSheet undo={undo} />
     </ScreenFrame>
   );

@@ -8,15 +8,11 @@ import { TallySummary } from './TallySummary';
 interface CompletionSheetProps {
   completion: SessionCompletion;
   tally: Tally;
-  conflictCount: number;
 }
 
-export function CompletionSheet({
-  completion,
-  tally,
-  conflictCount,
-}: CompletionSheetProps): ReactElement {
+export function CompletionSheet({ completion, tally }: CompletionSheetProps): ReactElement {
   const { t } = useTranslation('session');
+  const { conflictCount } = completion;
   return (
     <ConfirmSheet
       isOpen={completion.isSheetOpen}

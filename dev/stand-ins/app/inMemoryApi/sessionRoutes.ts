@@ -111,7 +111,7 @@ export const sessionRoutes: Routes = {
       status: 'open',
     });
     if (openSession) return openSession;
-    Object.assign(row, { status: 'open', reopenedAt: getTimestamp() });
+    Object.assign(row, { status: 'open', completedAt: null, reopenedAt: getTimestamp() });
     return recordEvent(context, row, 'reopened');
   },
   'GET /sessions/:id/items': ({ tables, ids, query }) => {
