@@ -4,6 +4,7 @@ import '../src/i18n';
 import { setOnline } from '../src/services/connectivity';
 import { queryClient } from '../src/services/queryClient';
 import { dismissNotice } from '../src/stores/noticeStore';
+import { cameraPermission } from './fakeCamera';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -21,6 +22,17 @@ jest.mock('expo-network', () => ({
 jest.mock('expo-crypto', () => {
   const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return { getRandomBytes: randomBytes, randomUUID };
+});
+jest.mock('expo-camera', () => jest.requireActual('./fakeCamera'));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => undefined),
+  notificationAsync: jest.fn(async () => undefined),
+}));
+jest.mock('expo-audio', () => {
+  const player = { duration: 0.1, seekTo: async () => undefined, play: jest.fn() };
+  return { createAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
 });
 // FlashList renders no rows without native layout measurements.
 jest.mock('@shopify/flash-list', () => ({
@@ -44,5 +56,6 @@ afterEach(async () => {
   queryClient.clear();
   dismissNotice();
   setOnline(true);
+  cameraPermission.granted = true;
   await AsyncStorage.clear();
 });

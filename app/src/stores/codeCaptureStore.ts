@@ -23,3 +23,14 @@ export function requestCodes(request: Omit<CodeRequest, 'onClose'>): Promise<voi
     useCodeCaptureStore.setState({ request: { ...request, onClose } }),
   );
 }
+
+const capturedCodes: string[] = [];
+
+export function recordCapturedCode(code: string): void {
+  capturedCodes.push(code);
+}
+
+/** Returns the codes scanned into a form since the last call. They may still be in view. */
+export function takeCapturedCodes(): string[] {
+  return capturedCodes.splice(0);
+}

@@ -1,3 +1,6 @@
+import { CodeCaptureScreen } from '../../screens/CodeCaptureScreen';
+import { ConflictsScreen } from '../../screens/ConflictsScreen';
+import { CountingScreen } from '../../screens/CountingScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type ScanningParams = {
@@ -6,4 +9,8 @@ export type ScanningParams = {
   Conflicts: undefined;
 };
 
-export const scanningScreens: ScreenRegistry<keyof ScanningParams> = {};
+export const scanningScreens: ScreenRegistry<keyof ScanningParams> = {
+  Scanner: { component: CountingScreen },
+  CodeCapture: { component: CodeCaptureScreen },
+  Conflicts: { component: ConflictsScreen },
+};

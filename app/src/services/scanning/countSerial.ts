@@ -1,0 +1,39 @@
+import { isOnline } from '../connectivity';
+import { getRoster } from '../roster/rosterCache';
+import { getRosterView, type RosterViewEntry } from '../roster/rosterView';
+import { createsContainer, isConflicted, isPending } from '../scanQueue/queuedScan';
+import type { ScanQueue } from '../scanQueue/scanQueue';
+import type { ScanReport, ScanStatus } from './scanReport';
+
+function predictStatus(entry: RosterViewEntry | undefined): ScanStatus {
+  if (!entry) return 'unchecked';
+  return entry.category === 'not_seen' ? 'counted' : 'already_counted';
+}
+
+/** Stores a scan of `serial`, and predicts its outcome from the roster without any request. */
+export async function countSerial(
+  queue: ScanQueue,
+  sessionId: string,
+  serial: string,
+): Promise<ScanReport> {
+  const records = queue.getRecords();
+  const roster = getRoster(sessionId);
+  const viewEntry = roster && getRosterView(roster, records).entriesBySerial.get(serial);
+  const entry = viewEntry?.source === 'unchecked_scan' ? undefined : viewEntry;
+  const earlierScans = records.filter(
+    (record) => record.scan.serial === serial && record.sessionId === sessionId && !record.isUndone,
+  );
+  if (earlierScans.some(isPending)) return { status: 'already_counted', code: serial, entry };
+
+  // A serial that the roster lists as counted is queued too: someone may have undone that scan.
+  const record = await queue.enqueueScan({ sessionId, serial }).catch(() => null);
+  if (!record) return { status: 'not_saved', code: serial, entry };
+
+  // The new scan supersedes its earlier conflicts. If this write fails, they stay listed.
+  const supersededIds = earlierScans
+    .filter((earlier) => isConflicted(earlier) && !createsContainer(earlier.scan))
+    .map(({ scan }) => scan.id);
+  queue.discardConflicts(supersededIds).catch(() => undefined);
+
+  return { status: predictStatus(viewEntry), code: serial, record, entry, wasOffline: !isOnline() };
+}
