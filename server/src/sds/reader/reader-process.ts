@@ -1,16 +1,10 @@
-import { fork, type ChildProcess } from 'node:child_process';
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { extname } from 'node:path';
 import type { SheetFacts } from '@reagentry/domain';
+import { forkWorker, isOutOfMemorySignal } from '../../processes/fork-worker';
 import { SheetReadError } from './sheet-read-error';
 import type { SheetReaderOptions } from './sheet-reader';
 import type { WorkerReply } from './sheet-worker';
-
-// The build emits the worker as an entry of its own, beside the chunk that contains this module.
-const MODULE_EXTENSION = extname(import.meta.url);
-const WORKER_FILE_NAME = `sheet-worker${MODULE_EXTENSION}`;
-const LOADER_ARGUMENTS =
-  MODULE_EXTENSION === '.ts' ? ['--import', '@swc-node/register/esm-register'] : [];
 
 /** One child process, which reads one PDF at a time. */
 export class ReaderProcess {
@@ -22,20 +16,13 @@ export class ReaderProcess {
   private timer?: NodeJS.Timeout;
 
   constructor(private readonly options: SheetReaderOptions) {
-    const workerUrl = new URL(WORKER_FILE_NAME, import.meta.url);
-    this.child = fork(workerUrl, [String(options.maxMemoryBytes)], {
-      execArgv: LOADER_ARGUMENTS,
-      // The process parses untrusted files, so it receives none of the server's secrets.
-      env: {},
-      serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    this.child = forkWorker(import.meta.url, 'sheet-worker', {
+      arguments: [String(options.maxMemoryBytes)],
     });
     this.child.on('error', (error) => this.stop(error));
     this.child.on('exit', (exitCode, signal) => {
-      // SIGKILL comes from the memory watchdog or the kernel, and SIGABRT from V8's heap limit.
-      const isOutOfMemory = signal === 'SIGKILL' || signal === 'SIGABRT';
       this.stop(
-        isOutOfMemory
+        isOutOfMemorySignal(signal)
           ? new SheetReadError('out_of_memory')
           : new Error(`Reader process exited with exitCode=${exitCode}, signal=${signal}`),
       );

@@ -1,7 +1,7 @@
 // Entry point of a reader process. Its one argument is the memory limit in bytes.
-import { constants, getPriority, setPriority } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import type { SheetFacts } from '@reagentry/domain';
+import { initializeWorker } from '../../processes/fork-worker';
 import { extractPages } from './extraction/extract-pages';
 import { parseSheet } from './parsing/parse-sheet';
 import { SheetReadError, type SheetReadFailure } from './sheet-read-error';
@@ -25,9 +25,7 @@ async function readSheet(bytes: Uint8Array): Promise<WorkerReply> {
   }
 }
 
-// A higher value is a lower priority, and only a privileged process may decrease its value.
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
-
+initializeWorker();
 new Worker(MEMORY_WATCHDOG_SOURCE, {
   eval: true,
   execArgv: [],
@@ -35,5 +33,4 @@ new Worker(MEMORY_WATCHDOG_SOURCE, {
 }).unref();
 
 process.on('message', async (bytes: Uint8Array) => process.send?.(await readSheet(bytes)));
-process.on('disconnect', () => process.exit());
 process.send?.('ready');

@@ -21,6 +21,10 @@ describe('product name', () => {
     ['beside a label on two rows', ['Identificateur du     Zinc Primer', 'produit']],
     ['hyphenated over two rows', ['Trade name     Zinc Pri-', '               mer']],
     ['where it runs into the next column', ['Product name:   Zinc Primer Item number:   100']],
+    [
+      'in a table under a subheading',
+      ['1.1.     Product identifier', 'Trade name     : Zinc Primer', 'UFI            : 0F1X-G86J'],
+    ],
     ['without a label', ['Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);

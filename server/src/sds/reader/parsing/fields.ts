@@ -1,7 +1,7 @@
 import { findCellInColumn, type TextCell, type TextLine } from '../sheet-text';
 import { EMPTY_VALUES, type FieldKind } from '../vocabulary/field-labels';
 import { compactText, parsePhrases } from '../vocabulary/phrases';
-import { attachColons, parseLabel, splitAtLabels, startsWithLabel } from './labels';
+import { attachColons, isWrappedLabel, parseLabel, splitAtLabels, startsWithLabel } from './labels';
 import { parseHeading } from './sections';
 
 export interface Field {
@@ -71,9 +71,12 @@ function joinWrappedLabels(section: TextLine[]): TextLine[] {
     const nextLine = lines[lineIndex + 1] ?? [];
     const [upper, lower] = [line[0], nextLine[0]];
     if (!upper || !lower || line.length === 1) return;
-    const text = `${upper.text} ${lower.text}`;
-    if (Math.abs(upper.x - lower.x) < ALIGNMENT_TOLERANCE && parseLabel(text)?.inlineValue === '') {
-      line[0] = { ...upper, text };
+
+    if (
+      Math.abs(upper.x - lower.x) < ALIGNMENT_TOLERANCE &&
+      isWrappedLabel(upper.text, lower.text)
+    ) {
+      line[0] = { ...upper, text: `${upper.text} ${lower.text}` };
       nextLine.shift();
     }
   });

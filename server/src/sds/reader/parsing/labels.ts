@@ -73,6 +73,12 @@ export function parseLabel(cellText: string): Label | null {
   return null;
 }
 
+/** Tests whether the two texts are the two halves of one known label. */
+export function isWrappedLabel(upperText: string, lowerText: string): boolean {
+  const halves = [upperText, lowerText].map(compactText);
+  return halves.every(Boolean) && !upperText.endsWith(':') && kindsByLabel.has(halves.join(''));
+}
+
 /** Tests whether `cellText` starts any field, including one that the reader has no use for. */
 export function startsWithLabel(cellText: string): boolean {
   return (

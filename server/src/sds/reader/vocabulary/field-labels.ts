@@ -69,7 +69,7 @@ export const FIELD_LABELS = {
     données relatives au fournisseur, détails du fournisseur, Angaben zum Hersteller, Angaben zum Lieferanten,
     Einzelheiten zum Lieferanten der das Sicherheitsdatenblatt bereitstellt,
     datos del proveedor de la ficha de datos de seguridad, datos del proveedor,
-    datos del proveedor o fabricante, datos sobre el proveedor`,
+    datos del proveedor o fabricante, datos sobre el proveedor, detalles del proveedor`,
   signalWord: `signal word, signal words, GHS signal word, mention d'avertissement, mot indicateur,
     mot de signal, terme d'avertissement, mot d'avertissement, Signalwort, palabra de advertencia, palabra de señal,
     palabras de advertencia, palabra de aviso`,
