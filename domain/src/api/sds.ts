@@ -44,7 +44,6 @@ export const sdsUploadFieldsSchema = z.object({
   productId: idSchema.optional(),
   onlyIfMatching: z.stringbool().default(false),
 });
-export type SdsUploadFields = z.infer<typeof sdsUploadFieldsSchema>;
 
 export const sdsDocumentSchema = z.object({
   id: idSchema,
@@ -58,6 +57,14 @@ export const sdsDocumentSchema = z.object({
   pageCount: z.int(),
 });
 export type SdsDocument = z.infer<typeof sdsDocumentSchema>;
+
+/** The further fields of an `sds_mismatch` error. */
+export const sdsMismatchSchema = sdsDocumentSchema.pick({
+  isSds: true,
+  manufacturer: true,
+  productName: true,
+});
+export type SdsMismatch = z.infer<typeof sdsMismatchSchema>;
 
 export const sdsUploadResultSchema = sdsDocumentSchema.extend({
   isDuplicate: z.boolean().describe('The library already held this file'),

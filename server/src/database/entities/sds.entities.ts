@@ -1,6 +1,5 @@
 import type { MatchedBy, SdsMatch, SheetFacts } from '@reagentry/domain';
 import { Column, CreateDateColumn, Entity, PrimaryColumn, PrimaryGeneratedColumn } from 'typeorm';
-import type { SdsLink } from '../../sds/sds-source';
 
 /** An uploaded or downloaded PDF, stored once per organization. */
 @Entity('sds_documents')
@@ -40,25 +39,6 @@ export class SdsLibraryEntryEntity {
 
   @CreateDateColumn({ type: 'timestamptz' })
   addedAt!: Date;
-}
-
-/** The cached reply of the outside sources to one query. */
-@Entity('sds_searches')
-export class SdsSearchEntity {
-  @PrimaryColumn('uuid')
-  orgId!: string;
-
-  @PrimaryColumn('text')
-  manufacturer!: string;
-
-  @PrimaryColumn('text')
-  query!: string;
-
-  @Column('jsonb')
-  links!: SdsLink[];
-
-  @Column('timestamptz')
-  expiresAt!: Date;
 }
 
 /** A product's accepted sheet. It is a `candidate` again once the product's identity changes. */
