@@ -1,0 +1,91 @@
+import { renderSampleSheet } from '@reagentry/dev/stand-ins/server/sds/render-sheet';
+import type { SampleSheet } from '@reagentry/dev/stand-ins/server/sds/sheet-sections';
+import { startLoopbackServer } from '@reagentry/dev/testing/loopback-server';
+import { beforeAll, beforeEach, vi } from 'vitest';
+import { setUpTestServer } from '../../../test/test-server';
+import { renderPdf } from '../reader/test/sample-pdf';
+import type { SdsLink, SdsSource } from '../sds-source';
+
+export const ACETONE = {
+  name: 'Acetone',
+  manufacturer: 'Halvern Scientific',
+  partNumber: 'HS-1040',
+};
+
+export function renderAcetoneSheet(overrides: Partial<SampleSheet> = {}) {
+  return renderSampleSheet({ ...ACETONE, revisionDate: '2024-09-23', ...overrides });
+}
+
+export function renderScannedSheet() {
+  return renderPdf((pdf) => pdf.rect(50, 50, 400, 600).fill('gray'));
+}
+
+export function renderCertificate() {
+  const text = `Certificate of Analysis
+    Company: Halvern Scientific
+    Product name: Acetone
+    Product number: HS-1040
+    ${'The lot was tested by the laboratory and it is within all of the limits. '.repeat(10)}`;
+  return renderPdf((pdf) => pdf.text(text));
+}
+
+/** A file's bytes, or the status with which its link fails. */
+type HostedFile = Buffer | number;
+
+/** An outside source whose links and files each test sets. */
+class TestSource implements SdsSource {
+  baseUrl: string;
+  links: SdsLink[] = [];
+  readonly files = new Map<string, HostedFile>();
+  downloadedUrls: string[] = [];
+  readonly search = vi.fn<SdsSource['search']>(async () => this.links);
+
+  /** Serves `file` at `path` without listing it, and returns its URL. */
+  hostFile(path: string, file: HostedFile) {
+    this.files.set(this.baseUrl + path, file);
+    return this.baseUrl + path;
+  }
+
+  /** Serves `file` at `path`, lists it in every search, and returns its URL. */
+  listFile(path: string, file: HostedFile, revisionDate: string | null = null) {
+    const url = this.hostFile(path, file);
+    this.links.push({ url, source: 'Test source', revisionDate });
+    return url;
+  }
+
+  reset() {
+    this.links = [];
+    this.files.clear();
+    this.downloadedUrls = [];
+    this.search.mockReset();
+  }
+}
+
+export function setUpSdsTestServer() {
+  const source = new TestSource();
+  beforeAll(async () => {
+    const fileServer = await startLoopbackServer((request, response) => {
+      const url = source.baseUrl + request.url;
+      source.downloadedUrls.push(url);
+      const file = source.files.get(url) ?? 404;
+      if (typeof file === 'number') response.writeHead(file).end();
+      else response.end(file);
+    });
+    source.baseUrl = fileServer.url;
+    return fileServer.stop;
+  });
+  beforeEach(() => source.reset());
+  const server = setUpTestServer(() => ({
+    sdsSources: [source],
+    trustedSourceHosts: [new URL(source.baseUrl).host],
+  }));
+
+  /** Creates an organization that has the product `ACETONE`. */
+  async function createAcetoneOrganization() {
+    const org = await server.createOrganization();
+    const { id: productId } = await org.admin.post('/products', ACETONE);
+    return { ...org, productId, sdsPath: `/products/${productId}/sds` };
+  }
+
+  return { server, source, createAcetoneOrganization };
+}
