@@ -14,6 +14,7 @@ import { SERVER_OPTIONS, type ServerOptions } from '../config/server-options';
 import { Database } from '../database/database';
 import type { Actor } from '../database/scope';
 import { ApiError } from '../http/api-error';
+import { findCatalogMatches } from './catalog-matches';
 import { findOrganizationMatches } from './organization-matches';
 
 @Injectable()
@@ -44,9 +45,10 @@ export class LookupService {
     label: DecodedLabel,
     keys: string[],
   ): Promise<ProductMatch[]> {
-    return this.database.runTransaction(actor, (manager) =>
-      findOrganizationMatches(manager, actor.orgId, label, keys),
-    );
+    return this.database.runTransaction(actor, async (manager) => {
+      const matches = await findOrganizationMatches(manager, actor.orgId, label, keys);
+      return matches.length > 0 ? matches : findCatalogMatches(manager, label, keys);
+    });
   }
 
   /** Throws 503 if no source has a match and one failed, as the code may well be known. */

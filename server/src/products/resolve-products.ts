@@ -49,7 +49,10 @@ export async function requireUsableProduct(
   throw new ApiError('not_found', 'Product not found.');
 }
 
-export function createRejectedProductError({ name, rejectReason }: Product): ApiError {
+export function createRejectedProductError({
+  name,
+  rejectReason,
+}: Pick<Product, 'name' | 'rejectReason'>): ApiError {
   return new ApiError('product_rejected', `${name} was rejected: ${rejectReason}`, {
     product: name,
     reason: rejectReason,
