@@ -1,10 +1,10 @@
 import { getProductArticleKey, getProductKey, type ProductDetails } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
 import { prepareStatement } from '../database/prepared-statement';
-import { getNameKey, hashKey } from './catalog-keys';
+import { hashBarcodeKey, hashKey, hashName } from './catalog-keys';
 
 export interface CatalogMatch extends ProductDetails {
-  /** The result of `getProductKey`, which is itself a code that `decodeLabel` accepts. */
+  /** The requested key that matched, or else the key of the entry's own barcode. */
   barcodeKey: string | null;
 }
 
@@ -16,7 +16,8 @@ export interface CatalogSdsLink {
 
 // Neither query names org_id, which leaves the hash indexes as the only ones the planner can use.
 const selectEntries = prepareStatement<CatalogMatch>(`
-  SELECT name, size, manufacturer, part_number AS "partNumber", barcode_key AS "barcodeKey"
+  SELECT name, size, manufacturer, part_number AS "partNumber",
+    coalesce(($3::text[])[array_position($1::uuid[], barcode_hash)], barcode_key) AS "barcodeKey"
   FROM catalog_entries WHERE barcode_hash = ANY($1::uuid[]) OR article_hash = $2
   ORDER BY (barcode_hash = ANY($1::uuid[])) IS TRUE DESC, id LIMIT 50`);
 
@@ -34,7 +35,11 @@ export function findCatalogEntries(
   manager: EntityManager,
   { keys, articleKey }: { keys: string[]; articleKey: string | null },
 ): Promise<CatalogMatch[]> {
-  return selectEntries(manager, [keys.map(hashKey), articleKey && hashKey(articleKey)]);
+  return selectEntries(manager, [
+    keys.map(hashBarcodeKey),
+    articleKey && hashKey(articleKey),
+    keys,
+  ]);
 }
 
 /** Returns the distinct SDS links that the catalog gives for a product, exact matches first. */
@@ -44,8 +49,8 @@ export function findCatalogSdsLinks(
 ): Promise<CatalogSdsLink[]> {
   const articleKey = getProductArticleKey(product.manufacturer, product.partNumber);
   return selectSdsLinks(manager, [
-    product.barcode ? hashKey(getProductKey(product.barcode)) : null,
+    product.barcode ? hashBarcodeKey(getProductKey(product.barcode)) : null,
     articleKey && hashKey(articleKey),
-    hashKey(getNameKey(product.manufacturer, product.name)),
+    hashName(product.manufacturer, product.name),
   ]);
 }

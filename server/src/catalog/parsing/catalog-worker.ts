@@ -1,0 +1,38 @@
+// Entry point of the process that parses one catalog file, which arrives as its only message.
+import type { SkippedRow } from '@reagentry/domain';
+import { initializeWorker } from '../../processes/fork-worker';
+import type { CatalogEntry } from './catalog-entry';
+import { parseCatalog } from './parse-catalog';
+import { CatalogFileError } from './table';
+
+const BATCH_SIZE = 1000;
+
+/** Entries travel as JSON text, which the server passes to PostgreSQL without parsing it. */
+export type CatalogWorkerMessage =
+  | { kind: 'entries'; entriesJson: string }
+  | { kind: 'done'; skippedRows: SkippedRow[] }
+  | { kind: 'refused'; code: CatalogFileError['code']; message: string };
+
+function sendMessage(message: CatalogWorkerMessage): void {
+  process.send?.(message);
+}
+
+async function parseFile(content: Buffer): Promise<void> {
+  const batch: CatalogEntry[] = [];
+  const flushBatch = (): void =>
+    sendMessage({ kind: 'entries', entriesJson: JSON.stringify(batch.splice(0)) });
+  try {
+    const skippedRows = await parseCatalog(content, (entry) => {
+      batch.push(entry);
+      if (batch.length === BATCH_SIZE) flushBatch();
+    });
+    flushBatch();
+    sendMessage({ kind: 'done', skippedRows });
+  } catch (error) {
+    if (!(error instanceof CatalogFileError)) throw error;
+    sendMessage({ kind: 'refused', code: error.code, message: error.message });
+  }
+}
+
+initializeWorker();
+process.on('message', parseFile);

@@ -1,0 +1,38 @@
+import { on } from 'node:events';
+import type { SkippedRow } from '@reagentry/domain';
+import { ApiError } from '../../http/api-error';
+import { forkWorker, isOutOfMemorySignal } from '../../processes/fork-worker';
+import type { CatalogWorkerMessage } from './catalog-worker';
+import { TOO_MUCH_CONTENT_MESSAGE } from './table';
+
+const TIMEOUT_MS = 120_000;
+const HEAP_LIMIT_ARGUMENTS = ['--max-old-space-size=256', '--max-semi-space-size=8'];
+
+/**
+ * Runs `parseCatalog` in a child process, so that no file can block or exhaust the server.
+ * `onEntries` receives each batch as the JSON text of a `CatalogEntry` array.
+ */
+export async function parseInWorker(
+  content: Buffer,
+  onEntries: (entriesJson: string) => Promise<void>,
+): Promise<SkippedRow[]> {
+  const worker = forkWorker(import.meta.url, 'catalog-worker', {
+    nodeArguments: HEAP_LIMIT_ARGUMENTS,
+  });
+  const timer = setTimeout(() => worker.kill('SIGKILL'), TIMEOUT_MS);
+  try {
+    worker.send(content);
+    for await (const eventArguments of on(worker, 'message', { close: ['exit'] })) {
+      const [message] = eventArguments as [CatalogWorkerMessage];
+      if (message.kind === 'done') return message.skippedRows;
+      if (message.kind === 'refused') throw new ApiError(message.code, message.message);
+      await onEntries(message.entriesJson);
+    }
+    const { exitCode, signalCode } = worker;
+    if (isOutOfMemorySignal(signalCode)) throw new ApiError('too_large', TOO_MUCH_CONTENT_MESSAGE);
+    throw new Error(`Catalog worker exited with exitCode=${exitCode}, signal=${signalCode}`);
+  } finally {
+    clearTimeout(timer);
+    worker.kill('SIGKILL');
+  }
+}
