@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MailJobsModule } from '../mail-jobs/mail-jobs.module';
+import { ExportsController } from './exports.controller';
+import { ExportsService } from './exports.service';
 
-@Module({})
+@Module({
+  imports: [MailJobsModule],
+  controllers: [ExportsController],
+  providers: [ExportsService],
+})
 export class ExportsModule {}

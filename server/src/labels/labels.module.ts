@@ -1,4 +1,7 @@
 import { Module } from '@nestjs/common';
+import { MailJobsModule } from '../mail-jobs/mail-jobs.module';
+import { LabelsController } from './labels.controller';
+import { LabelsService } from './labels.service';
 
-@Module({})
+@Module({ imports: [MailJobsModule], controllers: [LabelsController], providers: [LabelsService] })
 export class LabelsModule {}

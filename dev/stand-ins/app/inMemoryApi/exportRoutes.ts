@@ -8,8 +8,12 @@ export const exportRoutes: Routes = {
   'GET /exports/:id': ({ tables, ids }) => getRow(tables.exports, ids[0]),
   'POST /exports': ({ tables, body }) => {
     const input = exportInputSchema.parse(body);
+    const { scopeType, scopeId } = input;
+    const locationId =
+      scopeType === 'session' ? getRow(tables.sessions, scopeId).locationId : scopeId;
     const job: ExportJob = {
       ...input,
+      scopePath: getRow(tables.locations, locationId).path,
       id: randomUUID(),
       status: 'queued',
       error: null,

@@ -1,8 +1,7 @@
-import type { ExportScopeType, JobStatus } from '@reagentry/domain';
+import type { ExportScopeType, JobStatus, LabelTemplate } from '@reagentry/domain';
 import { Column, CreateDateColumn, Entity, PrimaryGeneratedColumn } from 'typeorm';
 
-@Entity('export_jobs')
-export class ExportJobEntity {
+export abstract class MailJobEntity {
   @PrimaryGeneratedColumn('uuid')
   id!: string;
 
@@ -10,13 +9,7 @@ export class ExportJobEntity {
   orgId!: string;
 
   @Column('text')
-  scopeType!: ExportScopeType;
-
-  @Column('uuid')
-  scopeId!: string;
-
-  @Column('text')
-  recipient!: string;
+  createdBy!: string;
 
   @Column('text')
   status!: JobStatus;
@@ -26,4 +19,31 @@ export class ExportJobEntity {
 
   @CreateDateColumn({ type: 'timestamptz' })
   createdAt!: Date;
+}
+
+@Entity('export_jobs')
+export class ExportJobEntity extends MailJobEntity {
+  @Column('text')
+  scopeType!: ExportScopeType;
+
+  @Column('uuid')
+  scopeId!: string;
+
+  @Column('text', { array: true })
+  scopePath!: string[];
+
+  @Column('text')
+  recipient!: string;
+}
+
+@Entity('label_jobs')
+export class LabelJobEntity extends MailJobEntity {
+  @Column('text')
+  template!: LabelTemplate;
+
+  @Column('integer')
+  startPosition!: number;
+
+  @Column('text', { array: true })
+  serials!: string[];
 }
