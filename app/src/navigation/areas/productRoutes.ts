@@ -1,3 +1,5 @@
+import { ManualEntryScreen } from '../../screens/ManualEntryScreen';
+import { ProductConfirmScreen } from '../../screens/ProductConfirmScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type ProductParams = {
@@ -11,4 +13,7 @@ export type ProductParams = {
   ManualEntry: { sessionId: string };
 };
 
-export const productScreens: ScreenRegistry<keyof ProductParams> = {};
+export const productScreens: ScreenRegistry<keyof ProductParams> = {
+  ProductConfirm: { component: ProductConfirmScreen },
+  ManualEntry: { component: ManualEntryScreen },
+};
