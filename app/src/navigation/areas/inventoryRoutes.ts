@@ -1,3 +1,6 @@
+import { ContainerDetailScreen } from '../../screens/ContainerDetailScreen';
+import { InventoryScreen } from '../../screens/InventoryScreen';
+import { SessionsScreen } from '../../screens/SessionsScreen';
 import type { ScreenRegistry, TabRegistry } from '../screenRegistry';
 
 export type InventoryParams = {
@@ -5,6 +8,11 @@ export type InventoryParams = {
   ContainerDetail: { containerId: string; sessionId?: string };
 };
 
-export const inventoryScreens: ScreenRegistry<keyof InventoryParams> = {};
+export const inventoryScreens: ScreenRegistry<keyof InventoryParams> = {
+  ContainerDetail: { component: ContainerDetailScreen },
+};
 
-export const inventoryTabs: TabRegistry<'Sessions' | 'Inventory'> = {};
+export const inventoryTabs: TabRegistry<'Sessions' | 'Inventory'> = {
+  Sessions: SessionsScreen,
+  Inventory: InventoryScreen,
+};
