@@ -20,8 +20,8 @@ import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../http/paging';
 import { createRejectedProductError } from '../products/resolve-products';
 import { ScansService } from '../sessions/scans/scans.service';
 import { requireContainer } from './container-queries';
-import { searchContainers } from './container-search';
 import { toContainerEvent } from './container.mapper';
+import { searchContainers } from './search/search-containers';
 
 const eventCursorSchema = z.object({ occurredAt: timestampSchema, id: z.string() });
 

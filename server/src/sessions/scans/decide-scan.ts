@@ -1,5 +1,5 @@
 import type { Scan, ScanResult } from '@reagentry/domain';
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import type {
   ContainerChange,
   ContainerState,

@@ -1,4 +1,4 @@
-import { milliseconds } from 'date-fns';
+import { milliseconds } from 'date-fns/milliseconds';
 import type { LockedSession } from '../session-lock';
 
 const MAX_AGE_AT_SESSION_START_MS = milliseconds({ days: 30 });

@@ -1,4 +1,5 @@
 import type { UndoQuery } from '@reagentry/domain';
+import { isEqual } from 'date-fns/isEqual';
 import type { EntityManager } from 'typeorm';
 import {
   buildChange,
@@ -56,7 +57,8 @@ async function revertSighting(
   item: SessionItemEntity,
 ): Promise<ContainerState> {
   const { previousLocationId, previousSightedAt: sightedAt } = item;
-  if (!previousLocationId || !sightedAt || container.sightedAt > item.scannedAt) return container;
+  const isLatestSighting = isEqual(container.sightedAt, item.scannedAt);
+  if (!isLatestSighting || !previousLocationId || !sightedAt) return container;
 
   if (container.status === 'disposed' || (await wasRestoredBy(manager, item))) {
     return { ...container, status: 'disposed', locationId: previousLocationId, sightedAt };
