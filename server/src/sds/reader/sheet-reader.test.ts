@@ -16,6 +16,17 @@ function renderBlankPages(pageCount) {
   });
 }
 
+/** Overwrites the header of every page object but the first. */
+async function renderDamagedPages() {
+  let pageCount = 0;
+  const source = (await renderBlankPages(4)).toString('latin1');
+  const damagedSource = source.replace(/\d+ 0 obj(?=\s*<<\s*\/Type \/Page\b)/g, (header) => {
+    pageCount += 1;
+    return pageCount === 1 ? header : 'x'.repeat(header.length);
+  });
+  return Buffer.from(damagedSource, 'latin1');
+}
+
 function createReader(options) {
   const reader = new SheetReader({ processCount: 1, ...options });
   onTestFinished(() => reader.onModuleDestroy());
@@ -46,6 +57,7 @@ describe('SheetReader', () => {
     ['an empty file', 'broken', async () => Buffer.alloc(0)],
     ['a web page', 'broken', async () => Buffer.from('<html>Not found</html>')],
     ['a truncated PDF', 'broken', async () => (await renderSheet()).subarray(0, 300)],
+    ['a damaged page object', 'broken', renderDamagedPages],
     ['a password', 'locked', () => renderSheet('Primer', { userPassword: 'secret' })],
     ['one page too many', 'too_many_pages', () => renderBlankPages(LIMITS.sheetPages + 1)],
     ['one byte too many', 'too_large', async () => Buffer.alloc(LIMITS.sheetBytes + 1)],

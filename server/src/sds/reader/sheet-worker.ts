@@ -21,7 +21,8 @@ async function readSheet(bytes: Uint8Array): Promise<WorkerReply> {
     return { facts: parseSheet(await extractPages(bytes)) };
   } catch (error) {
     if (error instanceof SheetReadError) return { failure: error.reason };
-    throw error;
+    console.error(error);
+    process.exit(1);
   }
 }
 
@@ -32,5 +33,7 @@ new Worker(MEMORY_WATCHDOG_SOURCE, {
   workerData: Number(process.argv[2]),
 }).unref();
 
+// pdf.js prefetches pages without awaiting them. `extractPages` meets the same error and reports it.
+process.on('unhandledRejection', () => undefined);
 process.on('message', async (bytes: Uint8Array) => process.send?.(await readSheet(bytes)));
 process.send?.('ready');

@@ -19,6 +19,7 @@ const DEFAULT_UNDELIMITED_LETTERS = 9;
 const MIN_UNDELIMITED_LETTERS: Partial<Record<FieldKind, number>> = {
   partNumber: 3,
   manufacturer: 10,
+  supplierHeading: Infinity,
 };
 
 const LIST_MARKER =
