@@ -1,15 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ButtonRow, EmptyState, QueryFallback, ScreenFrame, Section } from '../components';
+import { StyleSheet, View } from 'react-native';
+import { EmptyState, QueryFallback, ScreenFrame, Section } from '../components';
 import { OfflineBanner } from '../components/account/OfflineBanner';
 import { OpenSessionsCard } from '../components/account/OpenSessionsCard';
+import { ShortcutTile } from '../components/account/ShortcutTile';
 import { QueueBanner } from '../components/scanning/QueueBanner';
 import { SessionRow } from '../components/session/SessionRow';
 import { useAuthState } from '../hooks/useAuthState';
 import { useIsAdmin } from '../hooks/useCurrentUser';
 import { useSessionOverview } from '../hooks/useSessionOverview';
 import { useStartSession } from '../hooks/useStartSession';
+import { SPACING } from '../theme';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation('account');
@@ -33,28 +36,25 @@ export function HomeScreen(): ReactElement {
         isStarting={isStarting}
         onStartSession={pickAndStartSession}
       />
-      <ButtonRow>
-        <Button
-          variant="secondary"
+      <View style={styles.shortcuts}>
+        <ShortcutTile
           icon="mail-outline"
           label={t('home.export')}
           onPress={() => navigation.navigate('Export')}
         />
+        <ShortcutTile
+          icon="qr-code-outline"
+          label={t('home.labels')}
+          onPress={() => navigation.navigate('Labels')}
+        />
         {isAdmin && (
-          <Button
-            variant="secondary"
+          <ShortcutTile
             icon="shield-checkmark-outline"
             label={t('home.admin')}
             onPress={() => navigation.navigate('Admin')}
           />
         )}
-        <Button
-          variant="secondary"
-          icon="qr-code-outline"
-          label={t('home.labels')}
-          onPress={() => navigation.navigate('Labels')}
-        />
-      </ButtonRow>
+      </View>
       {!recentSessions && <QueryFallback query={overview} />}
       {recentSessions?.length === 0 && (
         <EmptyState
@@ -83,3 +83,7 @@ export function HomeScreen(): ReactElement {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  shortcuts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

@@ -68,7 +68,9 @@ export function SessionScreen({ navigation, route }: ScreenProps<'Session'>): Re
             <SessionProgressCard session={session} tally={tally} />
           </>
         }
-        onOpen={({ containerId }) => navigation.navigate('ContainerDetail', { containerId })}
+        onOpen={({ containerId }) =>
+          navigation.navigate('ContainerDetail', { containerId, sessionId })
+        }
         onUndo={isOpen ? undo.openSheet : undefined}
       />
       <SessionMenuSheet

@@ -1,16 +1,12 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { CardList, EmptyState, FilterChips } from '..';
+import { CardList, EmptyState } from '..';
 import type { SessionRoster } from '../../hooks/useSessionRoster';
 import type { RosterViewEntry } from '../../services/roster/rosterView';
-import {
-  filterRoster,
-  getFilterCount,
-  ROSTER_FILTERS,
-  type RosterFilter,
-} from '../../services/rosterFilters';
+import { filterRoster, type RosterFilter } from '../../services/rosterFilters';
 import { SPACING } from '../../theme';
+import { RosterFilterBar } from './RosterFilterBar';
 import { RosterRow } from './RosterRow';
 
 interface RosterListProps {
@@ -26,13 +22,6 @@ export function RosterList({ roster, header, onOpen, onUndo }: RosterListProps):
   const { t } = useTranslation('session');
   const [filter, setFilter] = useState<RosterFilter>('counted');
   const entries = useMemo(() => filterRoster(roster.entries, filter), [roster.entries, filter]);
-  const filterOptions = ROSTER_FILTERS.map((value) => ({
-    value,
-    label: t('filters.chip', {
-      name: t(`filters.${value}`),
-      total: getFilterCount(roster.tally, value),
-    }),
-  }));
 
   return (
     <CardList
@@ -42,12 +31,7 @@ export function RosterList({ roster, header, onOpen, onUndo }: RosterListProps):
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <FilterChips
-            label={t('filters.label')}
-            options={filterOptions}
-            value={filter}
-            onChange={setFilter}
-          />
+          <RosterFilterBar tally={roster.tally} value={filter} onChange={setFilter} />
         </View>
       }
       ListEmptyComponent={

@@ -27,16 +27,11 @@ function describeLocation(t: TFunction<'session'>, entry: RosterEntry): string {
 export function RosterRow({ entry, onOpen, onUndo }: RosterRowProps): ReactElement {
   const { t } = useTranslation('session');
   const { serial, category, scannedAt, scannedByName } = entry;
-  const details = joinDetails([
-    describeLocation(t, entry),
-    scannedByName,
-    scannedAt && formatRecentTime(scannedAt),
-  ]);
+  const locationText = describeLocation(t, entry);
 
   return (
     <RowCard
-      title={joinDetails([entry.productName, entry.size])}
-      code={serial}
+      title={entry.productName}
       onPress={entry.source === 'server' ? onOpen : undefined}
       actions={
         onUndo && (
@@ -49,12 +44,21 @@ export function RosterRow({ entry, onOpen, onUndo }: RosterRowProps): ReactEleme
       }
     >
       <AppText variant="detail" color="muted">
-        {details}
+        <AppText variant="code" color="muted">
+          {serial}
+        </AppText>
+        {entry.size ? ` · ${entry.size}` : null}
       </AppText>
+      {scannedAt !== null && (
+        <AppText variant="detail" color="muted">
+          {joinDetails([scannedByName, formatRecentTime(scannedAt)])}
+        </AppText>
+      )}
       <View style={styles.badges}>
         {entry.source !== 'unchecked_scan' && (
           <Badge {...CATEGORY_APPEARANCES[category]} label={t(`filters.${category}`)} />
         )}
+        {locationText !== '' && <AppText variant="detail">{locationText}</AppText>}
         {entry.isQueued && (
           <Badge tone="attention" icon="cloud-upload-outline" label={t('entry.queued')} />
         )}
@@ -68,5 +72,11 @@ export function RosterRow({ entry, onOpen, onUndo }: RosterRowProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+  badges: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.xs,
+  },
 });

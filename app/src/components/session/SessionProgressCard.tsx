@@ -1,25 +1,16 @@
 import type { Session, Tally } from '@reagentry/domain';
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ProgressBar } from '..';
 import { SPACING } from '../../theme';
-import { formatRecentTime } from '../../utils/dates';
+import { describeStatusChange } from './describeStatusChange';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
 interface SessionProgressCardProps {
   session: Session;
   /** Unlike `session.tally`, this includes the phone's queued scans. */
   tally: Tally;
-}
-
-function describeStatusChange(t: TFunction<'session'>, session: Session): string {
-  if (session.status === 'completed' && session.completedAt) {
-    return t('completedAt', { time: formatRecentTime(session.completedAt) });
-  }
-  if (session.reopenedAt) return t('reopenedAt', { time: formatRecentTime(session.reopenedAt) });
-  return t('startedBy', { time: formatRecentTime(session.startedAt), name: session.startedByName });
 }
 
 export function SessionProgressCard({ session, tally }: SessionProgressCardProps): ReactElement {
@@ -35,8 +26,9 @@ export function SessionProgressCard({ session, tally }: SessionProgressCardProps
       </View>
       <ProgressBar label={t('progressLabel')} value={tally.counted} max={total} />
       <AppText variant="detail" color="muted">
-        {describeStatusChange(t, session)}
+        {describeStatusChange(session)}
       </AppText>
+      {session.status === 'completed' && <AppText variant="detail">{t('reopen.hint')}</AppText>}
     </Card>
   );
 }

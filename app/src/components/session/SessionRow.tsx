@@ -1,9 +1,11 @@
 import type { Session } from '@reagentry/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText, RowCard } from '..';
-import { formatRecentTime } from '../../utils/dates';
-import { formatLocationPath, joinDetails } from '../../utils/text';
+import { SPACING } from '../../theme';
+import { formatLocationPath } from '../../utils/text';
+import { describeStatusChange } from './describeStatusChange';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
 interface SessionRowProps {
@@ -14,22 +16,32 @@ interface SessionRowProps {
 export function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
   const { t } = useTranslation('session');
   const { location, status, tally } = session;
-  const statusChangedAt =
-    (status === 'open' ? session.reopenedAt : session.completedAt) ?? session.startedAt;
 
   return (
     <RowCard
       title={location.name}
       subtitle={formatLocationPath(location.path.slice(0, -1))}
-      trailing={<SessionStatusBadge status={status} />}
       onPress={onPress}
     >
       <AppText variant="detail" color="muted">
-        {joinDetails([
-          t('progress', { counted: tally.counted, total: tally.counted + tally.notSeen }),
-          formatRecentTime(statusChangedAt),
-        ])}
+        {describeStatusChange(session)}
       </AppText>
+      <View style={styles.status}>
+        <SessionStatusBadge status={status} />
+        <AppText variant="label">
+          {t('progress', { counted: tally.counted, total: tally.counted + tally.notSeen })}
+        </AppText>
+      </View>
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+});

@@ -23,11 +23,11 @@ export function TallySummary({ tally }: { tally: Tally }): ReactElement {
             key={category}
             accessible
             role="group"
-            aria-label={t('filters.chip', { name, total })}
+            aria-label={t('filters.nameAndTotal', { name, total })}
             style={[styles.tile, { backgroundColor: palette[tone].tint }]}
           >
             <AppText variant="display" color={tone}>
-              {total.toLocaleString()}
+              {t('filters.total', { total })}
             </AppText>
             <AppText variant="label" color={tone}>
               {name}
