@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { exportInputSchema, type ExportJob } from '@reagentry/domain';
 import { toPage, type Routes } from './routing';
-import { getRow, getTimestamp } from './tables';
+import { getLocation, getRow, getTimestamp } from './tables';
 
 export const exportRoutes: Routes = {
   'GET /exports': ({ tables, query }) => toPage(tables.exports, query),
@@ -13,7 +13,7 @@ export const exportRoutes: Routes = {
       scopeType === 'session' ? getRow(tables.sessions, scopeId).locationId : scopeId;
     const job: ExportJob = {
       ...input,
-      scopePath: getRow(tables.locations, locationId).path,
+      scopePath: getLocation(tables, locationId).path,
       id: randomUUID(),
       status: 'queued',
       error: null,

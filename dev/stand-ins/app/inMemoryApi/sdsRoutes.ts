@@ -44,13 +44,11 @@ export const sdsRoutes: Routes = {
     const { tables, ids, body } = context;
     const { documentUrl } = sdsDecisionSchema.parse(body);
     tables.sdsRejections.push({ productId: getRow(tables.products, ids[0]).id, documentUrl });
-    return findSds(context);
   },
   'POST /products/:id/sds/accept': (context) => {
     const { tables, ids, body } = context;
     const { documentUrl } = sdsDecisionSchema.parse(body);
     if (listRejectedUrls(context).includes(documentUrl)) throw new HttpError('sds_rejected');
     tables.acceptedSdsUrls.set(getRow(tables.products, ids[0]).id, documentUrl);
-    return findSds(context);
   },
 };
