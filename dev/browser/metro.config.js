@@ -2,7 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// Serves the barcode decoder's WebAssembly module as an asset.
-config.resolver.assetExts.push('wasm');
+// Serves WebAssembly modules and the prebuilt pdf.js as assets.
+config.resolver.assetExts.push('wasm', 'min.mjs');
 
 module.exports = config;

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SheetUploads } from '../../hooks/useSheetUploads';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ProgressBar } from '../ProgressBar';
+
+interface UploadControlsProps {
+  batch: SheetUploads;
+  onAdd: () => void;
+}
+
+/** "Add PDFs" or, while a batch has files left, its progress with Pause or Resume. */
+export function UploadControls({ batch, onAdd }: UploadControlsProps): ReactElement {
+  const { t } = useTranslation('sds');
+  if (batch.remainingCount === 0) {
+    return <Button icon="add" label={t('uploads.add')} onPress={onAdd} />;
+  }
+
+  const totalCount = batch.uploads.length;
+  const doneCount = totalCount - batch.remainingCount;
+  const progressText = t('uploads.progress', { doneCount, totalCount });
+  return (
+    <>
+      <AppText variant="label">{progressText}</AppText>
+      <ProgressBar label={progressText} value={doneCount} max={totalCount} />
+      {batch.isRunning ? (
+        <Button variant="secondary" label={t('uploads.pause')} onPress={batch.pauseUploads} />
+      ) : (
+        <Button label={t('uploads.resume')} onPress={batch.resumeUploads} />
+      )}
+    </>
+  );
+}

@@ -1,4 +1,0 @@
-declare module '*.wasm' {
-  const assetId: number;
-  export default assetId;
-}
