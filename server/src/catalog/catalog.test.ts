@@ -2,7 +2,7 @@ import { type ApiCaller, buildUploadForm } from '@reagentry/dev/testing/api-call
 import { type CatalogImportResult, LIMITS, type LookupResponse } from '@reagentry/domain';
 import { describe, expect, it } from 'vitest';
 import { setUpTestServer } from '../../test/test-server';
-import { buildCsv, buildXlsx, HEADER, METHANOL, TOLUENE } from './test/catalog-files';
+import { buildCsv, buildXlsx, HEADER, METHANOL, replaceParts, TOLUENE } from './test/catalog-files';
 
 const server = setUpTestServer();
 const [UPC, EAN] = ['036000291452', '4006381333931'];
@@ -143,6 +143,16 @@ describe('a refused import', () => {
 
     expect(reply).toMatchObject({ status: 400, body: { message: expect.stringMatching('2502') } });
     expect(await admin.get('/catalog')).toEqual({ entryCount: 1 });
+  });
+
+  it("answers 413 to a small workbook whose text exceeds the parser's memory", async () => {
+    const { admin } = await server.createOrganization();
+    const sharedStrings = `<si><t>${'a'.repeat(999)}α</t></si>`.repeat(140_000);
+    const workbook = replaceParts(await buildXlsx([HEADER]), {
+      'xl/sharedStrings.xml': `<sst>${sharedStrings}</sst>`,
+    });
+
+    expect((await uploadFile(admin, workbook)).status).toBe(413);
   });
 
   it('answers 413 past the size limit', async () => {

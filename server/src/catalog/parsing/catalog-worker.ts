@@ -1,6 +1,5 @@
 // Entry point of the process that parses one catalog file, which arrives as its only message.
 import type { SkippedRow } from '@reagentry/domain';
-import { initializeWorker } from '../../processes/fork-worker';
 import type { CatalogEntry } from './catalog-entry';
 import { parseCatalog } from './parse-catalog';
 import { CatalogFileError } from './table';
@@ -34,5 +33,5 @@ async function parseFile(content: Buffer): Promise<void> {
   }
 }
 
-initializeWorker();
+process.on('disconnect', () => process.exit());
 process.on('message', parseFile);

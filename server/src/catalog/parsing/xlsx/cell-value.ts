@@ -4,17 +4,18 @@ import type { Workbook } from './workbook';
 import type { Attributes } from './xml-archive';
 
 const SIGNIFICANT_DIGITS = 15;
-// These formats display a 13-digit barcode as 4.00123E+12, though the workbook holds every digit.
-const ROUNDING_FORMAT_PATTERN = /^(?:general|@|.*0e\+0+)?$/i;
+const PLAIN_FORMAT_PATTERN = /^(?:general|@|.*0e\+0+)?$/i;
 const ESCAPED_CHARACTER_PATTERN = /_x([\da-f]{4})_/gi;
 
-/** Applies the cell's format, which can add what the value lacks: leading zeros or a unit. */
+/** Applies a format that adds to the value, such as leading zeros or a unit, but none that rounds. */
 function toNumberCell(value: number, format: string): Cell {
   const plainText = String(Number(value.toPrecision(SIGNIFICANT_DIGITS)));
-  if (ROUNDING_FORMAT_PATTERN.test(format)) return { text: plainText };
+  if (PLAIN_FORMAT_PATTERN.test(format)) return { text: plainText };
   const isDate = ssf.is_date(format);
   try {
-    return { text: ssf.format(format, value), isDate };
+    const text = ssf.format(format, value);
+    const showsEveryDigit = text.replace(/\D/g, '').includes(plainText.replace(/\D/g, ''));
+    return { text: isDate || showsEveryDigit ? text : plainText, isDate };
   } catch {
     // ssf throws for format codes that it does not implement.
     return { text: plainText, isDate };
