@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { CurrentUserContext } from '../hooks/useCurrentUser';
 import { useCurrentUserRefresh } from '../hooks/useCurrentUserRefresh';
 import { getPersistOptions, queryClient } from '../services/queryClient';
+import { MailJobNotices } from './MailJobNotices';
 import { RootNavigator } from './RootNavigator';
 import { SignedInServices } from './SignedInServices';
 
@@ -13,6 +14,7 @@ export function SignedInApp({ user }: { user: User }): ReactElement {
     <PersistQueryClientProvider client={queryClient} persistOptions={getPersistOptions(user.id)}>
       <CurrentUserContext value={user}>
         <SignedInServices />
+        <MailJobNotices />
         <RootNavigator role={user.role} />
       </CurrentUserContext>
     </PersistQueryClientProvider>

@@ -10,8 +10,11 @@ export const LABELS_PER_SHEET: Record<LabelTemplate, number> = { avery5160: 30, 
 
 const MAX_BLANK_SHEETS = LIMITS.labelsPerJob / LABELS_PER_SHEET.avery5160;
 
+// A form's text field gives its number as a string.
+const countSchema = z.coerce.number<number | string>().int().min(1);
+
 export const labelSourceSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('blank'), sheetCount: z.int().min(1).max(MAX_BLANK_SHEETS) }),
+  z.object({ kind: z.literal('blank'), sheetCount: countSchema.max(MAX_BLANK_SHEETS) }),
   z.object({ kind: z.literal('session'), sessionId: idSchema }),
   z.object({ kind: z.literal('container'), containerId: idSchema }),
 ]);
@@ -21,7 +24,7 @@ export const labelJobInputSchema = z
   .object({
     source: labelSourceSchema,
     template: labelTemplateSchema,
-    startPosition: z.int().min(1).default(1).describe('The first free label, counted row by row'),
+    startPosition: countSchema.default(1).describe('The first free label, counted row by row'),
   })
   .superRefine(({ template, startPosition }, context) => {
     const maximum = LABELS_PER_SHEET[template];

@@ -1,3 +1,6 @@
+import { AdminCatalogScreen } from '../../screens/AdminCatalogScreen';
+import { ExportScreen } from '../../screens/ExportScreen';
+import { LabelsScreen } from '../../screens/LabelsScreen';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type FilesParams = {
@@ -6,4 +9,8 @@ export type FilesParams = {
   AdminCatalog: undefined;
 };
 
-export const filesScreens: ScreenRegistry<keyof FilesParams> = {};
+export const filesScreens: ScreenRegistry<keyof FilesParams> = {
+  Export: { component: ExportScreen },
+  Labels: { component: LabelsScreen },
+  AdminCatalog: { component: AdminCatalogScreen },
+};
