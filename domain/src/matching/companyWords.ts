@@ -9,7 +9,7 @@ export const DESCRIPTIVE_WORDS = `
   chemical chemicals chem chemie chimie quimica quimicos scientific science sciences life
   laboratory laboratories laboratoire laboratoires laboratorio laboratorios labs products produits
   productos produkte industries industry industrial industrie industrias manufacturing mfg
-  technologies technology group groupe grupo gruppe holding holdings enterprises brands supply
+  technologies technology group groupe grupo gruppe holding holdings enterprises supply
   supplies biological materials performance specialty specialties fine research reagents solutions
   consumer professional adhesives division international intl global worldwide
   usa us america americas north canada mexico europe european emea uk ireland deutschland germany

@@ -48,6 +48,8 @@ describe('isSameManufacturer', () => {
   it.each([
     ['Northfield', 'Northfield Flavors Corp.', true],
     ['NDH', 'Northfield Drug House (P) Ltd', true],
+    ['NDH Products Co.', 'Northfield Drug House', false],
+    ['Spectrum Brands', 'Spectrum Chemical', false],
     ['North', 'Northfield Flavors Corp.', false],
     ['Northfield Paints', 'Northfield Flavors', false],
     ['General', 'General Abrasives', false],

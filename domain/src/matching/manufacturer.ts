@@ -98,7 +98,7 @@ export function startsWithManufacturer(text: string, manufacturer: string): bool
 
 function isAcronymOf(acronym: string, name: string): boolean {
   const initials = getCompanyWords(name).map((word) => word.charAt(0));
-  return initials.length >= 3 && initials.join('') === getIdentifyingWords(acronym).join('');
+  return initials.length >= 3 && initials.join('') === getCompanyWords(acronym).join('');
 }
 
 /** Tests whether two names denote one manufacturer: one family, a short form or an acronym. */

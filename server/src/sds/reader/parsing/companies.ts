@@ -15,6 +15,8 @@ export type Companies = Pick<SheetFacts, 'manufacturer' | 'brand' | 'otherManufa
 const MAX_COMPANY_LENGTH = 80;
 const MAX_COMPANY_COUNT = 10;
 const MAX_BLOCK_ROWS = 3;
+/** A shorter alias may be a surname ("Baker") or an abbreviation ("PG"). */
+const MIN_EVIDENT_ALIAS_LENGTH = 7;
 
 const LEGAL_FORM =
   '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|Ltée|Limitée|Limited|LIMITED|Corp|CORP|Corporation|' +
@@ -59,7 +61,8 @@ function parseCompany(text: string): string | null {
 
 /** Tests whether a legal form or the table of families marks `name` as a company. */
 function isEvidentCompany(name: string): boolean {
-  return isCompanyName(name) || findKnownManufacturer(name) !== null;
+  const isKnown = name.length >= MIN_EVIDENT_ALIAS_LENGTH && findKnownManufacturer(name) !== null;
+  return isKnown || isCompanyName(name);
 }
 
 function readCompany({ kind, rows }: Field): string | null {

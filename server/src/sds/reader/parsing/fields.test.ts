@@ -100,6 +100,11 @@ describe('manufacturer', () => {
     expect(facts.manufacturer).toBe('Northfield Inc.');
   });
 
+  it('does not take a surname for a known brand', () => {
+    const facts = parseIdentification([IDENTIFICATION, 'Prepared by: Baker']);
+    expect(facts.otherManufacturers).toEqual([]);
+  });
+
   it('records a parent company and a web domain', () => {
     const facts = parseIdentification([IDENTIFICATION, 'A division of Talwerk AG', 'sds@nf.com']);
     expect(facts.otherManufacturers).toEqual(['Talwerk AG', 'nf.com']);
