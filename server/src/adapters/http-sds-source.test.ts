@@ -25,6 +25,12 @@ test('sends the encoded manufacturer and query with the configured headers', asy
   ]);
 });
 
+test('sends no request for a query that is a dot segment', async () => {
+  const { source, requests } = await startSource([]);
+  expect(await source.search('Halvern', '..')).toEqual([]);
+  expect(requests).toEqual([]);
+});
+
 test('reads the default shape and resolves relative links', async () => {
   const link = { url: '/a.pdf', source: 'Halvern', revisionDate: '2024-09-23' };
   const { source, origin } = await startSource([link]);

@@ -3,6 +3,7 @@ import type { HttpSourceSettings } from '../config/settings';
 import { fetchGuarded } from './guarded-fetch';
 
 const MAX_REPLY_BYTES = 2 * 1024 * 1024;
+const DOT_SEGMENTS = ['.', '..'];
 
 /** A JSON service that the operator described with a URL template, headers and field paths. */
 export class JsonSource {
@@ -14,6 +15,8 @@ export class JsonSource {
 
   /** Fills the template with `parameters`. Returns the parsed reply, or null for a 404. */
   async fetchReply(parameters: Record<string, string>): Promise<unknown> {
+    // No encoding hides a dot segment, which would redirect the request to another path.
+    if (Object.values(parameters).some((value) => DOT_SEGMENTS.includes(value))) return null;
     const { status, body } = await fetchGuarded({
       url: expandUrlTemplate(this.settings.urlTemplate, parameters),
       headers: { Accept: 'application/json', ...this.settings.headers },

@@ -1,13 +1,13 @@
 import { buildUploadForm } from '@reagentry/dev/testing/api-caller';
-import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
-import { describe, expect, test } from 'vitest';
 import {
   ACETONE,
   renderAcetoneSheet,
   renderCertificate,
   renderScannedSheet,
-  setUpSdsTestServer,
-} from './test/sds-test-server';
+} from '@reagentry/dev/testing/sample-documents';
+import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
+import { describe, expect, test } from 'vitest';
+import { setUpSdsTestServer } from './test/sds-test-server';
 
 const { server, source, createAcetoneOrganization } = setUpSdsTestServer();
 const sheet = await renderAcetoneSheet();

@@ -1,13 +1,13 @@
 import { ApiCaller } from '@reagentry/dev/testing/api-caller';
-import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
-import { describe, expect, onTestFinished, test } from 'vitest';
-import { createServer } from '../create-server';
 import {
   ACETONE,
   renderAcetoneSheet,
   renderScannedSheet,
-  setUpSdsTestServer,
-} from './test/sds-test-server';
+} from '@reagentry/dev/testing/sample-documents';
+import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { createServer } from '../create-server';
+import { setUpSdsTestServer } from './test/sds-test-server';
 
 const { server, source, createAcetoneOrganization } = setUpSdsTestServer();
 const rejectedSheet = await renderAcetoneSheet({ printDate: '2026-10-14' });

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SheetUploads } from '../../hooks/useSheetUploads';
@@ -25,10 +26,17 @@ export function UploadControls({ batch, onAdd }: UploadControlsProps): ReactElem
       <AppText variant="label">{progressText}</AppText>
       <ProgressBar label={progressText} value={doneCount} max={totalCount} />
       {batch.isRunning ? (
-        <Button variant="secondary" label={t('uploads.pause')} onPress={batch.pauseUploads} />
+        <PauseButton onPress={batch.pauseUploads} />
       ) : (
         <Button label={t('uploads.resume')} onPress={batch.resumeUploads} />
       )}
     </>
   );
+}
+
+/** Mounted only while uploading. It keeps the screen on, because a locked phone suspends uploads. */
+function PauseButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation('sds');
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return <Button variant="secondary" label={t('uploads.pause')} onPress={onPress} />;
 }

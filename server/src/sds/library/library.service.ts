@@ -9,6 +9,7 @@ import {
   type SdsLibraryEntry,
   type SdsLibraryQuery,
   type SdsUploadResult,
+  type SheetFacts,
   timestampSchema,
 } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
@@ -95,13 +96,12 @@ export class LibraryService {
     file: ParsedFile,
   ): Promise<{ document: StoredDocument; isDuplicate: boolean }> {
     const document = await this.documents.saveDocument(manager, orgId, file);
-    const { productName, manufacturer, brand, partNumbers } = document.facts;
     const filename = file.filename.slice(0, LIMITS.nameLength);
     const insertedRows = await insertEntry(manager, [
       orgId,
       document.id,
       filename,
-      foldText([filename, productName, manufacturer, brand, ...partNumbers].join(' ')),
+      buildSearchText(filename, document.facts),
       getSheetIndexKeys(document.facts),
     ]);
     return { document, isDuplicate: insertedRows.length === 0 };
@@ -140,6 +140,11 @@ export class LibraryService {
       );
     });
   }
+}
+
+export function buildSearchText(filename: string, facts: SheetFacts): string {
+  const { productName, manufacturer, brand, partNumbers } = facts;
+  return foldText([filename, productName, manufacturer, brand, ...partNumbers].join(' '));
 }
 
 export function toSdsDocument({ id, facts }: Pick<StoredDocument, 'id' | 'facts'>): SdsDocument {

@@ -1,14 +1,14 @@
 import { buildUploadForm } from '@reagentry/dev/testing/api-caller';
-import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
-import { LIMITS } from '@reagentry/domain';
-import { describe, expect, test } from 'vitest';
-import { renderPdf } from '../reader/test/sample-pdf';
 import {
   renderAcetoneSheet,
   renderCertificate,
   renderScannedSheet,
-  setUpSdsTestServer,
-} from '../test/sds-test-server';
+} from '@reagentry/dev/testing/sample-documents';
+import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
+import { LIMITS } from '@reagentry/domain';
+import { describe, expect, test } from 'vitest';
+import { renderPdf } from '../reader/test/sample-pdf';
+import { setUpSdsTestServer } from '../test/sds-test-server';
 
 const { server, createAcetoneOrganization } = setUpSdsTestServer();
 const sheet = await renderAcetoneSheet();

@@ -1,14 +1,14 @@
 import { buildUploadForm } from '@reagentry/dev/testing/api-caller';
 import { startLoopbackServer } from '@reagentry/dev/testing/loopback-server';
-import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { SheetReader } from '../reader';
 import {
   renderAcetoneSheet,
   renderCertificate,
   renderScannedSheet,
-  setUpSdsTestServer,
-} from '../test/sds-test-server';
+} from '@reagentry/dev/testing/sample-documents';
+import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { SheetReader } from '../reader';
+import { setUpSdsTestServer } from '../test/sds-test-server';
 
 const { server, source, createAcetoneOrganization } = setUpSdsTestServer();
 

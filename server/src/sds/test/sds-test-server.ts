@@ -1,33 +1,8 @@
-import { renderSampleSheet } from '@reagentry/dev/stand-ins/server/sds/render-sheet';
-import type { SampleSheet } from '@reagentry/dev/stand-ins/server/sds/sheet-sections';
 import { startLoopbackServer } from '@reagentry/dev/testing/loopback-server';
+import { ACETONE } from '@reagentry/dev/testing/sample-documents';
 import { beforeAll, beforeEach, vi } from 'vitest';
 import { setUpTestServer } from '../../../test/test-server';
-import { renderPdf } from '../reader/test/sample-pdf';
 import type { SdsLink, SdsSource } from '../sds-source';
-
-export const ACETONE = {
-  name: 'Acetone',
-  manufacturer: 'Halvern Scientific',
-  partNumber: 'HS-1040',
-};
-
-export function renderAcetoneSheet(overrides: Partial<SampleSheet> = {}) {
-  return renderSampleSheet({ ...ACETONE, revisionDate: '2024-09-23', ...overrides });
-}
-
-export function renderScannedSheet() {
-  return renderPdf((pdf) => pdf.rect(50, 50, 400, 600).fill('gray'));
-}
-
-export function renderCertificate() {
-  const text = `Certificate of Analysis
-    Company: Halvern Scientific
-    Product name: Acetone
-    Product number: HS-1040
-    ${'The lot was tested by the laboratory and it is within all of the limits. '.repeat(10)}`;
-  return renderPdf((pdf) => pdf.text(text));
-}
 
 /** A file's bytes, or the status with which its link fails. */
 type HostedFile = Buffer | number;
