@@ -6,6 +6,7 @@ import { createTestOrganization } from '../../test/testOrganization';
 import { pressButton } from '../../test/userActions';
 import { navigationRef } from '../navigation/RootNavigator';
 import { queryClient } from '../services/queryClient';
+import { getRoster } from '../services/roster/rosterCache';
 
 describe('Home', () => {
   it('counts only the open sessions', async () => {
@@ -27,6 +28,19 @@ describe('Home', () => {
     await pressButton(/Room 101/);
 
     expect(getCurrentRoute()).toMatchObject({ name: 'Session', params: { sessionId: session.id } });
+  });
+
+  it('stores an open session, so that it can be opened for the first time offline', async () => {
+    const { api, member, room, addContainer, startSession } = createTestOrganization();
+    addContainer(room, 'ORG-AB12CD34');
+    const session = startSession(room);
+    await renderApp({ api, user: member });
+    await waitFor(() => expect(getRoster(session.id)).toBeDefined());
+    api.isReachable = false;
+
+    await pressButton(/Room 101/);
+
+    expect(await screen.findByRole('radio', { name: 'Not seen 1' })).toBeOnTheScreen();
   });
 
   it('loads the sessions on retry after a server error', async () => {
