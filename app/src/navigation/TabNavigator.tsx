@@ -16,10 +16,9 @@ export function TabNavigator(): ReactElement {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabCapsule {...props} />}
     >
-      {TAB_ORDER.map((name) => {
-        const component = TAB_COMPONENTS[name];
-        return component && <Tab.Screen key={name} name={name} component={component} />;
-      })}
+      {TAB_ORDER.map((name) => (
+        <Tab.Screen key={name} name={name} component={TAB_COMPONENTS[name]} />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -8,6 +8,6 @@ export interface ScreenDefinition<Name extends RouteName> {
 }
 
 /** An area's stack screens. Routes whose name starts with `Admin` exist only for admins. */
-export type ScreenRegistry<Names extends RouteName> = { [Name in Names]?: ScreenDefinition<Name> };
+export type ScreenRegistry<Names extends RouteName> = { [Name in Names]: ScreenDefinition<Name> };
 
-export type TabRegistry<Names extends TabName> = { [Name in Names]?: ComponentType };
+export type TabRegistry<Names extends TabName> = Record<Names, ComponentType>;
