@@ -174,7 +174,7 @@ test('a product typed once offline fills in its next container', async ({ phone,
   await fillFields(phone, { Name: 'Citric acid', Manufacturer: 'Corvane Reagents' });
   await saveContainer(phone);
 
-  await scanProductCode(phone, 'upce', '07831416');
+  await scanProductCode(phone, 'gs1datamatrix', `(01)00${UNKNOWN_UPC}(10)B78`);
   await expectFields(phone, { Name: 'Citric acid' });
   await saveContainer(phone);
   await phone.setOffline(false);

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { containerSchema, parseSerial } from '@reagentry/domain';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -10,7 +10,7 @@ import type { ContainerFormValues } from '../services/product/containerForm';
 import { buildProductReference } from '../services/product/matchSelection';
 import { saveNewContainer } from '../services/scanQueue/newContainer';
 import type { ConflictResult } from '../services/scanQueue/queuedScan';
-import { showErrorNotice, showNotice } from '../stores/noticeStore';
+import { dismissNotice, showErrorNotice, showNotice } from '../stores/noticeStore';
 import { useCodeCapture } from './useCodeCapture';
 import type { ContainerForm } from './useContainerForm';
 import { useIsAdmin } from './useCurrentUser';
@@ -53,6 +53,9 @@ export function useContainerSave(
   const [savedContainers, setSavedContainers] = useState<SavedContainer[]>([]);
   const [failure, setFailure] = useState<SaveFailure | null>(null);
   const serialText = useWatch({ control: form.control, name: 'serial' });
+
+  // The previous container's toast would cover the barcode and the lookup's result.
+  useEffect(dismissNotice, []);
 
   /** Returns the saved container, or null after setting `failure`. */
   async function saveContainer({
@@ -122,9 +125,9 @@ export function useContainerSave(
       Keyboard.dismiss();
       if (await saveContainer(values)) containerForm.startNextContainer();
     }),
-    saveScannedLabels: form.handleSubmit((values) => {
+    saveScannedLabels: form.handleSubmit(async (values) => {
       const savedSerials = new Set(savedContainers.map(({ serial }) => serial));
-      return captureCodes('serial', async ({ code: serial }) => {
+      await captureCodes('serial', async ({ code: serial }) => {
         if (savedSerials.has(serial)) {
           showNotice({ message: t('save.alreadyCounted') });
           return true;
@@ -137,10 +140,11 @@ export function useContainerSave(
         containerForm.startNextContainer();
         showNotice({
           tone: 'success',
-          message: t('save.addedInCase', { serial, count: savedSerials.size }),
+          message: t('save.addedInCase', { serial }),
         });
         return true;
       });
+      dismissNotice();
     }),
     closeForm: () => {
       const lastContainer = savedContainers.at(-1);

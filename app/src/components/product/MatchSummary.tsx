@@ -22,7 +22,9 @@ export function MatchSummary({ match, isEdited, onUndoEdits }: MatchSummaryProps
   const isAdmin = useIsAdmin();
   const isStored = match.from === 'organization';
 
-  if (isStored && match.rejectReason !== null) {
+  // A rejection holds for the code whatever is typed, but a suggestion can be typed over.
+  const isReplacedSuggestion = isEdited && match.matchedBy === 'text';
+  if (isStored && match.rejectReason !== null && !isReplacedSuggestion) {
     return (
       <Banner
         tone="danger"
@@ -45,13 +47,10 @@ export function MatchSummary({ match, isEdited, onUndoEdits }: MatchSummaryProps
 
   const newProductText = t(isAdmin ? 'match.newProduct' : 'match.newPendingProduct');
   return (
-    <RowCard
-      icon={SOURCE_ICONS[match.from]}
-      title={t(`match.${match.from}`)}
-      subtitle={
-        isStored ? t('match.containerCount', { count: match.containerCount }) : newProductText
-      }
-    >
+    <RowCard icon={SOURCE_ICONS[match.from]} title={match.name} subtitle={t(`match.${match.from}`)}>
+      <AppText variant="detail" color="muted">
+        {isStored ? t('match.containerCount', { count: match.containerCount }) : newProductText}
+      </AppText>
       {match.matchedBy === 'partNumber' && (
         <AppText variant="detail" color="attention">
           {t('match.byPartNumber')}
