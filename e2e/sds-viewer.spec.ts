@@ -61,7 +61,7 @@ test('View SDS is offered straight after a container is saved', async ({ phone, 
   await saveContainer(phone);
   await phone.tapButton('View SDS');
 
-  await expect(phone.getText('Manufacturer and part number HS-1040 match')).toBeVisible();
+  await expect(phone.getText('Same manufacturer and part number: HS-1040')).toBeVisible();
   await expect(phone.getText('Danger')).toBeVisible();
   await expect(getDrawnPage(phone, 1)).toBeVisible();
   await expect(phone.getButton('Retry SDS')).toBeEnabled();

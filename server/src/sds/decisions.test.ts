@@ -87,6 +87,17 @@ describe('accepting is refused', () => {
     expect(reply).toMatchObject({ status: 409, body: { code: 'sds_not_offered' } });
   });
 
+  test('if the link has served another document since it was shown', async () => {
+    const { member, productId, sdsPath } = await createAcetoneOrganization();
+    source.listFile('/a.pdf', olderSheet);
+    const { documentUrl, documentId } = await findSdsMatch(member, productId);
+    source.hostFile('/a.pdf', sheet);
+    await server.query(`UPDATE sds_downloads SET expires_at = 'epoch'`);
+    await findSdsMatch(member, productId);
+    const reply = await member.request('POST', `${sdsPath}/accept`, { documentUrl, documentId });
+    expect(reply).toMatchObject({ status: 409, body: { code: 'sds_not_offered' } });
+  });
+
   test('once another sheet is accepted', async () => {
     const { admin, sdsPath, otherUrl } = await createOrganizationWithDecision('accept');
     const reply = await admin.request('POST', `${sdsPath}/accept`, { documentUrl: otherUrl });

@@ -36,11 +36,7 @@ export function LibraryRow({ entry, onOpen, onRemove }: LibraryRowProps): ReactE
   return (
     <RowCard
       title={title}
-      subtitle={joinDetails([
-        entry.manufacturer,
-        language && languageNames[language],
-        revisionDate && t('revised', { date: formatDate(revisionDate) }),
-      ])}
+      subtitle={joinDetails([entry.manufacturer, language && languageNames[language]])}
       code={formatPartNumbers(entry.partNumbers)}
       onPress={onOpen}
       actions={
@@ -55,6 +51,9 @@ export function LibraryRow({ entry, onOpen, onRemove }: LibraryRowProps): ReactE
     >
       <BadgeRow>
         <SignalWordBadge signalWord={entry.signalWord} />
+        {revisionDate !== null && (
+          <Badge label={t('revised', { date: formatDate(revisionDate) })} />
+        )}
         {isSds === false && <Badge tone="attention" label={t('library.notSds')} />}
         {isSds === null && <Badge tone="attention" label={t('library.noText')} />}
         {acceptedCount > 0 && (

@@ -1,7 +1,6 @@
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { OutboundError } from '../../adapters/guarded-fetch';
-import { downloadSheet } from '../../adapters/sheet-download';
+import { DownloadError, downloadSheet } from '../../adapters/sheet-download';
 import { SERVER_OPTIONS, type ServerOptions } from '../../config/server-options';
 import { Database } from '../../database/database';
 import { prepareStatement } from '../../database/prepared-statement';
@@ -81,14 +80,14 @@ export class SourceCache {
   private async refreshDownload(actor: Actor, url: string): Promise<RefreshOutcome> {
     try {
       const content = await downloadSheet(url, this.options.trustedSourceHosts);
-      const document = content && (await this.documents.parseDocument(actor, content));
+      const document = await this.documents.parseDocument(actor, content);
       await this.saveDownload(actor, url, document);
       return 'reached';
     } catch (error) {
-      if (!(error instanceof OutboundError || error instanceof SheetReadError)) throw error;
+      if (!(error instanceof DownloadError || error instanceof SheetReadError)) throw error;
       this.logger.warn(`SDS download failed: ${String(error)}`);
       await this.saveDownload(actor, url, null);
-      return error instanceof OutboundError ? 'unreachable' : 'reached';
+      return error instanceof DownloadError && error.isTransient ? 'unreachable' : 'reached';
     }
   }
 
