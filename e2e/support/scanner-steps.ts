@@ -38,3 +38,11 @@ export async function scanSerial(phone: Phone, serial: string) {
   await phone.camera.showSerial(serial);
   await expect(getScanReport(phone)).toContainText(serial);
 }
+
+/** Fills in the required fields of the open product form, and saves it. */
+export async function saveProductForm(phone: Phone, name: string) {
+  await phone.getField('Name').fill(name);
+  await phone.getField('Manufacturer').fill('Norvale Chemical');
+  await phone.tapButton('Save');
+  await expect(phone.getButton('Save')).toBeHidden();
+}

@@ -1,0 +1,255 @@
+import { createSerial, InventoryClient } from '../dev/testing/inventory-client';
+import { expect, test } from './support/fixtures';
+import {
+  getCameraSwitch,
+  getScanReport,
+  saveProductForm,
+  scanSerial,
+  startScanning,
+  typeCode,
+} from './support/scanner-steps';
+
+const UPC = { format: 'upca', text: '612345678907' };
+const ETHANOL = {
+  name: 'Ethanol, absolute, for molecular biology, ≥99.8% (GC)',
+  size: '2.5 L',
+  manufacturer: 'Norvale Chemical',
+};
+
+let inventory: InventoryClient;
+
+test.beforeEach(async ({ org, page }) => {
+  inventory = new InventoryClient(org.admin);
+  await page.addInitScript(() => {
+    window.vibrations = [];
+    navigator.vibrate = (pattern) => Boolean(window.vibrations.push(String(pattern)));
+  });
+});
+
+function getVibrations(phone) {
+  return phone.page.evaluate(() => window.vibrations);
+}
+
+/** Waits until the decoder has processed `frameCount` more frames. It takes about three a second. */
+async function waitForFrames(phone, frameCount: number) {
+  await phone.page.evaluate((remainingCount) => {
+    const { prototype } = window.BarcodeDetector;
+    const { detect } = prototype;
+    return new Promise<void>((resolve) => {
+      prototype.detect = function (image) {
+        remainingCount -= 1;
+        if (remainingCount < 0) resolve();
+        return detect.call(this, image);
+      };
+    });
+  }, frameCount);
+}
+
+for (const [name, barcode] of Object.entries({
+  UPC,
+  EAN: { format: 'ean13', text: '4012345678901' },
+  'Code 128': { format: 'code128', text: 'NV-20417/b' },
+  'Code 39': { format: 'code39', text: 'NV20418' },
+  QR: { format: 'qrcode', text: 'norvale:20419' },
+  'Data Matrix': { format: 'datamatrix', text: 'norvale:20420' },
+})) {
+  test(`a picture of ${name} opens Product Confirm with its code`, async ({ org, phone }) => {
+    await startScanning(phone, org.member, org.shelf);
+    await phone.camera.showBarcodes(barcode);
+    await expect(phone.getField('Barcode')).toHaveValue(barcode.text);
+  });
+}
+
+test('twenty different serials are counted with no taps', async ({ org, phone }) => {
+  const containers = await inventory.seedContainers(org.shelf, 20);
+  await startScanning(phone, org.member, org.shelf);
+  await expect(phone.getText('0 of 20')).toBeVisible();
+  await phone.auditScreen('scanner');
+
+  for (const { serial } of containers) await scanSerial(phone, serial);
+
+  await expect(phone.getText('20 of 20')).toBeVisible();
+  const session = await inventory.startSession(org.shelf);
+  await expect.poll(() => inventory.getTally(session)).toMatchObject({ found: 20, notSeen: 0 });
+});
+
+test('sixty reads of one serial make one scan and one vibration', async ({ org, phone }) => {
+  const [{ serial }] = await inventory.seedContainers(org.shelf);
+  await startScanning(phone, org.member, org.shelf);
+  const sentScans = [];
+  phone.page.on('request', (request) => {
+    if (request.url().endsWith('/sync')) sentScans.push(...request.postDataJSON().scans);
+  });
+  // Ten reads per frame give a phone's rate. expo-camera would drop them if they were identical.
+  await phone.page.evaluate(() => {
+    const { prototype } = window.BarcodeDetector;
+    const { detect } = prototype;
+    prototype.detect = async function (image) {
+      return (await detect.call(this, image)).flatMap((barcode) =>
+        Array.from({ length: 10 }, (_, x) => ({ ...barcode, cornerPoints: [{ x, y: 0 }] })),
+      );
+    };
+  });
+
+  await scanSerial(phone, serial);
+  await waitForFrames(phone, 6);
+
+  expect(sentScans).toMatchObject([{ serial }]);
+  expect(await getVibrations(phone)).toHaveLength(1);
+});
+
+test('each of the four outcomes has its own card and vibration', async ({ org, phone }) => {
+  const [expected, counted, disposed] = await inventory.seedContainers(org.shelf, 5);
+  const [misplaced] = await inventory.seedContainers(org.otherRoom, 1, ETHANOL);
+  await inventory.disposeContainer(disposed);
+  await inventory.countContainer(await inventory.startSession(org.shelf), counted);
+  await startScanning(phone, org.member, org.shelf);
+
+  const finalVibrations = new Set();
+  for (const [container, name, cardText] of [
+    [expected, 'counted', /Counted.*Acetone/],
+    [misplaced, 'moved-in', /Moved in.*Ethanol.*From Room 102/],
+    [counted, 'already-counted', /Already counted.*Acetone.*Test Admin/],
+    [disposed, 'disposed', /Marked as disposed.*Acetone/],
+  ] as const) {
+    await scanSerial(phone, container.serial);
+    await expect(getScanReport(phone)).toContainText(cardText);
+    finalVibrations.add((await getVibrations(phone)).at(-1));
+    await phone.camera.clearView();
+    await phone.auditScreen(`scanner-${name}`);
+  }
+
+  expect(finalVibrations.size).toBe(4);
+});
+
+test('a serial wins over the product code beside it', async ({ org, phone }) => {
+  const [{ serial }] = await inventory.seedContainers(org.shelf);
+  await startScanning(phone, org.member, org.shelf);
+
+  await phone.camera.showBarcodes(UPC, { format: 'qrcode', text: serial });
+  await waitForFrames(phone, 8);
+
+  await expect(getScanReport(phone)).toContainText(serial);
+  await expect(phone.getText('1 of 1')).toBeVisible();
+});
+
+test('a code still in view does not reopen the form', async ({ org, phone }) => {
+  await startScanning(phone, org.member, org.shelf);
+  await phone.camera.showBarcodes(UPC);
+
+  await saveProductForm(phone, 'Toluene');
+  await waitForFrames(phone, 10);
+
+  await expect(phone.getText('1 of 1')).toBeVisible();
+  await phone.camera.clearView();
+  await phone.auditScreen('scanner-after-form');
+});
+
+test('Serials only ignores product codes', async ({ org, phone }) => {
+  await startScanning(phone, org.member, org.shelf);
+  await getCameraSwitch(phone, 'Serials only').check();
+
+  await phone.camera.showBarcodes(UPC, { format: 'qrcode', text: 'norvale:20419' });
+  await waitForFrames(phone, 6);
+
+  await expect(phone.getText('Point at a serial label')).toBeVisible();
+});
+
+test('a hand scanner enters one serial after another', async ({ org, phone }) => {
+  const containers = await inventory.seedContainers(org.shelf, 5);
+  await startScanning(phone, org.member, org.shelf);
+  await getCameraSwitch(phone, 'Type a code').check();
+
+  await phone.page.keyboard.type(containers.map(({ serial }) => `${serial}\n`).join(''));
+
+  await expect(phone.getText('5 of 5')).toBeVisible();
+  await phone.auditScreen('scanner-typing');
+});
+
+test('Undo puts a moved container back', async ({ org, phone }) => {
+  const [container] = await inventory.seedContainers(org.otherRoom);
+  await startScanning(phone, org.member, org.shelf);
+  await typeCode(phone, container.serial);
+  await expect(getScanReport(phone)).toContainText('Moved in');
+
+  await phone.tapButton('Undo');
+
+  await expect(getScanReport(phone)).toContainText('Scan undone');
+  await expect
+    .poll(() => inventory.getContainer(container))
+    .toMatchObject({ locationId: org.otherRoom.id });
+});
+
+test('Move back here returns a container that left after it was counted', async ({
+  org,
+  phone,
+}) => {
+  const [container] = await inventory.seedContainers(org.shelf);
+  await inventory.countContainer(await inventory.startSession(org.shelf), container);
+  await inventory.countContainer(await inventory.startSession(org.otherRoom), container);
+  await startScanning(phone, org.member, org.shelf);
+  await typeCode(phone, container.serial);
+  await expect(getScanReport(phone)).toContainText(/Already counted.*Since moved to Room 102/);
+  await phone.auditScreen('scanner-move-back');
+
+  await phone.tapButton('Move back here');
+
+  await expect(getScanReport(phone)).toContainText('Moved back here');
+  expect(await inventory.getContainer(container)).toMatchObject({ locationId: org.shelf.id });
+});
+
+test('Restore and count reactivates a disposed container', async ({ org, phone }) => {
+  const [container] = await inventory.seedContainers(org.shelf);
+  await inventory.disposeContainer(container);
+  await startScanning(phone, org.member, org.shelf);
+  await typeCode(phone, container.serial);
+
+  await phone.tapButton('Restore and count');
+
+  await expect.poll(() => inventory.getContainer(container)).toMatchObject({ status: 'active' });
+  await expect(getScanReport(phone)).toContainText('Counted');
+});
+
+test('an unassigned serial starts a new container', async ({ org, phone }) => {
+  const serial = createSerial();
+  await startScanning(phone, org.member, org.shelf);
+  await phone.camera.showSerial(serial);
+  await expect(phone.getField('Serial')).toHaveValue(serial);
+
+  await phone.tapButton('Scan the product code');
+  await expect(phone.getText(/That is a serial label/)).toBeVisible();
+  await phone.auditScreen('code-capture');
+  await phone.camera.showBarcodes(UPC);
+  await expect(phone.getField('Barcode')).toHaveValue(UPC.text);
+  await saveProductForm(phone, 'Toluene');
+  await waitForFrames(phone, 6);
+
+  await expect(phone.getText('1 of 1')).toBeVisible();
+  await expect(phone.getButton(/needs attention/)).toBeHidden();
+});
+
+test('scanning stops when someone completes the session', async ({ org, phone }) => {
+  await startScanning(phone, org.member, org.shelf);
+
+  await inventory.completeSession(await inventory.startSession(org.shelf));
+
+  await expect(phone.getText('This session is completed')).toBeVisible();
+  await expect(phone.page.locator('video')).toHaveCount(0);
+  await phone.auditScreen('scanner-completed');
+});
+
+test('Acceptance check 12: a denied camera is explained, with two ways on', async ({
+  org,
+  phone,
+}) => {
+  await phone.page.context().clearPermissions();
+  await phone.page.context().grantPermissions([]);
+
+  await startScanning(phone, org.member, org.shelf);
+
+  await expect(phone.getText(/needs the camera to read barcodes/)).toBeVisible();
+  await expect(phone.getButton('Open settings')).toBeVisible();
+  await phone.auditScreen('scanner-denied');
+  await phone.tapButton('Enter manually');
+  await expect(phone.getField('Manufacturer')).toBeVisible();
+});
