@@ -5,12 +5,12 @@ import {
   idSchema,
   type Page,
 } from '@reagentry/domain';
-import { Any, type EntityManager } from 'typeorm';
+import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
 import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../../http/paging';
 import { findSubtreeIds } from '../../locations/location-tree';
 import { buildSearchPatterns } from '../../products/product-search';
-import { buildContainerQuery } from '../container-queries';
+import { findContainers } from '../container-queries';
 import { toContainer } from '../container.mapper';
 import {
   type Candidates,
@@ -21,6 +21,9 @@ import {
   intersectCandidates,
   uniteCandidates,
 } from './candidates';
+
+// Checking this many products costs less than looking up another word.
+const SUFFICIENT_CANDIDATE_COUNT = 150;
 
 const cursorSchema = z.object({ name: z.string(), productId: idSchema, serial: z.string() });
 const FIRST_PAGE_CURSOR = {
@@ -42,15 +45,18 @@ interface WordFilter {
  */
 function buildPageSql(products: string): string {
   return `
-    SELECT container.id FROM ${products} AS product, LATERAL (
-      SELECT id FROM containers
-      WHERE product_id = product.id AND (product.id <> $3 OR serial > $4)
-        AND product.search_text LIKE ALL ($5)
-        AND product.search_text || ' ' || lower(serial) LIKE ALL ($6)
-        AND coalesce(status = $7, true) AND coalesce(location_id = ANY($8), true)
-      ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}) AS container
-    WHERE product.org_id = $1 AND (product.folded_name, product.id) >= ($2, $3)
-    ORDER BY product.folded_name, product.id FETCH FIRST ${PAGE_FETCH_LIMIT} ROWS WITH TIES`;
+    SELECT id FROM (
+      SELECT container.*, product.folded_name FROM ${products} AS product, LATERAL (
+        SELECT id, product_id, serial FROM containers
+        WHERE product_id = product.id AND (product.id <> $3 OR serial > $4)
+          AND product.search_text LIKE ALL ($5)
+          AND product.search_text || ' ' || lower(serial) LIKE ALL ($6)
+          AND coalesce(status = $7, true) AND coalesce(location_id = ANY($8), true)
+        ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}) AS container
+      WHERE product.org_id = $1 AND (product.folded_name, product.id) >= ($2, $3)
+      ORDER BY product.folded_name, product.id
+      FETCH FIRST ${PAGE_FETCH_LIMIT} ROWS WITH TIES) AS match
+    ORDER BY folded_name, product_id, serial LIMIT ${PAGE_FETCH_LIMIT}`;
 }
 
 const PAGE_OF_ALL_PRODUCTS = buildPageSql('products');
@@ -92,11 +98,10 @@ export async function searchContainers(
     ? await manager.query(PAGE_OF_CANDIDATES, [...values, candidates])
     : await manager.query(PAGE_OF_ALL_PRODUCTS, values);
 
-  const containers = await buildContainerQuery(manager)
-    .where({ id: Any(matches.map((match) => match.id)) })
-    .orderBy({ 'product.foldedName': 'ASC', 'product.id': 'ASC', 'container.serial': 'ASC' })
-    .limit(PAGE_FETCH_LIMIT)
-    .getMany();
+  const containers = await findContainers(
+    manager,
+    matches.map((match) => match.id),
+  );
   return buildPage(containers, toContainer, ({ product, productId, serial }) => ({
     name: product.foldedName,
     productId,
@@ -112,13 +117,13 @@ async function buildWordFilter(
   const filter: WordFilter = { candidates: null, productWords: [], productOrSerialWords: [] };
   for (const word of new Set(foldText(searchText).match(/\S+/g))) {
     const serialCandidates = await findBySerial(manager, word);
-    const wordCandidates = uniteCandidates(
-      await findByWord(manager, orgId, word),
-      serialCandidates,
-    );
-    filter.candidates = intersectCandidates(filter.candidates, wordCandidates);
     if (serialCandidates?.length === 0) filter.productWords.push(word);
     else filter.productOrSerialWords.push(word);
+
+    if (filter.candidates && filter.candidates.length <= SUFFICIENT_CANDIDATE_COUNT) continue;
+    const productCandidates = await findByWord(manager, orgId, word);
+    const wordCandidates = uniteCandidates(productCandidates, serialCandidates);
+    filter.candidates = intersectCandidates(filter.candidates, wordCandidates);
   }
   return filter;
 }

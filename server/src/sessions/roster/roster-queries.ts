@@ -46,11 +46,12 @@ function buildEntriesSql(relation: string): string {
     LEFT JOIN users counter ON counter.id = member.scanned_by`;
 }
 
+// The subquery hides the array's length, for which PostgreSQL would plan the joins on every call.
 const selectEntriesById = prepareStatement<RosterEntry>(
   buildEntriesSql(`(
     SELECT ${CONTAINER_COLUMNS}, ${ITEM_COLUMNS} FROM containers container
     LEFT JOIN session_items item ON item.container_id = container.id AND item.session_id = $1
-    WHERE container.id = ANY($3))`),
+    WHERE container.id = ANY(ARRAY(SELECT unnest($3::uuid[]))))`),
 );
 
 const selectChangedEntries = prepareStatement<RosterEntry>(`
