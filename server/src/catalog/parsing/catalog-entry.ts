@@ -2,6 +2,7 @@ import {
   getProductArticleKey,
   getProductIdentity,
   getProductKey,
+  parseGtin,
   type ProductDetails,
 } from '@reagentry/domain';
 import { hashBarcodeKey, hashKey, hashName } from '../catalog-keys';
@@ -17,11 +18,19 @@ export interface CatalogEntry extends ProductDetails {
   nameHash: string;
 }
 
+const MIN_UNAMBIGUOUS_GTIN_LENGTH = 12;
+
+/** Equals `getProductKey`, but spares the usual plain GTIN the label decoder. */
+function getBarcodeKey(barcode: string): string {
+  const gtin = barcode.length >= MIN_UNAMBIGUOUS_GTIN_LENGTH ? parseGtin(barcode) : null;
+  return gtin ?? getProductKey(barcode);
+}
+
 export function toCatalogEntry(fields: RowFields): CatalogEntry {
   const { name, size, manufacturer, partNumber, barcode, sdsUrl } = fields;
-  const barcodeKey = barcode && getProductKey(barcode);
+  const barcodeKey = barcode && getBarcodeKey(barcode);
   const articleKey = getProductArticleKey(manufacturer, partNumber);
-  const identity = getProductIdentity({ ...fields, name: articleKey ?? name });
+  const itemKey = getProductIdentity({ manufacturer, partNumber, size, name: articleKey ?? name });
   return {
     name,
     size,
@@ -29,7 +38,7 @@ export function toCatalogEntry(fields: RowFields): CatalogEntry {
     partNumber,
     barcodeKey,
     sdsUrl,
-    itemHash: hashKey(identity),
+    itemHash: hashKey(itemKey),
     barcodeHash: barcodeKey ? hashBarcodeKey(barcodeKey) : null,
     articleHash: articleKey && hashKey(articleKey),
     nameHash: hashName(manufacturer, name),

@@ -1,4 +1,5 @@
 import { foldText } from '@reagentry/domain';
+import { LRUCache } from 'lru-cache';
 import { type CatalogField, COLUMN_TITLES } from './column-titles';
 import type { TableRow } from './table';
 
@@ -34,8 +35,14 @@ const FIELDS_BY_TITLE = new Map(
   ),
 );
 
+// Every row's manufacturer is tested, and a file has few distinct ones.
+const titleChecks = new LRUCache<string, boolean>({
+  max: 1000,
+  memoMethod: (text) => FIELDS_BY_TITLE.has(normalizeTitle(text)),
+});
+
 export function isColumnTitle(text: string): boolean {
-  return text.length <= MAX_TITLE_LENGTH && FIELDS_BY_TITLE.has(normalizeTitle(text));
+  return text.length <= MAX_TITLE_LENGTH && titleChecks.memo(text);
 }
 
 /** Returns the header that `cells` form, or null unless they title a name and a manufacturer. */

@@ -10,6 +10,7 @@ export interface RowFields extends ProductDetails {
 
 const BLANK_CELL: Cell = { text: '' };
 const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|n\/?a|n\.a\.|none|null|unknown|#n\/a|#[a-z/0]+[!?])$/i;
+const MAY_NEED_CLEANING_PATTERN = /[^ -~]|^[ =]| $| {2}/;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\p{Cs}]/gu;
 // Exports write ="00123" to keep a spreadsheet from reading digits as a number.
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
@@ -27,13 +28,17 @@ const FIELD_LIMITS = [
   { field: 'sdsUrl', label: 'SDS link', maxLength: LIMITS.urlLength },
 ] as const;
 
-function cleanText(text: string): string {
-  const cleanedText = text
+function normalizeText(text: string): string {
+  return text
     .replace(INVISIBLE_PATTERN, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .replace(TEXT_FORMULA_PATTERN, '$1')
     .normalize();
+}
+
+function cleanText(text: string): string {
+  const cleanedText = MAY_NEED_CLEANING_PATTERN.test(text) ? normalizeText(text) : text;
   return PLACEHOLDER_PATTERN.test(cleanedText) ? '' : cleanedText;
 }
 
@@ -42,8 +47,9 @@ function readCell({ cells }: TableRow, { columns }: Header, field: CatalogField)
   for (const { index } of columns[field] ?? []) {
     const cell = cells[index] ?? BLANK_CELL;
     const text = cleanText(cell.text);
+    const hasValue = text || (field === 'sdsUrl' && cell.linkUrl);
     // A second name column holds something else, such as a remark or a person.
-    if (text || field === 'name') return { ...cell, text };
+    if (hasValue || field === 'name') return text === cell.text ? cell : { ...cell, text };
   }
   return BLANK_CELL;
 }

@@ -4,7 +4,7 @@ import { readWorkbook, type Workbook } from './workbook';
 import { findTarget, XmlArchive } from './xml-archive';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
-const HYPERLINK_FORMULA_PATTERN = /^=?HYPERLINK\("([^"]+)"\s*[,)]/i;
+const HYPERLINK_FORMULA_PATTERN = /^HYPERLINK\("([^"]+)"\s*[,)]/i;
 
 export function isZipArchive(content: Buffer): boolean {
   return content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
