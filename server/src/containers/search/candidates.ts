@@ -40,11 +40,11 @@ const selectBySerialStart = prepareCandidateQuery(
 );
 
 const selectBySerialPart = prepareCandidateQuery(`
-  SELECT product_id FROM unnest($1::text[]) AS prefix, LATERAL (
-    SELECT product_id FROM containers
-    WHERE ${buildStartsWithSql('serial', `'ORG-' || prefix`)}
-      OR ${buildStartsWithSql('serial_last_six', 'prefix')}
-      OR ${buildStartsWithSql('serial_last_four', 'prefix')}
+  SELECT product_id FROM unnest($2::text[]) AS prefix, LATERAL (
+    SELECT product_id FROM containers WHERE ${buildStartsWithSql('serial', `'ORG-' || prefix`)}
+    UNION ALL
+    SELECT product_id FROM serial_suffixes
+    WHERE org_id = $1 AND ${buildStartsWithSql('suffix', 'prefix')}
     OFFSET 0) AS container`);
 
 const selectByLocation = prepareCandidateQuery(
@@ -65,16 +65,20 @@ export function findByWord(
 }
 
 /** Finds the products that have a container whose serial contains `word`. */
-export async function findBySerial(manager: EntityManager, word: string): Promise<Candidates> {
+export async function findBySerial(
+  manager: EntityManager,
+  orgId: string,
+  word: string,
+): Promise<Candidates> {
   const part = word.toUpperCase();
   if (UNSELECTIVE_SERIAL_START.test(part)) return null;
   if (SERIAL_START.test(part)) return selectBySerialStart(manager, [part]);
   if (!SERIAL_PART.test(part)) return [];
 
-  // Indexes start at every second character of a serial. To match at the characters between,
+  // Indexed suffixes start at every second character. To match at the characters between,
   // `part` is also tried after each possible preceding character.
   const prefixes = [part, ...SERIAL_CHARACTERS.map((character) => character + part)];
-  return selectBySerialPart(manager, [prefixes]);
+  return selectBySerialPart(manager, [orgId, prefixes]);
 }
 
 export function findByLocation(manager: EntityManager, locationIds: string[]): Promise<Candidates> {

@@ -116,7 +116,7 @@ async function buildWordFilter(
 ): Promise<WordFilter> {
   const filter: WordFilter = { candidates: null, productWords: [], productOrSerialWords: [] };
   for (const word of new Set(foldText(searchText).match(/\S+/g))) {
-    const serialCandidates = await findBySerial(manager, word);
+    const serialCandidates = await findBySerial(manager, orgId, word);
     if (serialCandidates?.length === 0) filter.productWords.push(word);
     else filter.productOrSerialWords.push(word);
 

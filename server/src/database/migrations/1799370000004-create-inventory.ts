@@ -146,53 +146,6 @@ const COUNTS_SQL = `
   );
   ${buildRowSecuritySql('applied_scans', { select: ANY_ROLE, insert: ANY_ROLE })}`;
 
-// Row-level security keeps PostgreSQL from using trigram and full-text indexes. A substring is
-// instead found as the prefix of a suffix, which a B-tree can answer.
-const SEARCH_SQL = `
-  ALTER TABLE containers
-    ADD serial_last_six text COLLATE "C" GENERATED ALWAYS AS (right(serial, 6)) STORED,
-    ADD serial_last_four text COLLATE "C" GENERATED ALWAYS AS (right(serial, 4)) STORED;
-  CREATE INDEX ON containers (serial_last_six);
-  CREATE INDEX ON containers (serial_last_four);
-
-  -- Both tables only grow. A search checks each candidate against the product's current text.
-  CREATE TABLE product_words (
-    org_id uuid NOT NULL,
-    word text COLLATE "C" NOT NULL,
-    product_id uuid NOT NULL,
-    PRIMARY KEY (org_id, word, product_id)
-  );
-  ${buildRowSecuritySql('product_words', { select: ANY_ROLE, insert: ANY_ROLE })}
-
-  CREATE TABLE word_suffixes (
-    org_id uuid NOT NULL,
-    suffix text COLLATE "C" NOT NULL,
-    word text COLLATE "C" NOT NULL,
-    PRIMARY KEY (org_id, suffix, word)
-  );
-  ${buildRowSecuritySql('word_suffixes', { select: ANY_ROLE, insert: ANY_ROLE })}
-
-  CREATE FUNCTION truncate_suffix(suffix text) RETURNS text LANGUAGE sql IMMUTABLE
-  RETURN left(suffix, 16);
-
-  CREATE FUNCTION index_product_words() RETURNS trigger LANGUAGE plpgsql AS $$
-  BEGIN
-    WITH added AS (
-      INSERT INTO product_words (org_id, word, product_id)
-      SELECT org_id, string_to_table(search_text, ' '), id FROM saved_products
-      ON CONFLICT DO NOTHING RETURNING org_id, word)
-    INSERT INTO word_suffixes (org_id, suffix, word)
-    SELECT org_id, truncate_suffix(substr(word, start)), word
-    FROM (SELECT DISTINCT * FROM added) AS added_word, generate_series(1, length(word)) AS start
-    ORDER BY word, start
-    ON CONFLICT DO NOTHING;
-    RETURN NULL;
-  END $$;
-  CREATE TRIGGER index_inserted_words AFTER INSERT ON products
-    REFERENCING NEW TABLE AS saved_products EXECUTE FUNCTION index_product_words();
-  CREATE TRIGGER index_updated_words AFTER UPDATE ON products
-    REFERENCING NEW TABLE AS saved_products EXECUTE FUNCTION index_product_words()`;
-
 const CHANGE_TRACKING_SQL = `
   CREATE FUNCTION set_changed_xid() RETURNS trigger LANGUAGE plpgsql AS $$
   BEGIN
@@ -215,17 +168,16 @@ const CHANGE_TRACKING_SQL = `
 
 export class CreateInventory1799370000004 implements MigrationInterface {
   async up(queryRunner: QueryRunner): Promise<void> {
-    for (const sql of [SESSIONS_SQL, CONTAINERS_SQL, COUNTS_SQL, SEARCH_SQL, CHANGE_TRACKING_SQL]) {
+    for (const sql of [SESSIONS_SQL, CONTAINERS_SQL, COUNTS_SQL, CHANGE_TRACKING_SQL]) {
       await queryRunner.query(sql);
     }
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
-      DROP FUNCTION set_changed_xid, is_committed_after, index_product_words, truncate_suffix
-        CASCADE;
+      DROP FUNCTION set_changed_xid, is_committed_after CASCADE;
       ${CHANGE_TRACKED_TABLES.map((table) => `ALTER TABLE ${table} DROP changed_xid;`).join('')}
       DROP TABLE applied_scans, session_not_seen, session_items, container_events, containers,
-        session_events, sessions, product_words, word_suffixes`);
+        session_events, sessions`);
   }
 }

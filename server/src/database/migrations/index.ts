@@ -5,6 +5,7 @@ import { CreateInventory1799370000004 } from './1799370000004-create-inventory';
 import { CreateCatalog1799370000005 } from './1799370000005-create-catalog';
 import { CreateSds1799370000006 } from './1799370000006-create-sds';
 import { CreateExports1799370000007 } from './1799370000007-create-exports';
+import { CreateContainerSearch1799370000008 } from './1799370000008-create-container-search';
 
 export const MIGRATIONS = [
   CreateAccounts1799370000001,
@@ -14,4 +15,5 @@ export const MIGRATIONS = [
   CreateCatalog1799370000005,
   CreateSds1799370000006,
   CreateExports1799370000007,
+  CreateContainerSearch1799370000008,
 ];
