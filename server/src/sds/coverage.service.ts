@@ -7,6 +7,8 @@ import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../http/paging';
 
 const cursorSchema = z.object({ containerCount: z.int32(), name: z.string(), id: idSchema });
 
+// NOT IN is planned as one hash lookup per product. NOT EXISTS can become a nested loop when the
+// statistics of sds_matches are stale.
 const SELECT_PRODUCTS_SQL = `
   SELECT id, name, size, manufacturer, part_number AS "partNumber",
     coalesce(container_count, 0) AS "containerCount"
@@ -17,7 +19,7 @@ const SELECT_PRODUCTS_SQL = `
   ) counts ON counts.product_id = id
   WHERE org_id = $1
     AND (approval <> 'rejected' OR container_count > 0)
-    AND NOT EXISTS (SELECT FROM sds_matches WHERE product_id = id AND state = 'accepted')
+    AND id NOT IN (SELECT product_id FROM sds_matches WHERE org_id = $1 AND state = 'accepted')
     AND ($2::int IS NULL OR (-coalesce(container_count, 0), name, id) > (-$2::int, $3, $4))
   ORDER BY "containerCount" DESC, name, id
   LIMIT ${PAGE_FETCH_LIMIT}`;
