@@ -44,6 +44,14 @@ test('closing the sheet asks before a typed name is discarded', async ({ phone }
   await expect(phone.getField('Name')).toHaveValue('Cold Room');
 });
 
+test('dragging a sheet down closes it', async ({ phone }) => {
+  await phone.tapButton('Delete Room 102');
+
+  await phone.getText('Delete Room 102?').dragTo(phone.getButton('Cancel'), { steps: 10 });
+
+  await expect(phone.page.getByRole('dialog')).toBeHidden();
+});
+
 test('an empty room is deleted after confirmation', async ({ phone }) => {
   await phone.tapButton('Delete Room 102');
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentNotice } from '../hooks/useCurrentNotice';
 import { HEADER_HEIGHT, RADII, SPACING, usePalette } from '../theme';
@@ -10,26 +11,29 @@ import { Icon, TONE_ICONS } from './Icon';
 import { IconButton } from './IconButton';
 
 /**
- * Renders the current notice below the header, where it covers neither the back button nor the
- * pinned footer and the keyboard cannot cover it. Mount it once, after the navigator.
+ * Renders the current notice above the focused screen's footer and the keyboard, or near the top
+ * if that screen sets no anchor. Mount it once, after the navigator.
  */
 export function NoticeHost(): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const { notice, dismissNotice } = useCurrentNotice();
+  const { notice, anchor, dismissNotice } = useCurrentNotice();
   if (!notice) return null;
 
   const { id, message, tone = 'neutral', action } = notice;
   const { fill, tint } = palette[tone];
+  const position = anchor
+    ? { bottom: anchor.bottomOffset + SPACING.md }
+    : { top: insets.top + HEADER_HEIGHT };
+
   return (
-    <View
+    <KeyboardStickyView
       key={id}
       role="alert"
-      style={[
-        styles.notice,
-        { top: insets.top + HEADER_HEIGHT, borderColor: fill, backgroundColor: tint },
-      ]}
+      enabled={anchor !== null}
+      offset={{ opened: insets.bottom }}
+      style={[styles.notice, position, { borderColor: fill, backgroundColor: tint }]}
     >
       <View style={styles.content}>
         <Icon name={TONE_ICONS[tone]} color={tone} />
@@ -48,7 +52,7 @@ export function NoticeHost(): ReactElement | null {
           }}
         />
       )}
-    </View>
+    </KeyboardStickyView>
   );
 }
 

@@ -12,7 +12,7 @@ interface RowCardProps {
   /** A serial or part number, set in monospace below the subtitle. */
   code?: string;
   icon?: IconName;
-  /** Replaces the chevron, typically with a badge. It must not be interactive. */
+  /** A badge beside the title, shown instead of the chevron. It must not be interactive. */
   trailing?: ReactNode;
   /** Buttons at the end of the row, outside its pressable area. */
   actions?: ReactNode;
@@ -43,9 +43,12 @@ export function RowCard({
         </View>
       )}
       <View style={styles.texts}>
-        <AppText variant="bodyStrong" numberOfLines={3}>
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" numberOfLines={3} style={styles.title}>
+            {title}
+          </AppText>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+        </View>
         {subtitle ? (
           <AppText variant="detail" color="muted" numberOfLines={3}>
             {subtitle}
@@ -58,7 +61,6 @@ export function RowCard({
         ) : null}
         {children}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       {onPress && !trailing && !actions && <Icon name="chevron-forward" size={18} color="muted" />}
     </>
   );
@@ -112,6 +114,8 @@ const useStyles = defineStyles((palette) => ({
     backgroundColor: palette.primary.tint,
   },
   texts: { flex: 1, gap: 2 },
+  titleRow: { flexDirection: 'row', gap: SPACING.sm },
+  title: { flex: 1, alignSelf: 'center' },
   trailing: { maxWidth: '45%', gap: SPACING.xs },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.sm },
 }));

@@ -4,6 +4,7 @@ import { createContext, useContext, useState, type ReactElement, type ReactNode 
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNoticeAnchor } from '../hooks/useNoticeAnchor';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { defineStyles, SPACING, TAB_CAPSULE } from '../theme';
 import { ScreenHeader } from './ScreenHeader';
@@ -53,11 +54,12 @@ export function ScreenFrame({
   const navigation = useContext(NavigationContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredFooterHeight, setMeasuredFooterHeight] = useState(0);
 
   const goBack = !isTabScreen && navigation?.canGoBack() ? navigation.goBack : undefined;
   const capsuleHeight = isTabScreen ? TAB_CAPSULE.height + TAB_CAPSULE.bottomMargin : 0;
   const bottomInset = insets.bottom + capsuleHeight;
+  const footerHeight = footer ? measuredFooterHeight : 0;
   const bottomClearance = SPACING.gutter + (footer ? 0 : bottomInset);
 
   return (
@@ -81,7 +83,7 @@ export function ScreenFrame({
           <KeyboardAwareScrollView
             style={styles.body}
             contentContainerStyle={[styles.content, { paddingBottom: bottomClearance }]}
-            bottomOffset={FOCUSED_FIELD_MARGIN + (footer ? footerHeight : 0)}
+            bottomOffset={FOCUSED_FIELD_MARGIN + footerHeight}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
           >
@@ -98,14 +100,21 @@ export function ScreenFrame({
         >
           <View
             style={styles.footerContent}
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
           </View>
         </KeyboardStickyView>
       ) : null}
+      {navigation && <NoticeAnchor bottomOffset={bottomInset + footerHeight} />}
     </View>
   );
+}
+
+/** A component, so that it can be left out where there is no navigator. */
+function NoticeAnchor({ bottomOffset }: { bottomOffset: number }): null {
+  useNoticeAnchor(bottomOffset);
+  return null;
 }
 
 const useStyles = defineStyles((palette) => ({

@@ -17,7 +17,7 @@ export function Section({ title, action, children }: SectionProps): ReactElement
         <AppText role="heading" aria-level={2} variant="heading" style={styles.title}>
           {title}
         </AppText>
-        {action && <Button {...action} variant="plain" />}
+        {action && <Button {...action} variant="plain" style={styles.action} />}
       </View>
       {children}
     </View>
@@ -27,5 +27,6 @@ export function Section({ title, action, children }: SectionProps): ReactElement
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', marginTop: SPACING.xs },
+  action: { paddingRight: 0 },
   title: { flex: 1 },
 });

@@ -1,18 +1,17 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSheetMotion } from '../hooks/useSheetMotion';
 import { defineStyles, RADII, SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { IconButton } from './IconButton';
-
-const SLIDE_DISTANCE = 80;
-const SLIDE_DURATION_MS = 180;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -44,13 +43,7 @@ function OpenSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-
-  // `withTiming` skips the animation when the system asks for reduced motion.
-  const offset = useSharedValue(SLIDE_DISTANCE);
-  useEffect(() => {
-    offset.value = withTiming(0, { duration: SLIDE_DURATION_MS });
-  }, [offset]);
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.value }] }));
+  const { slideStyle, dragGesture } = useSheetMotion(requestClose);
 
   function requestClose(): void {
     if (hasUnsavedInput) setIsConfirmingDiscard(true);
@@ -81,45 +74,52 @@ function OpenSheet({
       onShow={onShow}
       onRequestClose={requestClose}
     >
-      <Pressable
-        aria-hidden
-        accessible={false}
-        tabIndex={-1}
-        onPress={requestClose}
-        style={[StyleSheet.absoluteFill, styles.scrim]}
-      />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + SPACING.gutter }]}
-      >
-        <Animated.View
-          onAccessibilityEscape={requestClose}
-          style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }, slideStyle]}
+      {/* An Android modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={requestClose}
+          style={[StyleSheet.absoluteFill, styles.scrim]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top + SPACING.gutter }]}
         >
-          <View style={styles.handle} />
-          <View style={styles.header}>
-            <AppText
-              role="heading"
-              aria-level={2}
-              variant="title"
-              numberOfLines={3}
-              style={styles.title}
-            >
-              {title}
-            </AppText>
-            <IconButton icon="close" label={t('actions.close')} onPress={requestClose} />
-          </View>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}
+          <Animated.View
+            onAccessibilityEscape={requestClose}
+            style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }, slideStyle]}
           >
-            {children}
-          </ScrollView>
-          {visibleFooter ? <View style={styles.footer}>{visibleFooter}</View> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
+            <GestureDetector gesture={dragGesture}>
+              <View>
+                <View style={styles.handle} />
+                <View style={styles.header}>
+                  <AppText
+                    role="heading"
+                    aria-level={2}
+                    variant="title"
+                    numberOfLines={3}
+                    style={styles.title}
+                  >
+                    {title}
+                  </AppText>
+                  <IconButton icon="close" label={t('actions.close')} onPress={requestClose} />
+                </View>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+            {visibleFooter ? <View style={styles.footer}>{visibleFooter}</View> : null}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

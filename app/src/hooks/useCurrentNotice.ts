@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { dismissNotice, useNoticeStore, type Notice } from '../stores/noticeStore';
+import { dismissNotice, useNoticeStore, type NoticeState } from '../stores/noticeStore';
 
 const SHORT_DURATION_MS = 4000;
 const LONG_DURATION_MS = 10_000;
 
 /** Returns the visible notice, announces it to screen readers and dismisses it on a timeout. */
-export function useCurrentNotice(): { notice: Notice | null; dismissNotice: () => void } {
-  const notice = useNoticeStore((state) => state.notice);
+export function useCurrentNotice(): NoticeState & { dismissNotice: () => void } {
+  const { notice, anchor } = useNoticeStore();
 
   useEffect(() => {
     if (!notice) return undefined;
@@ -17,5 +17,5 @@ export function useCurrentNotice(): { notice: Notice | null; dismissNotice: () =
     return () => clearTimeout(timer);
   }, [notice]);
 
-  return { notice, dismissNotice };
+  return { notice, anchor, dismissNotice };
 }

@@ -24,7 +24,7 @@ export function AdminLocationsScreen(): ReactElement {
         actions={
           <>
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label={t('locations.rename', { name })}
               onPress={() => setLocationToRename(location)}
             />
@@ -41,7 +41,8 @@ export function AdminLocationsScreen(): ReactElement {
 
   return (
     <ScreenFrame
-      title={t('locations.title')}
+      title={browser.parent?.name ?? t('locations.title')}
+      subtitle={browser.parent && t('locations.title')}
       isScrollable={false}
       onBack={browser.goUp}
       toolbar={browser.parent && <LocationBreadcrumbs browser={browser} />}

@@ -14,7 +14,8 @@ export function LocationPickerScreen({ navigation }: ScreenProps<'LocationPicker
 
   return (
     <ScreenFrame
-      title={title}
+      title={browser.parent?.name ?? title}
+      subtitle={browser.parent && title}
       isScrollable={false}
       onBack={browser.goUp}
       headerActions={

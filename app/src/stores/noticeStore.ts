@@ -13,7 +13,25 @@ export interface Notice extends NoticeInput {
   id: number;
 }
 
-export const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
+export interface NoticeAnchor {
+  /** The height of the screen's footer, tab capsule and bottom inset. */
+  bottomOffset: number;
+}
+
+export interface NoticeState {
+  notice: Notice | null;
+  anchor: NoticeAnchor | null;
+}
+
+export const useNoticeStore = create<NoticeState>(() => ({ notice: null, anchor: null }));
+
+/** Sets the anchor, and returns a function that clears it unless it has since been replaced. */
+export function setNoticeAnchor(anchor: NoticeAnchor): () => void {
+  useNoticeStore.setState({ anchor });
+  return () => {
+    if (useNoticeStore.getState().anchor === anchor) useNoticeStore.setState({ anchor: null });
+  };
+}
 
 let lastNoticeId = 0;
 

@@ -34,7 +34,7 @@ export function ApprovalCard({ product, onReject, onEdit }: ApprovalCardProps): 
           ) : null}
         </View>
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           variant="secondary"
           label={t('approvals.editProduct', { name })}
           onPress={onEdit}

@@ -8,10 +8,14 @@ import { Icon } from '../Icon';
 
 const MAX_LABEL_WIDTH = 200;
 
+/** Links to every level above the one that is open. */
 export function LocationBreadcrumbs({ browser }: { browser: LocationBrowser }): ReactElement {
   const { t } = useTranslation('admin');
   const scrollView = useRef<ScrollView>(null);
-  const labels = [t('locations.root'), ...browser.ancestors.map((ancestor) => ancestor.name)];
+  const labels = [t('locations.root'), ...browser.ancestors.map((ancestor) => ancestor.name)].slice(
+    0,
+    -1,
+  );
 
   return (
     <ScrollView
@@ -22,8 +26,9 @@ export function LocationBreadcrumbs({ browser }: { browser: LocationBrowser }): 
       style={styles.scrollView}
       contentContainerStyle={styles.content}
     >
-      {labels.slice(0, -1).map((label, depth) => (
+      {labels.map((label, depth) => (
         <Fragment key={depth}>
+          {depth > 0 && <Icon name="chevron-forward" size={14} color="muted" />}
           <Pressable
             role="button"
             aria-label={label}
@@ -34,12 +39,8 @@ export function LocationBreadcrumbs({ browser }: { browser: LocationBrowser }): 
               {label}
             </AppText>
           </Pressable>
-          <Icon name="chevron-forward" size={14} color="muted" />
         </Fragment>
       ))}
-      <AppText variant="label" color="muted" numberOfLines={1} style={styles.label}>
-        {labels.at(-1)}
-      </AppText>
     </ScrollView>
   );
 }
