@@ -1,7 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 import { createExpoConfig } from './expoConfig.js';
 
-const { API_URL, GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST } = process.env;
+const API_URL = process.env.API_URL;
+const GOOGLE_SERVICES_JSON = process.env.GOOGLE_SERVICES_JSON;
+const GOOGLE_SERVICES_PLIST = process.env.GOOGLE_SERVICES_PLIST;
 
 if (!API_URL?.startsWith('https://')) {
   throw new Error("Set API_URL to the server's https address, such as https://lab.example.org");
