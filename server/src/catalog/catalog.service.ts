@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { Database } from '../database/database';
 import { CatalogEntryEntity } from '../database/entities';
 import type { Actor } from '../database/scope';
-import { createStagingTables, mergeStagedEntries, stageEntries } from './catalog-staging';
+import { type MergeCounts, mergeEntries, prepareMerge } from './merge-entries';
 import { parseInWorker } from './parsing/parse-in-worker';
 
 // Each import occupies a child process and a database connection.
@@ -26,9 +26,14 @@ export class CatalogService {
   importFile(actor: Actor, content: Buffer): Promise<CatalogImportResult> {
     return this.limitConcurrency(() =>
       this.database.runTransaction(actor, async (manager) => {
-        await createStagingTables(manager);
-        const skipped = await parseInWorker(content, (batch) => stageEntries(manager, batch));
-        return { ...(await mergeStagedEntries(manager, actor.orgId)), skipped };
+        await prepareMerge(manager, actor.orgId);
+        const totals: MergeCounts = { added: 0, updated: 0 };
+        const skipped = await parseInWorker(content, async (entriesJson) => {
+          const { added, updated } = await mergeEntries(manager, actor.orgId, entriesJson);
+          totals.added += added;
+          totals.updated += updated;
+        });
+        return { ...totals, skipped };
       }),
     );
   }

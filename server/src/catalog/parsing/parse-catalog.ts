@@ -1,111 +1,67 @@
 import { LIMITS, type SkippedRow } from '@reagentry/domain';
 import { type CatalogEntry, toCatalogEntry } from './catalog-entry';
-import { findDuplicateTitle, type Header, isColumnTitle, parseHeader } from './header';
-import { readCsvRows } from './read-csv';
+import { readDataRows } from './data-rows';
+import type { Header } from './header';
 import { parseRowFields } from './row-fields';
-import { CatalogFileError, type TableRow } from './table';
-import { isZipArchive, readXlsxRows } from './xlsx/read-xlsx';
+import { hasText, type TableRow } from './table';
+import { isZipArchive } from './xlsx/read-xlsx';
 
-const NO_HEADER_MESSAGE =
-  'No header row was found. The file must be CSV or .xlsx, with a "Name" column and a "Manufacturer" column.';
-const TOO_MANY_ROWS_MESSAGE = `The file has more than ${LIMITS.catalogRows.toLocaleString('en')} rows. Split it and import each part.`;
+const SHIFTED_ROW_REASON =
+  'The row has more cells than the header. Put quotes around text that contains the separator.';
+const NO_HEADER_REASON =
+  'The whole sheet was left out: it has no "Name" and "Manufacturer" columns.';
 
-type EntryHandler = (entry: CatalogEntry) => void;
-
-function hasText(cells: TableRow['cells']): boolean {
-  return cells.some((cell) => cell?.text.trim());
-}
-
-/** Turns the rows of one file into entries. */
-class CatalogParser {
-  private readonly skippedRows: SkippedRow[] = [];
-  private readonly sheetsWithoutHeader = new Set<string | undefined>();
-  private readonly rowLabelsByHash = new Map<string, string>();
-  private sheetName: string | undefined;
-  private header: Header | null = null;
-  private hasFoundHeader = false;
-  private dataRowCount = 0;
-
-  constructor(
-    private readonly isDelimited: boolean,
-    private readonly onEntry: EntryHandler,
-  ) {}
-
-  addRow(row: TableRow): void {
-    if (!hasText(row.cells)) return;
-    if (row.sheetName !== this.sheetName) {
-      this.sheetName = row.sheetName;
-      this.header = null;
-    }
-    if (this.adoptHeader(row)) {
-      this.sheetsWithoutHeader.delete(row.sheetName);
-    } else if (this.header) {
-      const reason = this.importRow(row, this.header);
-      if (reason) this.skippedRows.push({ row: row.rowNumber, sheet: row.sheetName, reason });
-    } else {
-      this.sheetsWithoutHeader.add(row.sheetName);
-    }
+function hasMoreLinesThan(content: Buffer, lineCount: number): boolean {
+  let offset = 0;
+  for (let index = 0; index < lineCount; index++) {
+    offset = content.indexOf('\n', offset) + 1;
+    if (offset === 0) return false;
   }
-
-  /** Call after the last row. */
-  collectSkippedRows(): SkippedRow[] {
-    if (!this.hasFoundHeader) throw new CatalogFileError(NO_HEADER_MESSAGE);
-    const reason = 'The whole sheet was left out: it has no "Name" and "Manufacturer" columns.';
-    const skippedSheets = [...this.sheetsWithoutHeader].map((sheet) => ({ row: 1, sheet, reason }));
-    return [...skippedSheets, ...this.skippedRows];
-  }
-
-  /** Returns true if `row` is a header. A later header starts a new page or another table. */
-  private adoptHeader({ cells, rowNumber }: TableRow): boolean {
-    const probeColumn = this.header?.columns.manufacturer?.[0];
-    if (probeColumn && !isColumnTitle(cells[probeColumn.index]?.text ?? '')) return false;
-    const header = parseHeader(cells);
-    if (!header) return false;
-
-    const duplicateTitle = findDuplicateTitle(header);
-    if (duplicateTitle) {
-      throw new CatalogFileError(
-        `Row ${rowNumber} has two columns titled "${duplicateTitle}". Rename or remove one.`,
-      );
-    }
-    this.header = header;
-    this.hasFoundHeader = true;
-    return true;
-  }
-
-  /** Returns the reason that `row` was skipped, or null if it became an entry. */
-  private importRow(row: TableRow, header: Header): string | null {
-    this.dataRowCount += 1;
-    if (this.dataRowCount > LIMITS.catalogRows) {
-      throw new CatalogFileError(TOO_MANY_ROWS_MESSAGE, 'too_large');
-    }
-    if (this.isDelimited && hasText(row.cells.slice(header.cellCount))) {
-      return 'The row has more cells than the header. Put quotes around text that contains the separator.';
-    }
-    const fields = parseRowFields(row, header);
-    if ('reason' in fields) return fields.reason;
-
-    const entry = toCatalogEntry(fields);
-    const earlierRowLabel = this.rowLabelsByHash.get(entry.barcodeHash ?? entry.itemHash);
-    if (earlierRowLabel) {
-      return `The same ${entry.barcodeHash ? 'barcode' : 'product'} is in row ${earlierRowLabel}.`;
-    }
-    const rowLabel = row.sheetName ? `${row.rowNumber} of "${row.sheetName}"` : `${row.rowNumber}`;
-    this.rowLabelsByHash.set(entry.itemHash, rowLabel);
-    if (entry.barcodeHash) this.rowLabelsByHash.set(entry.barcodeHash, rowLabel);
-    this.onEntry(entry);
-    return null;
-  }
+  return offset < content.length;
 }
 
 /**
  * Parses a CSV or .xlsx file, passes each entry to `onEntry`, and returns the skipped rows.
  * Rejects with `CatalogFileError` if the whole file is refused, possibly after some entries.
  */
-export async function parseCatalog(content: Buffer, onEntry: EntryHandler): Promise<SkippedRow[]> {
-  const isDelimited = !isZipArchive(content);
-  const parser = new CatalogParser(isDelimited, onEntry);
-  const readRows = isDelimited ? readCsvRows : readXlsxRows;
-  await readRows(content, (row) => parser.addRow(row));
-  return parser.collectSkippedRows();
+export async function parseCatalog(
+  content: Buffer,
+  onEntry: (entry: CatalogEntry) => void,
+): Promise<SkippedRow[]> {
+  const isCsv = !isZipArchive(content);
+  const rowLabelsByHash = new Map<string, number | string>();
+  const skippedRows: SkippedRow[] = [];
+
+  /** Returns the reason that `row` was skipped, or null if it became an entry. */
+  function importRow(row: TableRow, header: Header): string | null {
+    if (isCsv && hasText(row.cells.slice(header.cellCount))) return SHIFTED_ROW_REASON;
+    const fields = parseRowFields(row, header);
+    if ('reason' in fields) return fields.reason;
+
+    const entry = toCatalogEntry(fields);
+    const earlierRowLabel = rowLabelsByHash.get(entry.barcodeHash ?? entry.itemHash);
+    if (earlierRowLabel) {
+      return `The same ${entry.barcodeHash ? 'barcode' : 'product'} is in row ${earlierRowLabel}.`;
+    }
+    const rowLabel = row.sheetName ? `${row.rowNumber} of "${row.sheetName}"` : row.rowNumber;
+    rowLabelsByHash.set(entry.itemHash, rowLabel);
+    if (entry.barcodeHash) rowLabelsByHash.set(entry.barcodeHash, rowLabel);
+    onEntry(entry);
+    return null;
+  }
+
+  // Counting alone is several times faster, so a file that may be too long is counted first.
+  if (isCsv && hasMoreLinesThan(content, LIMITS.catalogRows + 1)) {
+    await readDataRows(content, () => undefined);
+  }
+  const { sheetsWithoutHeader } = await readDataRows(content, (row, header) => {
+    const reason = importRow(row, header);
+    if (reason) skippedRows.push({ row: row.rowNumber, sheet: row.sheetName, reason });
+  });
+  const skippedSheets = sheetsWithoutHeader.map((sheet) => ({
+    row: 1,
+    sheet,
+    reason: NO_HEADER_REASON,
+  }));
+  return [...skippedSheets, ...skippedRows];
 }

@@ -14,6 +14,10 @@ export interface TableRow {
   cells: (Cell | undefined)[];
 }
 
+export function hasText(cells: TableRow['cells']): boolean {
+  return cells.some((cell) => cell?.text.trim());
+}
+
 /** Receives the rows of a file in order. If it throws, reading stops with that error. */
 export type RowHandler = (row: TableRow) => void;
 

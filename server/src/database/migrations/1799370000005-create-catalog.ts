@@ -18,7 +18,7 @@ export class CreateCatalog1799370000005 implements MigrationInterface {
         part_number text,
         sds_url text
       );
-      CREATE INDEX ON catalog_entries (org_id);
+      CREATE INDEX ON catalog_entries (org_id, item_hash);
       CREATE UNIQUE INDEX ON catalog_entries (barcode_hash, org_id) WHERE barcode_hash IS NOT NULL;
       CREATE INDEX ON catalog_entries (article_hash, org_id) WHERE article_hash IS NOT NULL;
       CREATE INDEX ON catalog_entries (name_hash, org_id) WHERE sds_url IS NOT NULL;
