@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
@@ -84,6 +84,7 @@ export function CameraFrame({
             onFailure={access.reportFailure}
           />
         )}
+        {!isUnavailable && <Viewfinder tone={viewfinderTone} hint={isTyping ? undefined : hint} />}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaView style={styles.controls}>
             {header}
@@ -93,9 +94,12 @@ export function CameraFrame({
                 onEnterManually={onEnterManually ?? (() => setIsTyping(true))}
               />
             ) : (
-              <Viewfinder tone={viewfinderTone} hint={hint} />
+              <View style={styles.fill} />
             )}
-            {children}
+            {/* Shrinks when the keyboard is open, so that the typed-code field stays visible. */}
+            <ScrollView style={styles.results} bounces={false} keyboardShouldPersistTaps="always">
+              {children}
+            </ScrollView>
             {/* Remounting restores the input focus, without which a hand scanner's codes are lost. */}
             {isTyping && isFocused && <TypedCodeField onCode={onTypedCode} />}
             <CameraToolbar
@@ -111,5 +115,6 @@ export function CameraFrame({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: DARK_PALETTE.background },
   fill: { flex: 1 },
-  controls: { flex: 1, gap: SPACING.sm, padding: SPACING.md },
+  controls: { flex: 1, gap: SPACING.sm, padding: SPACING.md, paddingTop: SPACING.xs },
+  results: { flexGrow: 0 },
 });

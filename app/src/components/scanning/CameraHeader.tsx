@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../theme';
+import { SPACING, TARGET_SIZES } from '../../theme';
 import { AppText } from '../AppText';
 import { Button, type ButtonAction } from '../Button';
 import { OverlaySurface } from './OverlaySurface';
@@ -20,27 +20,33 @@ export function CameraHeader({
 }: CameraHeaderProps): ReactElement {
   return (
     <OverlaySurface style={styles.header}>
-      <View style={styles.row}>
+      <View style={styles.content}>
         <View style={styles.texts}>
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          {subtitle ? (
-            <AppText variant="detail" color="muted" numberOfLines={1}>
-              {subtitle}
-            </AppText>
-          ) : null}
+          <AppText variant="detail" color="muted" numberOfLines={1} style={styles.subtitle}>
+            {subtitle}
+          </AppText>
         </View>
-        <Button {...closeAction} size="large" style={styles.closeButton} />
+        {children}
       </View>
-      {children}
+      <Button {...closeAction} size="large" style={styles.closeButton} />
     </OverlaySurface>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  texts: { flex: 1 },
-  closeButton: { paddingHorizontal: SPACING.xl },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xs,
+    paddingLeft: SPACING.gutter,
+    borderRadius: TARGET_SIZES.large / 2 + SPACING.xs,
+  },
+  content: { flex: 1, gap: SPACING.xs },
+  texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  subtitle: { flexShrink: 1 },
+  closeButton: { paddingHorizontal: SPACING.gutter },
 });

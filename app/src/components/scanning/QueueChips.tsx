@@ -24,7 +24,7 @@ export function QueueChips({ sessionId }: { sessionId: string }): ReactElement {
 
   return (
     <View style={styles.chips}>
-      <View role="status" style={styles.status}>
+      <View role="status">
         {statusLabel ? (
           <Badge
             tone="attention"
@@ -47,6 +47,4 @@ export function QueueChips({ sessionId }: { sessionId: string }): ReactElement {
 
 const styles = StyleSheet.create({
   chips: { alignItems: 'center', gap: SPACING.xs },
-  // Reserves the badge's line, so that the viewfinder does not shift when it appears.
-  status: { minHeight: 24 },
 });

@@ -55,7 +55,7 @@ export function ScanReportCard({ report, actions }: ScanReportCardProps): ReactE
   const styles = useStyles();
   const accent = usePalette()[tone];
   const isOnline = useIsOnline();
-  const product = entry ? joinDetails([entry.productName, entry.size]) : conflict?.product;
+  const product = entry?.productName ?? conflict?.product;
   const { title, message } =
     status === 'conflict' && conflict
       ? describeConflict(conflict)
@@ -63,6 +63,7 @@ export function ScanReportCard({ report, actions }: ScanReportCardProps): ReactE
           title: i18n.t(`scanning:report.titles.${status}`),
           message: getMessage(report, isOnline),
         };
+  const details = joinDetails([entry?.size, message]);
 
   // `code` is a dependency so that two containers of one product are both announced.
   useEffect(() => {
@@ -89,9 +90,9 @@ export function ScanReportCard({ report, actions }: ScanReportCardProps): ReactE
           <AppText variant="code" color={product ? 'muted' : 'default'} numberOfLines={1}>
             {code}
           </AppText>
-          {message ? (
+          {details ? (
             <AppText variant="detail" color="muted" numberOfLines={3}>
-              {message}
+              {details}
             </AppText>
           ) : null}
         </View>

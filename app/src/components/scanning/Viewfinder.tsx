@@ -32,32 +32,31 @@ export function Viewfinder({ tone, hint }: ViewfinderProps): ReactElement {
   const borderColor = usePalette()[tone].fill;
   const isMotionReduced = useReducedMotion();
   return (
-    <View style={styles.container}>
+    <View style={[StyleSheet.absoluteFill, styles.container]}>
       <Animated.View style={[styles.frame, !isMotionReduced && PULSE_ANIMATION]}>
         {CORNERS.map((position, index) => (
           <View key={index} style={[styles.corner, position, { borderColor }]} />
         ))}
       </Animated.View>
-      {hint ? (
-        <OverlaySurface style={styles.hint}>
-          <AppText variant="label" align="center">
-            {hint}
-          </AppText>
-        </OverlaySurface>
-      ) : null}
+      <View style={styles.hintArea}>
+        {' '}
+        {hint ? (
+          <OverlaySurface style={styles.hint}>
+            <AppText variant="label" align="center">
+              {hint}
+            </AppText>
+          </OverlaySurface>
+        ) : null}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.lg,
-    overflow: 'hidden',
-  },
-  frame: { flexShrink: 1, width: 260, height: 220, minHeight: 2 * CORNER_SIZE },
+  container: { alignItems: 'center', justifyContent: 'center' },
+  frame: { width: 260, height: 210 },
+  // The fixed height keeps the frame still, and clear of the result card, with or without a hint.
+  hintArea: { height: 90, padding: SPACING.lg },
   corner: {
     position: 'absolute',
     width: CORNER_SIZE,

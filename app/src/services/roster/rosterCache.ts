@@ -17,8 +17,13 @@ export function getRoster(sessionId: string): Roster | undefined {
   return rosterStore.getState()[sessionId];
 }
 
-/** Loads the stored roster if necessary, then applies the server's changes. Throws `ApiError`. */
-export async function refreshRoster(sessionId: string): Promise<void> {
+/**
+ * Loads the stored roster if necessary, then applies the server's changes. Throws `ApiError`.
+ *
+ * @param signal Aborted when a newer refresh has started. The request is still completed, since on
+ * a slow connection every refresh may be superseded before its response arrives.
+ */
+export async function refreshRoster(sessionId: string, signal: AbortSignal): Promise<void> {
   const userId = getCredentials()?.user.id;
   const hasUserChanged = (): boolean => getCredentials()?.user.id !== userId;
 
@@ -29,7 +34,7 @@ export async function refreshRoster(sessionId: string): Promise<void> {
   }
 
   let isCurrent = false;
-  while (!isCurrent) {
+  while (!isCurrent && !signal.aborted) {
     const rosterAtRequest = getRoster(sessionId);
     const delta = await fetchApi(
       { path: `/sessions/${sessionId}/roster`, query: { cursor: rosterAtRequest?.cursor } },

@@ -7,7 +7,7 @@ import { listStoredSessionIds } from './rosterStorage';
 export function getRosterQueryOptions(sessionId: string): FetchQueryOptions<null> {
   return {
     queryKey: ['sessions', sessionId, 'roster'],
-    queryFn: () => refreshRoster(sessionId).then(() => null),
+    queryFn: ({ signal }) => refreshRoster(sessionId, signal).then(() => null),
   };
 }
 
