@@ -1,14 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentNotice } from '../hooks/useCurrentNotice';
-import { HEADER_HEIGHT, RADII, SPACING, usePalette } from '../theme';
+import { RADII, SPACING, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, TONE_ICONS } from './Icon';
 import { IconButton } from './IconButton';
+
+/** Clears the camera screens' top bar, which holds the count and Done. */
+const TOP_OFFSET = 124;
 
 /**
  * Renders the current notice above the focused screen's footer and the keyboard, or near the top
@@ -25,7 +28,7 @@ export function NoticeHost(): ReactElement | null {
   const { fill, tint } = palette[tone];
   const position = anchor
     ? { bottom: anchor.bottomOffset + SPACING.md }
-    : { top: insets.top + HEADER_HEIGHT };
+    : { top: insets.top + TOP_OFFSET };
 
   return (
     <KeyboardStickyView
@@ -35,15 +38,13 @@ export function NoticeHost(): ReactElement | null {
       offset={{ opened: insets.bottom }}
       style={[styles.notice, position, { borderColor: fill, backgroundColor: tint }]}
     >
-      <View style={styles.content}>
-        <Icon name={TONE_ICONS[tone]} color={tone} />
-        <AppText variant="bodyStrong" style={styles.message}>
-          {message}
-        </AppText>
-        <IconButton icon="close" label={t('actions.dismiss')} onPress={dismissNotice} />
-      </View>
+      <Icon name={TONE_ICONS[tone]} color={tone} />
+      <AppText variant={action ? 'label' : 'bodyStrong'} style={styles.message}>
+        {message}
+      </AppText>
       {action && (
         <Button
+          variant="plain"
           label={action.label}
           style={styles.action}
           onPress={() => {
@@ -52,6 +53,7 @@ export function NoticeHost(): ReactElement | null {
           }}
         />
       )}
+      <IconButton icon="close" label={t('actions.dismiss')} onPress={dismissNotice} />
     </KeyboardStickyView>
   );
 }
@@ -61,11 +63,13 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.md,
     right: SPACING.md,
-    padding: SPACING.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: 1,
   },
-  content: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: SPACING.md },
-  message: { flex: 1, paddingVertical: SPACING.sm },
-  action: { margin: SPACING.sm, marginTop: 0 },
+  message: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
+  action: { maxWidth: '35%', paddingHorizontal: SPACING.sm },
 });

@@ -7,6 +7,8 @@ import { IconButton } from './IconButton';
 
 // The header does not scroll, so unbounded font scaling would leave no room for the content.
 const MAX_FONT_SCALE = 1.4;
+// A longer title, typically a chemical name, is set smaller so that its ending stays visible.
+const MAX_SHORT_TITLE_LENGTH = 24;
 
 interface ScreenHeaderProps {
   title: string;
@@ -22,6 +24,7 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const shortTitleVariant = onBack ? 'title' : 'display';
   return (
     <View style={styles.header}>
       {onBack && (
@@ -35,8 +38,8 @@ export function ScreenHeader({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={onBack ? 'title' : 'display'}
-          numberOfLines={2}
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : shortTitleVariant}
+          numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
           {title}
