@@ -21,6 +21,8 @@ export function LocationList({ browser, renderItem }: LocationListProps): ReactE
   const [isAdding, setIsAdding] = useState(false);
   const { parent, level, query } = browser;
   const hasLocations = Boolean(query.data?.pages[0]?.items.length);
+  // Shelves are optional, so a room without any does not block a member.
+  const needsAdmin = !isAdmin && level !== 'shelf';
   const addAction: ButtonAction | undefined = isAdmin
     ? { label: t('common:actions.add'), icon: 'add', onPress: () => setIsAdding(true) }
     : undefined;
@@ -40,7 +42,7 @@ export function LocationList({ browser, renderItem }: LocationListProps): ReactE
         empty={{
           icon: LEVEL_ICONS[level],
           title: t(`locations.${level}.empty`),
-          message: t(isAdmin ? `locations.${level}.emptyHint` : 'locations.askAdmin'),
+          message: t(needsAdmin ? 'locations.askAdmin' : `locations.${level}.emptyHint`),
           action: addAction,
         }}
       />
