@@ -75,6 +75,12 @@ describe('a row', () => {
     ['ignores placeholders', { UPC: 'N/A', SKU: '-' }, { barcodeKey: null, partNumber: null }],
     ['unwraps a text formula', { SKU: '="00456"' }, { partNumber: '00456' }],
     ['ungroups a barcode', { EAN: '4,006,381,333,931.00' }, { barcodeKey: '04006381333931' }],
+    ['unspaces a barcode', { UPC: '36 000 291 452' }, { barcodeKey: '36000291452' }],
+    [
+      'reads full-width digits',
+      { UPC: '０３６０００２９１４５２' },
+      { barcodeKey: '00036000291452' },
+    ],
     ['joins a unit column', { Amount: '500', Unit: 'mL' }, { size: '500 mL' }],
     ['takes a unit from the title', { 'Size (g)': '25' }, { size: '25 g' }],
     ['takes no count for a size', { Quantity: '3', Unit: 'each' }, { size: '' }],

@@ -9,13 +9,13 @@ export interface RowFields extends ProductDetails {
 }
 
 const BLANK_CELL: Cell = { text: '' };
-const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|n\/?a|n\.a\.|none|null|unknown|#n\/a|#[a-z/0]+[!?])$/i;
+const PLACEHOLDER_PATTERN = /^(?:[-–—?]*|n\/?a|n\.a\.|nan|none|null|unknown|#n\/a|#[a-z/0]+[!?])$/i;
 const MAY_NEED_CLEANING_PATTERN = /[^ -~]|^[ =]| $| {2}/;
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff\p{Cs}]/gu;
 // Exports write ="00123" to keep a spreadsheet from reading digits as a number.
 const TEXT_FORMULA_PATTERN = /^="([^"]*)"$/;
 const EXPONENT_PATTERN = /^\d(?:[.,]\d+e\+?|e\+)\d+$/i;
-const FORMATTED_BARCODE_PATTERN = /^(\d{7,}|\d{1,3}(?:[,.']\d{3}){3,})(?:[.,]00?)?$/;
+const FORMATTED_BARCODE_PATTERN = /^(\d{7,}|\d{1,3}(?:[,.' ]\d{3}){3,})(?:[.,]00?)?$/;
 const NUMBER_PATTERN = /^[\d.,]+$/;
 const UNIT_PATTERN = /^(?:[µμumk]?[gl]|grams?|liters?|litres?|(?:fl\.? ?)?oz|lbs?|gal|pt|qt)\.?$/i;
 
@@ -94,7 +94,7 @@ function parseCode({ text }: Cell): string {
 
 function parseBarcode(cell: Cell): string {
   const code = parseCode(cell);
-  return FORMATTED_BARCODE_PATTERN.exec(code)?.[1]?.replace(/\D/g, '') ?? code;
+  return FORMATTED_BARCODE_PATTERN.exec(code.normalize('NFKC'))?.[1]?.replace(/\D/g, '') ?? code;
 }
 
 /** Returns the product that `row` describes, or the reason to skip the row. */
