@@ -4,6 +4,7 @@ import { deviceQueues } from '../services/scanQueue/deviceQueues';
 import { isConflicted, type QueuedScan } from '../services/scanQueue/queuedScan';
 import type { ScanQueue } from '../services/scanQueue/scanQueue';
 import { useCurrentUser } from './useCurrentUser';
+import { useFocusedSnapshot } from './useFocusedSnapshot';
 
 export interface QueueCounts {
   queuedCount: number;
@@ -15,18 +16,15 @@ export function useScanQueue(): ScanQueue {
   return deviceQueues.getQueue(useCurrentUser().id);
 }
 
-/** Counts the records of `sessionId`, or of all sessions. */
+/** Counts the records of `sessionId`, or of all sessions. It updates while focused. */
 export function useQueueCounts(sessionId?: string): QueueCounts {
-  return useStore(
-    useScanQueue().state,
-    useShallow((state) => {
-      const records = state.records.filter(
-        (record) => !sessionId || record.sessionId === sessionId,
-      );
-      const conflictCount = records.filter(isConflicted).length;
-      return { queuedCount: records.length - conflictCount, conflictCount };
-    }),
-  );
+  const queue = useScanQueue();
+  const countRecords = useShallow((allRecords: readonly QueuedScan[]) => {
+    const records = allRecords.filter((record) => !sessionId || record.sessionId === sessionId);
+    const conflictCount = records.filter(isConflicted).length;
+    return { queuedCount: records.length - conflictCount, conflictCount };
+  });
+  return useFocusedSnapshot(queue.state.subscribe, () => countRecords(queue.getRecords()));
 }
 
 /** Returns the pending or conflicted record of `scanId`. */

@@ -1,12 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { Session, Tally } from '@reagentry/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { queryClient } from '../services/queryClient';
 import { getRoster, rosterStore } from '../services/roster/rosterCache';
 import { getRosterQueryOptions } from '../services/roster/rosterQuery';
 import { getRosterView, type RosterViewEntry } from '../services/roster/rosterView';
 import { undoEntry } from '../services/roster/undoEntry';
+import { useFocusedSnapshot } from './useFocusedSnapshot';
 import { useScanQueue } from './useScanQueue';
 
 const POLL_INTERVAL_MS = 2000;
@@ -41,16 +42,14 @@ export function useSessionRoster(sessionId: string): SessionRoster {
     subscribed: isFocused,
   });
 
-  // A screen below the Scanner does not subscribe, so that its list is not rendered for each scan.
   const subscribe = useCallback(
     (onChange: () => void) => {
-      const stores = isFocused ? [rosterStore, queue.state] : [];
-      const subscriptions = stores.map((store) => store.subscribe(onChange));
+      const subscriptions = [rosterStore, queue.state].map((store) => store.subscribe(onChange));
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
-    [isFocused, queue],
+    [queue],
   );
-  const view = useSyncExternalStore(subscribe, () => {
+  const view = useFocusedSnapshot(subscribe, () => {
     const roster = getRoster(sessionId);
     return roster && getRosterView(roster, queue.getRecords());
   });

@@ -55,10 +55,11 @@ function buildRosterView(roster: Roster, records: readonly QueuedScan[]): Roster
     });
   }
 
+  const uncheckedName = i18n.t('scanning:uncheckedProduct');
   for (const record of records) {
     if (!isOpen || record.sessionId !== session.id || !isPending(record)) continue;
     const { serial } = record.scan;
-    const entry = applyRecord(entriesBySerial.get(serial), record, session);
+    const entry = applyRecord(entriesBySerial.get(serial), record, session, uncheckedName);
     if (entry) entriesBySerial.set(serial, entry);
     else entriesBySerial.delete(serial);
   }
@@ -76,6 +77,7 @@ function applyRecord(
   entry: RosterViewEntry | undefined,
   record: QueuedScan,
   session: Session,
+  uncheckedName: string,
 ): RosterViewEntry | null {
   if (record.isUndone) return entry ? revertEntry(entry) : null;
   const preview = createsContainer(record.scan) ? record.preview : undefined;
@@ -93,7 +95,7 @@ function applyRecord(
   return {
     containerId: record.scan.id,
     serial: record.scan.serial,
-    productName: preview?.productName ?? i18n.t('scanning:uncheckedProduct'),
+    productName: preview?.productName ?? uncheckedName,
     size: preview?.size ?? '',
     approval: preview?.approval ?? 'approved',
     category: preview ? 'new' : 'moved_in',

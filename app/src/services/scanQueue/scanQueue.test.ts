@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { flushPromises } from '../../../test/queueFakes';
 import { buildRejection, buildSerial, OWNER_ID, QueueHarness } from '../../../test/queueHarness';
 import { MAX_BACKOFF_MS } from './syncWorker';

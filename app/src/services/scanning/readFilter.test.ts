@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ManualClock } from '../../../test/queueFakes';
 import { ReadFilter, RELEASE_TIMEOUT_MS, SERIAL_PRIORITY_MS } from './readFilter';
 import { classifyCode } from './scannedCode';
