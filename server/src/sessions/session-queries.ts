@@ -60,9 +60,16 @@ export function findSessionRows(
   return manager.query(SELECT_SESSIONS, values);
 }
 
-export function toSession({ statusChangedAt: _sortKey, ...row }: SessionRow): Session {
+export function toSession(row: SessionRow): Session {
   return {
-    ...row,
+    id: row.id,
+    orgId: row.orgId,
+    locationId: row.locationId,
+    location: row.location,
+    status: row.status,
+    tally: row.tally,
+    startedBy: row.startedBy,
+    startedByName: row.startedByName,
     startedAt: row.startedAt.toISOString(),
     completedAt: row.completedAt?.toISOString() ?? null,
     reopenedAt: row.reopenedAt?.toISOString() ?? null,

@@ -71,6 +71,15 @@ describe('a scan', () => {
     ]);
   });
 
+  it('records a restore after the disposal, even for a scan made before it', async () => {
+    await client.disposeContainer(container);
+    await client.syncScans(session, [
+      buildScan(container.serial, { restore: true, minutesAgo: 10 }),
+    ]);
+    const eventTypes = (await client.getHistory(container)).map((event) => event.type);
+    expect(eventTypes).toEqual(['restored', 'disposed', 'moved', 'created']);
+  });
+
   it('restores a container from a deleted shelf into the room', async () => {
     const [shelved] = await client.seedContainers(org.shelf);
     await client.disposeContainer(shelved);

@@ -16,7 +16,7 @@ export interface TimedScan extends Omit<Scan, 'scannedAt'> {
 export type PastMove = Pick<EventDraft, 'occurredAt' | 'previousLocationId'>;
 
 export interface ScanContext {
-  session: Pick<LockedSession, 'id' | 'status' | 'locationId' | 'locationIds'>;
+  session: LockedSession;
   /** The container that has the scan's serial. */
   container: ContainerState | undefined;
   /** Whether the session has already counted `container`. */
@@ -140,11 +140,16 @@ function countContainer(
     previousLocationId: container.locationId,
     locationId,
   };
+  // Dated on receipt, because a queued scan can be older than the disposal that it reverses.
+  const restoreEvent: EventDraft = {
+    ...countEvent,
+    type: 'restored',
+    occurredAt: session.receivedAt,
+    previousLocationId: locationId,
+  };
   return {
     container: updated,
-    events: isRestoring
-      ? [{ ...countEvent, type: 'restored', locationId: container.locationId }, countEvent]
-      : [countEvent],
+    events: isRestoring ? [countEvent, restoreEvent] : [countEvent],
     item: isCounted
       ? undefined
       : {

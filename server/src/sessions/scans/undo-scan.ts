@@ -67,10 +67,13 @@ async function revertSighting(
   return locationId ? { ...container, locationId, sightedAt } : container;
 }
 
+/** True if the container's last change was the "Restore and count" that wrote `item`. */
 async function wasRestoredBy(manager: EntityManager, item: SessionItemEntity): Promise<boolean> {
-  const lastRestore = await manager.findOne(ContainerEventEntity, {
-    where: { containerId: item.containerId, type: 'restored' },
+  const [lastEvent, countEvent] = await manager.find(ContainerEventEntity, {
+    where: { containerId: item.containerId },
     order: { id: 'DESC' },
+    take: 2,
   });
-  return lastRestore?.sessionId === item.sessionId && lastRestore.occurredAt <= item.scannedAt;
+  if (lastEvent?.type !== 'restored' || lastEvent.sessionId !== item.sessionId) return false;
+  return countEvent !== undefined && isEqual(countEvent.occurredAt, item.scannedAt);
 }
