@@ -54,7 +54,7 @@ export function useContainerSave(
   const [failure, setFailure] = useState<SaveFailure | null>(null);
   const serialText = useWatch({ control: form.control, name: 'serial' });
 
-  // The previous container's toast would cover the barcode and the lookup's result.
+  // The previous container's toast would cover part of this form.
   useEffect(dismissNotice, []);
 
   /** Returns the saved container, or null after setting `failure`. */
