@@ -1,5 +1,5 @@
 import { LIMITS } from '@reagentry/domain';
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import type { EntityManager } from 'typeorm';
 import { buildContainerFilter, enforceRowLimit, type ExportScope } from './export-scope';
 import { readInBatches } from './read-in-batches';
@@ -20,19 +20,26 @@ const SQL_BY_COLUMN = {
     'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
 };
 
-// Where the list separator is a semicolon, an unquoted one would start a new cell.
-const CSV_OPTIONS = {
-  record_delimiter: 'windows',
-  quoted_match: /[;\t\r\n]/,
-  escape_formulas: true,
-} as const;
+const LINE_ENDING = '\r\n';
+const FORMULA_START_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
+// Where one of these is the list separator, it would start a new cell unless quoted.
+const OTHER_SEPARATOR_PATTERN = /[;\t]/;
 
 export interface ExportCsv {
   content: Buffer;
   rowCount: number;
 }
 
-/** Builds the CSV of `scope`. Rows are read through a cursor, so only the file's bytes pile up. */
+function encodeRows(rows: unknown[][]): Buffer {
+  const lines = Papa.unparse(rows, {
+    newline: LINE_ENDING,
+    escapeFormulae: FORMULA_START_PATTERN,
+    quotes: (cell: string) => OTHER_SEPARATOR_PATTERN.test(cell),
+  });
+  return Buffer.from(lines + LINE_ENDING);
+}
+
+/** Builds the CSV of `scope`. Rows are read through a cursor, so only the file's bytes are held. */
 export async function buildExportCsv(
   manager: EntityManager,
   scope: ExportScope,
@@ -48,12 +55,11 @@ export async function buildExportCsv(
     ORDER BY location.rank, lower(product.name COLLATE "C"), container.serial
     LIMIT ${LIMITS.exportRows + 1}`;
 
-  const header = stringify([Object.keys(SQL_BY_COLUMN)], { ...CSV_OPTIONS, bom: true });
-  const chunks = [Buffer.from(header)];
+  const chunks = [Buffer.from(Papa.BYTE_ORDER_MARK), encodeRows([Object.keys(SQL_BY_COLUMN)])];
   let rowCount = 0;
   for await (const rows of readInBatches(manager, sql, values)) {
     rowCount += rows.length;
-    chunks.push(Buffer.from(stringify(rows, CSV_OPTIONS)));
+    chunks.push(encodeRows(rows));
   }
   enforceRowLimit(rowCount);
   return { content: Buffer.concat(chunks), rowCount };

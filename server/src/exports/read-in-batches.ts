@@ -19,5 +19,5 @@ export async function* readInBatches(
     batch.push(row);
     if (batch.length === BATCH_SIZE) yield batch.splice(0);
   }
-  yield batch;
+  if (batch.length > 0) yield batch;
 }

@@ -4,20 +4,14 @@ import { setImmediate } from 'node:timers/promises';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
+import { CHUNK_BYTES, splitChunks } from '../../split-chunks';
 import { parseHeader } from './header';
 import { CatalogFileError, type Cell, type RowHandler } from './table';
 
-const CHUNK_BYTES = 32 * 1024;
 const MAX_TITLE_LINES = 200;
 
 function toCells(texts: string[]): Cell[] {
   return texts.map((text) => ({ text }));
-}
-
-function splitChunks(content: Buffer): Buffer[] {
-  return Array.from({ length: Math.ceil(content.length / CHUNK_BYTES) }, (_, index) =>
-    content.subarray(index * CHUNK_BYTES, (index + 1) * CHUNK_BYTES),
-  );
 }
 
 /** chardet is slow, and mistakes UTF-8 with few accents for Latin-1, so it sees only a sample. */
