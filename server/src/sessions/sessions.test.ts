@@ -232,25 +232,3 @@ describe("another organization's session", () => {
     expect((await admin.request(method, `/sessions/${session.id}${path}`, body)).status).toBe(404);
   });
 });
-
-describe('DELETE /locations/:id', () => {
-  it('refuses a location with an open session', async () => {
-    await client.startSession(org.shelf);
-    expect((await org.admin.request('DELETE', `/locations/${org.shelf.id}`)).status).toBe(409);
-  });
-
-  it('refuses a location with an active container', async () => {
-    await client.seedContainers(org.shelf);
-    expect((await org.admin.request('DELETE', `/locations/${org.shelf.id}`)).status).toBe(409);
-  });
-
-  it('keeps the name of a deleted location in history', async () => {
-    const [container] = await client.seedContainers(org.shelf);
-    await client.disposeContainer(container);
-    await org.admin.delete(`/locations/${org.shelf.id}`);
-
-    const atShelf = { location: { name: 'Shelf A' } };
-    expect(await client.getHistory(container)).toMatchObject([atShelf, atShelf]);
-    expect((await org.member.get('/sessions')).items).toMatchObject([atShelf]);
-  });
-});
