@@ -1,9 +1,0 @@
-declare module '*.wasm' {
-  const assetId: number;
-  export default assetId;
-}
-
-declare module '*.min.mjs' {
-  const assetId: number;
-  export default assetId;
-}
