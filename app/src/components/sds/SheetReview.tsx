@@ -2,6 +2,7 @@ import type { SdsMatch } from '@reagentry/domain';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useNoticeAnchor } from '../../hooks/useNoticeAnchor';
 import { useAcceptSheet, useRejectSheet } from '../../hooks/useProductSds';
 import { SPACING } from '../../theme';
 import { AppText } from '../AppText';
@@ -30,7 +31,9 @@ export function SheetReview({ productId, match, rejectedCount }: SheetReviewProp
   const [pdfStatus, setPdfStatus] = useState<PdfStatus>('loading');
   const [isTapGuardActive, setIsTapGuardActive] = useState(true);
   const [isConfirmingRejection, setIsConfirmingRejection] = useState(false);
+  const [actionsHeight, setActionsHeight] = useState(0);
   const isCandidate = match.state === 'candidate';
+  useNoticeAnchor(actionsHeight);
 
   useEffect(() => {
     const timer = setTimeout(() => setIsTapGuardActive(false), DOUBLE_TAP_GUARD_MS);
@@ -56,7 +59,10 @@ export function SheetReview({ productId, match, rejectedCount }: SheetReviewProp
         status={pdfStatus}
         onStatusChange={setPdfStatus}
       />
-      <View style={[styles.actions, { paddingBottom }]}>
+      <View
+        style={[styles.actions, { paddingBottom }]}
+        onLayout={(event) => setActionsHeight(event.nativeEvent.layout.height)}
+      >
         <ButtonRow>
           <Button
             variant="secondary"
