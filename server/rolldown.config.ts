@@ -4,6 +4,8 @@ export default defineConfig({
   input: {
     main: 'src/main.ts',
     'create-organization': 'src/cli/create-organization.ts',
+    'import-sheets': 'src/cli/import-sheets.ts',
+    'catalog-worker': 'src/catalog/parsing/catalog-worker.ts',
     'sheet-worker': 'src/sds/reader/sheet-worker.ts',
   },
   platform: 'node',

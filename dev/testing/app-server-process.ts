@@ -4,6 +4,7 @@ import fastifyStatic from '@fastify/static';
 import { createSmtpMailer } from '@reagentry/server/src/adapters/smtp-mailer';
 import { createStandInServer } from '../server/stand-in-server';
 import { SmtpInbox } from './smtp-inbox';
+import { stalledLookupSource } from './stalled-lookup-source';
 
 const [databaseUrl = '', appDirectory = ''] = process.argv.slice(2);
 
@@ -12,6 +13,7 @@ const server = await createStandInServer({
   databaseUrl,
   publicUrl: 'https://reagentry.test',
   mailer: createSmtpMailer(inbox.url, 'reagentry@reagentry.test'),
+  lookupSources: [stalledLookupSource],
 });
 await server.register(fastifyStatic, { root: appDirectory, wildcard: false });
 server

@@ -1,6 +1,8 @@
+import { Readable } from 'node:stream';
 import { createTransport } from 'nodemailer';
 import { isLoopbackHost } from '../config/is-loopback-host';
 import { MailError, type Mailer } from '../mail/mailer';
+import { splitChunks } from '../split-chunks';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 60_000;
@@ -22,8 +24,13 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
 
   return {
     async send(message) {
+      // Nodemailer encodes a buffer in one piece, which takes five times its size in memory.
+      const attachments = message.attachments?.map((attachment) => ({
+        ...attachment,
+        content: Readable.from(splitChunks(attachment.content)),
+      }));
       try {
-        await transport.sendMail({ ...message, from });
+        await transport.sendMail({ ...message, from, attachments });
       } catch (error) {
         throw toMailError(error as SmtpFailure);
       }
