@@ -12,6 +12,7 @@ import {
   QueryFallback,
   ScreenFrame,
 } from '../components';
+import { OtherBarcodes } from '../components/product/OtherBarcodes';
 import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useEditableProduct, useUpdateProduct } from '../hooks/useProductAdministration';
 import { useSchemaForm } from '../hooks/useSchemaForm';
@@ -84,6 +85,7 @@ function ProductEditor({ product }: { product: Product }): ReactElement {
         autoCapitalize="none"
         isCode
       />
+      <OtherBarcodes product={product} />
       <Banner message={t('product.effect')} />
       <DiscardSheet {...discardPrompt} />
     </ScreenFrame>
