@@ -171,11 +171,10 @@ describe.each([1, 2, 3])('three phones on an unreliable network, seed %i', (seed
     expect(getIds(lostScans)).toEqual([]);
   });
 
-  it('counts each scanned container once in its session, unless someone undid that', () => {
-    const undoneKeys = scans.filter(({ isUndone }) => isUndone).map(({ itemKey }) => itemKey);
+  it('counts each scanned container once in its session, whichever other scans were undone', () => {
     const miscountedScans = unlistedScans.filter(
-      ({ itemKey }) =>
-        !undoneKeys.includes(itemKey) && items.filter(({ key }) => key === itemKey).length !== 1,
+      ({ itemKey, isUndone }) =>
+        !isUndone && items.filter(({ key }) => key === itemKey).length !== 1,
     );
     expect(getIds(miscountedScans)).toEqual([]);
   });

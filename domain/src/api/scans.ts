@@ -33,7 +33,7 @@ export const serialInputSchema = scanSchema.pick({ serial: true, restore: true }
 export type SerialInput = z.infer<typeof serialInputSchema>;
 
 export const undoQuerySchema = z.object({
-  scanId: idSchema.optional().describe('Undo only if this scan counted the container'),
+  scanId: idSchema.optional().describe('Undo this scan of the container and no other'),
 });
 export type UndoQuery = z.infer<typeof undoQuerySchema>;
 

@@ -21,6 +21,7 @@ export function UndoSheet({ undo }: { undo: ScanUndo }): ReactElement | null {
     >
       <AppText variant="bodyStrong">{joinDetails([entry.productName, entry.size])}</AppText>
       <AppText color="muted">{t(`undo.${entry.category}`, { serial: entry.serial })}</AppText>
+      <AppText color="muted">{t('undo.otherScans')}</AppText>
     </ConfirmSheet>
   );
 }

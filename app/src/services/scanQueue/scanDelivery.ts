@@ -40,12 +40,13 @@ export class ScanDelivery {
     await this.storeResults(sessionId, await this.postScans(sessionId, records));
   }
 
-  /** Resends the scan to learn whether it counted, then reverts that scan and no other. */
+  /** Resends the scan to learn whether it was applied, then reverts that scan and no other. */
   async deliverUndo(record: QueuedScan): Promise<void> {
     const { sessionId, scan } = record;
     const [result] = await this.postScans(sessionId, [record]);
 
-    if (result?.outcome === 'counted' && result.containerId) {
+    // An `already_counted` scan is reverted too, or it would count once the first scan is undone.
+    if (result?.containerId && !toConflictResult(result)) {
       const { containerId } = result;
       const path = `/sessions/${sessionId}/items/${containerId}`;
       const response = await this.sendRequest(
@@ -62,7 +63,8 @@ export class ScanDelivery {
       // `not_found` means that the scan has already been undone.
       if (errorCode !== 'not_found') {
         unwrapResult(response);
-        this.emitEvent({ type: 'undone', sessionId, containerId });
+        if (result.outcome === 'counted')
+          this.emitEvent({ type: 'undone', sessionId, containerId });
       }
     }
     await this.store.updateRecords([scan.id], () => null);

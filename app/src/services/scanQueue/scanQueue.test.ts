@@ -75,6 +75,20 @@ describe('undoScan', () => {
     expect(harness.countedScanIds.get(buildSerial(1))).toBe('other scan');
   });
 
+  it('also reverts a scan that was answered with already_counted', async () => {
+    harness.countedScanIds.set(buildSerial(1), 'other scan');
+    const record = await harness.enqueueSerial(1);
+    await harness.goOnline();
+
+    await harness.queue.undoScan(record);
+    await flushPromises();
+
+    expect(harness.requests.at(-1)).toMatchObject({
+      method: 'DELETE',
+      query: { scanId: record.scan.id },
+    });
+  });
+
   it('lists an undo that a completed session refuses', async () => {
     harness.handleRequest = async (request) =>
       request.method === 'DELETE'

@@ -209,3 +209,22 @@ export class SessionItemEntity {
   @JoinColumn({ name: 'previous_location_id' })
   previousLocation!: LocationEntity | null;
 }
+
+/** A scan of a container that its session had already counted. */
+@Entity('repeat_scans')
+export class RepeatScanEntity {
+  @PrimaryColumn('uuid')
+  containerId!: string;
+
+  @PrimaryColumn('uuid')
+  sessionId!: string;
+
+  @PrimaryColumn('uuid')
+  id!: string;
+
+  @Column('timestamptz')
+  scannedAt!: Date;
+
+  @Column('text')
+  scannedBy!: string;
+}

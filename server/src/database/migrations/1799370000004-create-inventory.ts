@@ -77,6 +77,32 @@ const CONTAINERS_SQL = `
     delete: ANY_ROLE,
   })}
 
+  -- Scans answered with already_counted. One replaces the counting scan if that is undone.
+  CREATE TABLE repeat_scans (
+    id uuid NOT NULL,
+    org_id uuid NOT NULL,
+    session_id uuid NOT NULL,
+    container_id uuid NOT NULL,
+    scanned_at timestamptz(3) NOT NULL,
+    scanned_by text NOT NULL,
+    PRIMARY KEY (container_id, session_id, id),
+    FOREIGN KEY (org_id, session_id) REFERENCES sessions (org_id, id),
+    FOREIGN KEY (org_id, container_id) REFERENCES containers (org_id, id),
+    FOREIGN KEY (org_id, scanned_by) REFERENCES users (org_id, id)
+  );
+  ${buildRowSecuritySql('repeat_scans', {
+    select: ANY_ROLE,
+    insert: `scanned_by = ${CURRENT_USER_ID}`,
+    delete: ANY_ROLE,
+  })}
+
+  -- A count may be written under another user's id only if that user has a repeat scan.
+  CREATE FUNCTION has_repeat_scan(container_id uuid, session_id uuid, user_id text) RETURNS boolean
+  LANGUAGE sql STABLE
+  RETURN EXISTS (
+    SELECT FROM repeat_scans scan
+    WHERE scan.container_id = $1 AND scan.session_id = $2 AND scan.scanned_by = $3);
+
   -- An append-only log. It outlives a container whose creation was undone, and has no foreign
   -- keys, whose per-row checks would dominate a large sync.
   CREATE TABLE container_events (
@@ -97,7 +123,8 @@ const CONTAINERS_SQL = `
   CREATE INDEX ON container_events (session_id, created_xid) WHERE type = 'scan_undone';
   ${buildRowSecuritySql('container_events', {
     select: ANY_ROLE,
-    insert: `user_id = ${CURRENT_USER_ID}`,
+    insert: `user_id = ${CURRENT_USER_ID}
+      OR (type = 'counted' AND has_repeat_scan(container_id, session_id, user_id))`,
   })}`;
 
 const COUNTS_SQL = `
@@ -119,7 +146,8 @@ const COUNTS_SQL = `
   CREATE INDEX ON session_items (session_id, container_id);
   ${buildRowSecuritySql('session_items', {
     select: ANY_ROLE,
-    insert: `scanned_by = ${CURRENT_USER_ID}`,
+    insert: `scanned_by = ${CURRENT_USER_ID}
+      OR has_repeat_scan(container_id, session_id, scanned_by)`,
     delete: ANY_ROLE,
   })}
 
@@ -175,9 +203,9 @@ export class CreateInventory1799370000004 implements MigrationInterface {
 
   async down(queryRunner: QueryRunner): Promise<void> {
     await queryRunner.query(`
-      DROP FUNCTION set_changed_xid, is_committed_after CASCADE;
+      DROP FUNCTION set_changed_xid, is_committed_after, has_repeat_scan CASCADE;
       ${CHANGE_TRACKED_TABLES.map((table) => `ALTER TABLE ${table} DROP changed_xid;`).join('')}
-      DROP TABLE applied_scans, session_not_seen, session_items, container_events, containers,
-        session_events, sessions`);
+      DROP TABLE applied_scans, session_not_seen, session_items, container_events, repeat_scans,
+        containers, session_events, sessions`);
   }
 }

@@ -7,6 +7,7 @@ import { findEntriesById } from '../roster/roster-queries';
 import { lockSession } from '../session-lock';
 import { loadBatchState } from './load-batch-state';
 import { planBatch } from './plan-batch';
+import { saveRepeatScans } from './repeat-scans';
 import { correctScanTime } from './scan-time';
 
 export interface ScanBatch {
@@ -38,6 +39,7 @@ export async function countScans(
   const plan = planBatch(scans, await loadBatchState(manager, actor, session, scans));
   await insertAppliedScans(manager, [actor.orgId, JSON.stringify(plan.newlyAppliedScans)]);
   await saveContainerChanges(manager, actor, plan.changes);
+  await saveRepeatScans(manager, actor, plan.repeatScans);
 
   const containerIds = plan.results.flatMap((result) => result.containerId ?? []);
   const entries = await findEntriesById(manager, session, containerIds);

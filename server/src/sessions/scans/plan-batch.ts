@@ -2,6 +2,7 @@ import type { ScanResult } from '@reagentry/domain';
 import type { ContainerChange, ContainerState } from '../../containers/container-changes';
 import type { ProductResolution } from '../../products/resolve-products';
 import { decideScan, type PastMove, type ScanContext, type TimedScan } from './decide-scan';
+import type { RepeatScanDraft } from './repeat-scans';
 
 export type AppliedScan = Pick<ScanResult, 'id' | 'outcome' | 'containerId'>;
 
@@ -20,6 +21,7 @@ export interface BatchPlan {
   results: ScanResult[];
   changes: ContainerChange[];
   newlyAppliedScans: AppliedScan[];
+  repeatScans: RepeatScanDraft[];
 }
 
 /** Decides the scans in order, each one seeing the effects of those before it. Pure. */
@@ -27,7 +29,7 @@ export function planBatch(scans: TimedScan[], state: BatchState): BatchPlan {
   const containerBySerial = new Map(state.containers.map((row) => [row.serial, row]));
   const appliedScanById = new Map(state.appliedScans.map((row) => [row.id, row]));
   const countedIds = new Set(state.countedContainerIds);
-  const plan: BatchPlan = { results: [], changes: [], newlyAppliedScans: [] };
+  const plan: BatchPlan = { results: [], changes: [], newlyAppliedScans: [], repeatScans: [] };
 
   for (const scan of scans) {
     const previousResult = appliedScanById.get(scan.id);
@@ -51,6 +53,14 @@ export function planBatch(scans: TimedScan[], state: BatchState): BatchPlan {
     if (result.outcome === 'counted' || result.outcome === 'already_counted') {
       plan.newlyAppliedScans.push(result);
       appliedScanById.set(scan.id, result);
+    }
+    if (container && result.outcome === 'already_counted') {
+      plan.repeatScans.push({
+        id: scan.id,
+        sessionId: state.session.id,
+        containerId: container.id,
+        scannedAt: scan.scannedAt,
+      });
     }
     if (change) {
       plan.changes.push(change);

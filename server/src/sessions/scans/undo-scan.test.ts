@@ -89,3 +89,82 @@ describe('DELETE /sessions/:id/items/:containerId', () => {
     await expect(client.undoScan(session, container)).rejects.toThrow('session_completed');
   });
 });
+
+describe('undo of a container that was scanned more than once', () => {
+  let secondClient;
+
+  beforeEach(() => {
+    secondClient = new InventoryClient(org.admin);
+  });
+
+  async function countWithBothUsers() {
+    await client.countContainer(session, container);
+    return secondClient.countContainer(session, container);
+  }
+
+  it('keeps it counted under the second user', async () => {
+    await countWithBothUsers();
+    const { cursor } = await client.getRoster(session);
+
+    await client.undoScan(session, container);
+
+    expect((await client.getRoster(session, cursor)).entries).toMatchObject([
+      { category: 'moved_in', isElsewhere: false, scannedByName: org.admin.user.name },
+    ]);
+  });
+
+  it("adds the second user's count to its history", async () => {
+    await countWithBothUsers();
+    await client.undoScan(session, container);
+    expect(await client.getHistory(container)).toContainEqual(
+      expect.objectContaining({ type: 'counted', userName: org.admin.user.name }),
+    );
+  });
+
+  it('puts it back once both users have undone their scans', async () => {
+    const original = await client.getContainer(container);
+    await countWithBothUsers();
+
+    await client.undoScan(session, container);
+    await secondClient.undoScan(session, container);
+
+    expect(await client.getContainer(container)).toEqual({
+      ...original,
+      updatedAt: expect.any(String),
+    });
+  });
+
+  it('does not count a second scan that was undone first', async () => {
+    const { id: scanId } = await countWithBothUsers();
+    await org.admin.delete(`/sessions/${session.id}/items/${container.id}?scanId=${scanId}`);
+    await client.undoScan(session, container);
+    expect((await client.getTally(session)).counted).toBe(0);
+  });
+
+  it("undoes the first user's own repeats too", async () => {
+    await client.countContainer(session, container);
+    await client.countContainer(session, container);
+    await client.undoScan(session, container);
+    expect((await client.getTally(session)).counted).toBe(0);
+  });
+
+  it('undoes both scans when the second user removes it', async () => {
+    await countWithBothUsers();
+    await secondClient.undoScan(session, container);
+    expect((await client.getTally(session)).counted).toBe(0);
+  });
+
+  it('keeps a new container that the second user scanned', async () => {
+    const created = await client.createContainer(session);
+    await secondClient.countContainer(session, created);
+    await client.undoScan(session, created);
+    expect(await client.getTally(session)).toMatchObject({ counted: 1, new: 1 });
+  });
+
+  it('puts it back if the second scan is older than its previous sighting', async () => {
+    await client.countContainer(session, container);
+    await secondClient.syncScans(session, [buildScan(container.serial, { minutesAgo: 90 })]);
+    await client.undoScan(session, container);
+    expect((await client.getContainer(container)).locationId).toBe(org.otherRoom.id);
+  });
+});
