@@ -6,6 +6,7 @@ interface JsonSchema {
   type?: string;
   enum?: unknown[];
   anyOf?: JsonSchema[];
+  oneOf?: JsonSchema[];
   items?: JsonSchema;
   properties?: Record<string, JsonSchema>;
   required?: string[];
@@ -35,8 +36,9 @@ function formatShape(schema: JsonSchema | undefined, document: OpenAPIObject): s
     const name = schema.$ref.split('/').at(-1) ?? '';
     return formatShape(document.components?.schemas?.[name] as JsonSchema, document);
   }
-  if (schema?.anyOf) return schema.anyOf.map((option) => formatShape(option, document)).join('');
-  if (schema?.enum) return schema.enum.join(' | ');
+  const options = schema?.oneOf ?? schema?.anyOf;
+  const alternatives = schema?.enum ?? options?.map((option) => formatShape(option, document));
+  if (alternatives) return alternatives.filter(Boolean).join(' | ');
   if (schema?.type === 'array') return `[${formatShape(schema.items, document)}]`;
   if (!schema?.properties) return '';
   const fields = Object.entries(schema.properties).map(([name, property]) => {
@@ -52,11 +54,9 @@ function formatOperation(route: string, operation: Operation, document: OpenAPIO
     properties: Object.fromEntries(query.map(({ name, schema = {} }) => [name, schema])),
     required: query.filter(({ required }) => required).map(({ name }) => name),
   };
-  const requestContent = operation.requestBody?.content;
   const schemas = {
     Query: query.length > 0 ? querySchema : undefined,
-    Body: requestContent?.['application/json']?.schema,
-    'Multipart form': requestContent?.['multipart/form-data']?.schema,
+    Body: operation.requestBody?.content['application/json']?.schema,
     Response: operation.responses['2XX']?.content?.['application/json']?.schema,
   };
   const shapeLines = Object.entries(schemas)

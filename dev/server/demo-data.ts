@@ -30,12 +30,12 @@ const STOCK_BY_PATH: Record<string, Record<string, number>> = {
     'HS-1305': 3,
     'HS-1560': 2,
   },
-  'North Campus/Chemistry/Lab 204/Acids cabinet': { CR2440: 3, CR2475: 2, 'OV-33051': 1 },
   'North Campus/Chemistry/Lab 204/Dry reagents': { CR2318: 2, CR2592: 2, CR2730: 1 },
   'North Campus/Chemistry/Basement store/Rack 1': { 'HS-1125': 8, 'HS-1305': 6 },
   'North Campus/Chemistry/Basement store/Rack 2': { CR2318: 4, 'OV-31226': 3 },
   'North Campus/Life Sciences/Cold room': { 'OV-30418': 2, 'OV-31226': 1 },
   'Harbour Depot/Warehouse A/Maintenance bay': { 'TM-7710': 4, 'TM-7842': 3, 'TM-7988': 2 },
+  'North Campus/Chemistry/Lab 204/Acids cabinet': { CR2440: 3, CR2475: 2, 'OV-33051': 1 },
 };
 const PART_NUMBERS_WITH_ACCEPTED_SHEET = ['HS-1305', 'CR2440', 'CR2318'];
 const MINUTES_PER_WEEK = 7 * 24 * 60;
