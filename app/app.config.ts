@@ -14,7 +14,11 @@ if (Boolean(GOOGLE_SERVICES_JSON) !== Boolean(GOOGLE_SERVICES_PLIST)) {
 
 // The Firebase plugins fail prebuild without the two service files.
 const firebasePlugins = GOOGLE_SERVICES_JSON
-  ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+  ? [
+      '@react-native-firebase/app',
+      '@react-native-firebase/crashlytics',
+      './withCrashlyticsPlist.js',
+    ]
   : [];
 
 const sharedConfig = createExpoConfig('./assets');
@@ -27,6 +31,8 @@ const config: ExpoConfig = {
     googleServicesFile: GOOGLE_SERVICES_PLIST,
     infoPlist: {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
+      NSLocalNetworkUsageDescription:
+        "Reagentry connects to your organization's server, which may be on this network.",
     },
   },
   android: {
@@ -38,7 +44,7 @@ const config: ExpoConfig = {
     ...(sharedConfig.plugins ?? []),
     [
       'expo-build-properties',
-      // The Firebase pods require dynamic frameworks.
+      // Firebase's Swift packages require dynamic frameworks.
       { android: { usesCleartextTraffic: false }, ios: { useFrameworks: 'dynamic' } },
     ],
     ...firebasePlugins,
