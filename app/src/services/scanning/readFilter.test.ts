@@ -6,18 +6,21 @@ import { classifyCode } from './scannedCode';
 const SERIAL = 'ORG-AAAA2222';
 const OTHER_SERIAL = 'ORG-BBBB3333';
 const UPC = '036000291452';
+const OTHER_UPC = '012000291456';
 const FRAME_INTERVAL_MS = 33;
 
 function createFilter() {
   const clock = new ManualClock();
   const filter = new ReadFilter(clock);
   const acceptedCodes: string[] = [];
-  const startAccepting = () => filter.startAccepting(({ code }) => acceptedCodes.push(code));
+  const onAmbiguity = jest.fn();
+  const startAccepting = () =>
+    filter.startAccepting({ onAccept: ({ code }) => acceptedCodes.push(code), onAmbiguity });
   startAccepting();
 
   function readCode(code: string, delayMs = 0) {
     clock.advanceTime(delayMs);
-    filter.handleRead(classifyCode(code));
+    filter.handleRead(classifyCode(code, [UPC, OTHER_UPC].includes(code) ? 'upc_a' : 'qr'));
   }
   function showFrames(frameCount: number, ...codes: string[]) {
     for (let index = 0; index < frameCount; index++) {
@@ -34,7 +37,7 @@ function createFilter() {
     clock.advanceTime(cameraStartupMs);
     filter.restartReleaseTimeouts();
   }
-  return { clock, acceptedCodes, readCode, showFrames, visitForm };
+  return { clock, acceptedCodes, onAmbiguity, readCode, showFrames, visitForm };
 }
 
 it('accepts sixty reads of one serial once', () => {
@@ -46,7 +49,7 @@ it('accepts sixty reads of one serial once', () => {
 it('accepts a product code after waiting 400 ms for a serial', () => {
   const { clock, acceptedCodes, readCode } = createFilter();
   readCode(UPC);
-  clock.advanceTime(399);
+  readCode(UPC, 399);
   expect(acceptedCodes).toEqual([]);
   clock.advanceTime(1);
   expect(acceptedCodes).toEqual([UPC]);
@@ -72,7 +75,60 @@ it('prefers a GTIN to a web address on the same label', () => {
   expect(acceptedCodes).toEqual([UPC]);
 });
 
+describe('a UPC that may be misread', () => {
+  it('is not accepted from a single read', () => {
+    const { acceptedCodes, showFrames } = createFilter();
+    showFrames(1, OTHER_UPC);
+    showFrames(100);
+    expect(acceptedCodes).toEqual([]);
+  });
+
+  it('is accepted when its second read comes after the 400 ms', () => {
+    const { acceptedCodes, showFrames } = createFilter();
+    showFrames(1, UPC);
+    showFrames(18);
+    showFrames(1, UPC);
+    showFrames(4);
+    expect(acceptedCodes).toEqual([UPC]);
+  });
+
+  it('loses to the number in the following frames', () => {
+    const { acceptedCodes, showFrames } = createFilter();
+    showFrames(2, OTHER_UPC);
+    showFrames(12, UPC);
+    expect(acceptedCodes).toEqual([UPC]);
+  });
+
+  it('is not accepted while another number is read as often', () => {
+    const { acceptedCodes, showFrames } = createFilter();
+    showFrames(100, OTHER_UPC, UPC);
+    expect(acceptedCodes).toEqual([]);
+  });
+
+  it('is reported as ambiguous once', () => {
+    const { onAmbiguity, showFrames } = createFilter();
+    showFrames(100, OTHER_UPC, UPC);
+    expect(onAmbiguity).toHaveBeenCalledTimes(1);
+  });
+
+  it('is accepted once the other number has left the view', () => {
+    const { acceptedCodes, showFrames } = createFilter();
+    showFrames(100, OTHER_UPC, UPC);
+    showFrames(40, UPC);
+    expect(acceptedCodes).toEqual([UPC]);
+  });
+});
+
 describe('after a form', () => {
+  it('ignores a misread of the code that opened it', () => {
+    const { acceptedCodes, showFrames, visitForm } = createFilter();
+    showFrames(20, UPC);
+    visitForm();
+    showFrames(2, OTHER_UPC);
+    showFrames(100, UPC);
+    expect(acceptedCodes).toEqual([UPC]);
+  });
+
   it('ignores the code that opened it', () => {
     const { acceptedCodes, showFrames, visitForm } = createFilter();
     showFrames(20, UPC);

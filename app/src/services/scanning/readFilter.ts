@@ -1,5 +1,5 @@
-import { decodeLabel } from '@reagentry/domain';
 import type { Clock } from '../scanQueue/queueDependencies';
+import { ProductReads } from './productReads';
 import type { ScannedCode } from './scannedCode';
 
 /** A code that has not been read for this long has left the view, and can be accepted again. */
@@ -8,11 +8,19 @@ export const RELEASE_TIMEOUT_MS = 2000;
 export const SERIAL_PRIORITY_MS = 400;
 /** expo-camera drops identical events for 500 ms, so a serial in view can be silent this long. */
 export const SERIAL_REPEAT_INTERVAL_MS = 750;
+/** How often reads that do not yet agree on a product code are evaluated again. */
+const REEVALUATION_INTERVAL_MS = 100;
 
-/** Ranks the product codes on one label: a GTIN with a lot beats a GTIN, which beats a URL. */
-function countIdentifyingFields({ code, symbology }: ScannedCode): number {
-  const { gtin, partNumber, lot, expiry } = decodeLabel(code, symbology);
-  return (gtin ?? partNumber) ? [gtin, partNumber, lot, expiry].filter(Boolean).length : 0;
+export interface ReadListener {
+  onAccept: (code: ScannedCode) => void;
+  /** Called once when different product numbers stay in view, none of which is accepted. */
+  onAmbiguity: () => void;
+}
+
+interface PendingProduct {
+  reads: ProductReads;
+  isAmbiguityReported: boolean;
+  cancelTimer: () => void;
 }
 
 /** Reduces the camera's stream of reads to one accepted code each time a code comes into view. */
@@ -20,21 +28,21 @@ export class ReadFilter {
   private readonly clock: Clock;
   /** For each code in view, the time at which it counts as having left. */
   private readonly releaseTimes = new Map<string, number>();
-  private onAccept: ((code: ScannedCode) => void) | null = null;
+  private listener: ReadListener | null = null;
   private lastSerialTime = -Infinity;
-  private pendingProduct: { code: ScannedCode; cancelTimer: () => void } | null = null;
+  private pendingProduct: PendingProduct | null = null;
 
   constructor(clock: Clock) {
     this.clock = clock;
   }
 
-  startAccepting(onAccept: (code: ScannedCode) => void): void {
-    this.onAccept = onAccept;
+  startAccepting(listener: ReadListener): void {
+    this.listener = listener;
   }
 
   /** Ignores reads, and keeps the codes now in view held until `restartReleaseTimeouts`. */
   stopAccepting(): void {
-    this.onAccept = null;
+    this.listener = null;
     this.cancelPendingProduct();
     this.releaseExpiredCodes();
     this.holdCodes([...this.releaseTimes.keys()]);
@@ -53,7 +61,7 @@ export class ReadFilter {
   }
 
   handleRead(read: ScannedCode): void {
-    if (!this.onAccept) return;
+    if (!this.listener) return;
     const time = this.clock.getTime();
     this.releaseExpiredCodes();
     const isNew = !this.releaseTimes.has(read.code);
@@ -62,31 +70,44 @@ export class ReadFilter {
     if (read.kind === 'serial') {
       this.lastSerialTime = time;
       this.cancelPendingProduct();
-      if (isNew) this.onAccept(read);
-    } else if (isNew) {
-      this.deferProduct(read, time);
+      if (isNew) this.listener.onAccept(read);
+    } else {
+      if (isNew) this.pendingProduct ??= this.createPendingProduct(time);
+      this.pendingProduct?.reads.addRead(read, time, isNew);
     }
   }
 
-  private deferProduct(code: ScannedCode, time: number): void {
-    if (this.pendingProduct) {
-      const isBetter =
-        countIdentifyingFields(code) > countIdentifyingFields(this.pendingProduct.code);
-      if (isBetter) this.pendingProduct.code = code;
-      return;
-    }
+  private createPendingProduct(time: number): PendingProduct {
     const delayMs = Math.max(
       SERIAL_PRIORITY_MS,
       this.lastSerialTime + SERIAL_REPEAT_INTERVAL_MS - time,
     );
-    const cancelTimer = this.clock.startTimer(() => this.acceptPendingProduct(), delayMs);
-    this.pendingProduct = { code, cancelTimer };
+    return {
+      reads: new ProductReads(),
+      isAmbiguityReported: false,
+      cancelTimer: this.clock.startTimer(() => this.evaluatePendingProduct(), delayMs),
+    };
   }
 
-  private acceptPendingProduct(): void {
-    const code = this.pendingProduct?.code;
-    this.pendingProduct = null;
-    if (code) this.onAccept?.(code);
+  private evaluatePendingProduct(): void {
+    const pending = this.pendingProduct;
+    if (!pending) return;
+    pending.reads.removeReadsUntil(this.clock.getTime() - RELEASE_TIMEOUT_MS);
+    const code = pending.reads.findConfirmedCode();
+    if (code || !pending.reads.hasCandidates()) {
+      this.pendingProduct = null;
+      if (code) this.listener?.onAccept(code);
+      return;
+    }
+
+    if (!pending.isAmbiguityReported && pending.reads.isAmbiguous()) {
+      pending.isAmbiguityReported = true;
+      this.listener?.onAmbiguity();
+    }
+    pending.cancelTimer = this.clock.startTimer(
+      () => this.evaluatePendingProduct(),
+      REEVALUATION_INTERVAL_MS,
+    );
   }
 
   private cancelPendingProduct(): void {
