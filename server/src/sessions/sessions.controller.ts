@@ -142,7 +142,10 @@ export class SessionsController {
 
   @Post(':id/sync')
   @HttpCode(200)
-  @Documented('Count queued scans in the order sent', syncResponseSchema)
+  @Documented(
+    'Count scans in the order sent. A scan has id, serial and scannedAt; optional restore; and, to create its container, productId or product, lot and expiry',
+    syncResponseSchema,
+  )
   syncScans(
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
