@@ -12,9 +12,23 @@ const FADE_SAMPLE_COUNT = 150;
 // as in pitch, so that they can be told apart beside a fume hood.
 const SOUNDS = {
   counted: [[1568, 110]],
-  'moved-in': [[1047, 80], [1568, 130]],
-  'already-counted': [[784, 50], [0, 50], [784, 50]],
-  attention: [[698, 120], [0, 30], [554, 120], [0, 30], [440, 220]],
+  'moved-in': [
+    [1047, 80],
+    [1568, 130],
+  ],
+  'already-counted': [
+    [784, 50],
+    [0, 50],
+    [784, 50],
+  ],
+  saved: [[523, 60]],
+  attention: [
+    [698, 120],
+    [0, 30],
+    [554, 120],
+    [0, 30],
+    [440, 220],
+  ],
 };
 
 function synthesizeNote([frequency, durationMs]) {

@@ -8,6 +8,7 @@ import {
   startScanning,
   typeCode,
 } from './support/scanner-steps';
+import { getSessionFilter } from './support/session-steps';
 
 const UPC = { format: 'upca', text: '612345678907' };
 const ETHANOL = {
@@ -120,6 +121,55 @@ test('each of the four outcomes has its own card and vibration', async ({ org, p
   }
 
   expect(finalVibrations.size).toBe(4);
+});
+
+test.describe('offline, a serial that is not on the roster', () => {
+  let serial: string;
+
+  test.beforeEach(async ({ org, phone }) => {
+    const [misplaced] = await inventory.seedContainers(org.otherRoom);
+    await startScanning(phone, org.member, org.shelf);
+    await typeCode(phone, misplaced.serial);
+    await expect(getScanReport(phone)).toContainText('Moved in');
+    await phone.setOffline(true);
+    await expect(phone.getText('Offline')).toBeVisible();
+    serial = createSerial();
+    await typeCode(phone, serial);
+    await expect(getScanReport(phone)).toContainText(serial);
+  });
+
+  test('does not get the moved-in vibration', async ({ phone }) => {
+    const [movedInVibration, uncheckedVibration] = (await getVibrations(phone)).slice(-2);
+    expect(uncheckedVibration).not.toBe(movedInVibration);
+    await phone.auditScreen('scanner-unchecked');
+  });
+
+  test('is not reported as already counted when scanned again', async ({ phone }) => {
+    const vibrationCount = (await getVibrations(phone)).length;
+    await typeCode(phone, serial);
+    await expect.poll(() => getVibrations(phone)).toHaveLength(vibrationCount + 1);
+    await expect(getScanReport(phone)).toContainText('Saved on this phone');
+  });
+
+  test('is not tallied as moved in', async ({ phone }) => {
+    await phone.tapButton('Done');
+    await expect(phone.getText('Not checked yet')).toBeVisible();
+    await expect(getSessionFilter(phone, 'Moved in 1')).toBeVisible();
+  });
+});
+
+test('two product numbers in view are reported, and the one that stays is used', async ({
+  org,
+  phone,
+}) => {
+  await startScanning(phone, org.member, org.shelf);
+  await phone.camera.showBarcodes({ format: 'ean13', text: '4012345678901' }, UPC);
+  await expect(phone.getText(/More than one barcode was read/)).toBeVisible();
+  await phone.auditScreen('scanner-ambiguous');
+
+  await phone.camera.showBarcodes(UPC);
+
+  await expect(phone.getField('Barcode')).toHaveValue(UPC.text);
 });
 
 test('a serial wins over the product code beside it', async ({ org, phone }) => {

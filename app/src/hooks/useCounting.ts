@@ -15,6 +15,8 @@ import { useScanQueue } from './useScanQueue';
 
 /** An unassigned serial opens the form only this soon, while the container is still in hand. */
 const FORM_OPENING_TIMEOUT_MS = 10_000;
+/** How long an unchecked scan's cue waits for the answer: two cues in a row feel like a third. */
+const UNCHECKED_CUE_DELAY_MS = 250;
 
 interface Counting {
   report: ScanReport | null;
@@ -41,6 +43,14 @@ export function useCounting(sessionId: string): Counting {
     reportStore.setState(report, true);
   }
 
+  function showPrediction(report: ScanReport): void {
+    if (report.status !== 'unchecked' || report.wasOffline) return showReport(report);
+    reportStore.setState(report, true);
+    setTimeout(() => {
+      if (reportStore.getState() === report) playCue(STATUS_CUES.unchecked);
+    }, UNCHECKED_CUE_DELAY_MS);
+  }
+
   function updateReport(report: ScanReport): void {
     const current = reportStore.getState();
     if (current?.code !== report.code || current.record !== report.record) return;
@@ -51,7 +61,7 @@ export function useCounting(sessionId: string): Counting {
 
   function handleCode({ kind, code, symbology }: ScannedCode): void {
     if (kind === 'serial') {
-      void countSerial(queue, sessionId, code).then(showReport);
+      void countSerial(queue, sessionId, code).then(showPrediction);
     } else if (isSerialsOnly) {
       showReport({ status: 'not_a_serial', code });
     } else if (code.length > LIMITS.codeLength) {

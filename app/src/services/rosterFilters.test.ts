@@ -22,6 +22,12 @@ describe('filterRoster', () => {
     expect(getSerials('moved_in')).toEqual(['E']);
   });
 
+  it('does not list an unchecked scan as moved in', () => {
+    expect(filterRoster([{ category: 'moved_in', source: 'unchecked_scan' }], 'moved_in')).toEqual(
+      [],
+    );
+  });
+
   it('orders unseen containers by shelf, then by name without case', () => {
     expect(getSerials('not_seen')).toEqual(['F', 'D', 'B']);
   });

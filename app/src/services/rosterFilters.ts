@@ -1,4 +1,5 @@
 import type { RosterEntry, Tally } from '@reagentry/domain';
+import type { RosterViewEntry } from './roster/rosterView';
 
 export const ROSTER_FILTERS = ['counted', 'found', 'moved_in', 'new', 'not_seen'] as const;
 export type RosterFilter = (typeof ROSTER_FILTERS)[number];
@@ -34,13 +35,15 @@ function compareByShelfAndName(first: RosterEntry, second: RosterEntry): number 
 }
 
 /** Returns the entries that `filter` shows: the latest scan first, or unseen ones by shelf. */
-export function filterRoster<Entry extends RosterEntry>(
-  entries: readonly Entry[],
+export function filterRoster(
+  entries: readonly RosterViewEntry[],
   filter: RosterFilter,
-): Entry[] {
+): RosterViewEntry[] {
   return entries
-    .filter(({ category }) =>
-      filter === 'counted' ? category !== 'not_seen' : category === filter,
+    .filter(({ category, source }) =>
+      filter === 'counted'
+        ? category !== 'not_seen'
+        : category === filter && source !== 'unchecked_scan',
     )
     .sort(filter === 'not_seen' ? compareByShelfAndName : compareByLatestScan);
 }

@@ -18,7 +18,7 @@ export const STATUS_STYLES: Record<ScanStatus, { tone: Tone; icon: IconName }> =
   counted: { tone: 'success', icon: 'checkmark-circle' },
   moved_in: { tone: 'primary', icon: 'enter' },
   moved_back: { tone: 'primary', icon: 'enter' },
-  unchecked: { tone: 'primary', icon: 'time' },
+  unchecked: { tone: 'neutral', icon: 'time' },
   already_counted: { tone: 'neutral', icon: 'checkmark-done' },
   conflict: { tone: 'attention', icon: 'warning' },
   not_saved: { tone: 'danger', icon: 'alert-circle' },

@@ -7,7 +7,8 @@ import { revertEntry, type Roster } from './roster';
 export interface RosterViewEntry extends RosterEntry {
   /**
    * Unless this is `server`, the container is known only from a queued scan, and `containerId` is
-   * that scan's id. An `unchecked_scan` has a serial that the roster does not list.
+   * that scan's id. An `unchecked_scan` has a serial that the roster does not list, and its
+   * `category` means only that it was scanned.
    */
   source: 'server' | 'queued_container' | 'unchecked_scan';
   /** The scan that counts this entry, until the server has answered it. */
@@ -108,9 +109,11 @@ function applyRecord(
   };
 }
 
-function countEntries(entries: readonly RosterEntry[]): Tally {
+function countEntries(entries: readonly RosterViewEntry[]): Tally {
   const counts = { found: 0, moved_in: 0, new: 0, not_seen: 0 };
-  for (const entry of entries) counts[entry.category] += 1;
+  for (const { source, category } of entries) {
+    if (source !== 'unchecked_scan') counts[category] += 1;
+  }
   return {
     counted: entries.length - counts.not_seen,
     found: counts.found,

@@ -23,7 +23,13 @@ export async function countSerial(
   const earlierScans = records.filter(
     (record) => record.scan.serial === serial && record.sessionId === sessionId && !record.isUndone,
   );
-  if (earlierScans.some(isPending)) return { status: 'already_counted', code: serial, entry };
+  const wasOffline = !isOnline();
+  const pendingRecord = earlierScans.find(isPending);
+  if (pendingRecord) {
+    return entry
+      ? { status: 'already_counted', code: serial, entry }
+      : { status: 'unchecked', code: serial, record: pendingRecord, wasOffline };
+  }
 
   // A serial that the roster lists as counted is queued too: someone may have undone that scan.
   const record = await queue.enqueueScan({ sessionId, serial }).catch(() => null);
@@ -35,5 +41,5 @@ export async function countSerial(
     .map(({ scan }) => scan.id);
   queue.discardConflicts(supersededIds).catch(() => undefined);
 
-  return { status: predictStatus(viewEntry), code: serial, record, entry, wasOffline: !isOnline() };
+  return { status: predictStatus(entry), code: serial, record, entry, wasOffline };
 }

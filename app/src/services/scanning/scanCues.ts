@@ -9,23 +9,26 @@ import alreadyCountedSound from '../../../assets/sounds/already-counted.wav';
 import attentionSound from '../../../assets/sounds/attention.wav';
 import countedSound from '../../../assets/sounds/counted.wav';
 import movedInSound from '../../../assets/sounds/moved-in.wav';
+import savedSound from '../../../assets/sounds/saved.wav';
 
-const SCAN_CUES = ['counted', 'moved_in', 'already_counted', 'attention'] as const;
+const SCAN_CUES = ['counted', 'moved_in', 'already_counted', 'saved', 'attention'] as const;
 export type ScanCue = (typeof SCAN_CUES)[number];
 
 const SOUNDS: Record<ScanCue, number> = {
   counted: countedSound,
   moved_in: movedInSound,
   already_counted: alreadyCountedSound,
+  saved: savedSound,
   attention: attentionSound,
 };
 
-// One strong pulse, two pulses, one faint pulse, three pulses. `Warning` is not used: on Android
-// it is almost the same pattern as `Success`.
+// One strong pulse, two pulses, one faint pulse, one medium pulse, three pulses. `Warning` is not
+// used: on Android it is almost the same pattern as `Success`.
 const VIBRATIONS: Record<ScanCue, () => Promise<void>> = {
   counted: () => impactAsync(ImpactFeedbackStyle.Heavy),
   moved_in: () => notificationAsync(NotificationFeedbackType.Success),
   already_counted: () => impactAsync(ImpactFeedbackStyle.Light),
+  saved: () => impactAsync(ImpactFeedbackStyle.Medium),
   attention: () => notificationAsync(NotificationFeedbackType.Error),
 };
 

@@ -19,7 +19,7 @@ export const STATUS_CUES = {
   moved_in: 'moved_in',
   moved_back: 'moved_in',
   // Stored, but not on the roster. Only the server can tell whether such a serial is assigned.
-  unchecked: 'moved_in',
+  unchecked: 'saved',
   already_counted: 'already_counted',
   conflict: 'attention',
   not_saved: 'attention',
