@@ -34,7 +34,19 @@ function restrictAppLayer(layer, higherLayers, packages = []) {
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'e2e/results/']),
-  { files: APP_FILES, extends: [expoConfig] },
+  {
+    files: APP_FILES,
+    extends: [expoConfig],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native rejects a string outside <Text>, although a browser renders it.',
+        },
+      ],
+    },
+  },
   { ignores: APP_FILES, extends: [js.configs.recommended] },
   { files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended] },
   {

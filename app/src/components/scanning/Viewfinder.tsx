@@ -39,7 +39,6 @@ export function Viewfinder({ tone, hint }: ViewfinderProps): ReactElement {
         ))}
       </Animated.View>
       <View style={styles.hintArea}>
-        {' '}
         {hint ? (
           <OverlaySurface style={styles.hint}>
             <AppText variant="label" align="center">
