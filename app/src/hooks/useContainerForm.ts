@@ -1,9 +1,4 @@
-import {
-  decodeLabel,
-  generateSerial,
-  type ProductMatch,
-  type LookupQuery,
-} from '@reagentry/domain';
+import { generateSerial, type ProductMatch, type LookupQuery } from '@reagentry/domain';
 import { getRandomBytes } from 'expo-crypto';
 import { useLayoutEffect, useMemo, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
@@ -21,6 +16,7 @@ import {
   findMatchByDetails,
   type MatchSelection,
 } from '../services/product/matchSelection';
+import { decodeFormCode } from '../services/product/decodeFormCode';
 import { useProductLookup, type LookupState } from './useProductLookup';
 import { useSchemaForm } from './useSchemaForm';
 
@@ -49,7 +45,7 @@ export function useContainerForm(
   const [fallbackValues] = useState(initialValues);
   const [savedValues, setSavedValues] = useState<FieldSource>();
 
-  const label = useMemo(() => code && decodeLabel(code.code, code.symbology), [code]);
+  const label = useMemo(() => code && decodeFormCode(code), [code]);
   const lookup = useProductLookup(code);
   const matches = lookup.kind === 'found' ? lookup.matches : [];
   const originalMatch = chosenMatch ?? findDefaultMatch(matches);
@@ -98,7 +94,7 @@ export function useContainerForm(
       setSavedValues(undefined);
       // A match chosen among the previous code's results does not apply to this code.
       if (chosenMatch?.matchedBy !== 'text') setChosenMatch(undefined);
-      if (nextCode) enterText('barcode', decodeLabel(nextCode.code, nextCode.symbology).barcode);
+      if (nextCode) enterText('barcode', decodeFormCode(nextCode).barcode);
     },
     chooseMatch: (match) => {
       setChosenMatch(match);

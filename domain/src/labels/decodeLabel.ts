@@ -18,17 +18,29 @@ const EMPTY_FIELDS: Omit<DecodedLabel, 'barcode'> = {
   expiry: null,
 };
 
+interface DecodeOptions {
+  /**
+   * True if the scanner is known never to drop GS1 separators. Otherwise, in a code that has none,
+   * a lot or part number is null if it could include the next element.
+   */
+  keepsSeparators?: boolean;
+}
+
 /**
  * Decodes any product code, and never throws. A code of no known format is returned as the
  * `barcode`, with every other field null.
  *
  * @param symbology expo-camera's type name; absent for a typed code.
  */
-export function decodeLabel(code: string, symbology?: string | null): DecodedLabel {
+export function decodeLabel(
+  code: string,
+  symbology?: string | null,
+  { keepsSeparators = false }: DecodeOptions = {},
+): DecodedLabel {
   const output = normalizeScannerOutput(code, symbology);
   const fields =
     decodeRetailCode(output.text, output.symbology) ??
-    decodeGs1(output.text) ??
+    decodeGs1(output, keepsSeparators) ??
     decodeDigitalLink(output.text) ??
     decodeHibc(output.text) ??
     decodeSigmaText(output.text) ??

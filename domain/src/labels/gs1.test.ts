@@ -22,6 +22,7 @@ describe('GS1 element strings', () => {
     ['with other elements', `01${GTIN}310300050021S9${GS}10B77x${GS}91Z${GS}17290415`],
     ['bracketed', `(01)${GTIN}(10)B77x(17)290415`],
     ['bracketed with spaces', `(01) ${GTIN} (17) 290415 (10) B77x`],
+    ['bracketed with a grouped GTIN', '(01) 0 08 99871 10010-6 (17) 290415 (10) B77x'],
   ])('decodes a label %s', (_name, code) => {
     expect(decodeLabel(code, 'datamatrix')).toMatchObject({
       barcode: '899871100106',
@@ -66,13 +67,43 @@ describe('GS1 element strings', () => {
     );
   });
 
-  it('gives no lot when its separator was lost', () => {
+  it.each([
+    '17290415',
+    '16290415',
+    '2001',
+    '217',
+    '240A1',
+    '241B',
+    '3012',
+    '3103000500',
+    '422276',
+    '91Z',
+    '1129041521S9',
+  ])('gives no lot when the separator before %s was lost', (elements) => {
     fc.assert(
-      fc.property(labelArbitrary, ({ gtin, lot, expiry }) => {
-        const code = `01${gtin}10${lot}17${toYymmdd(expiry)}`;
+      fc.property(labelArbitrary, fc.constantFrom('', ']d2'), ({ gtin, lot }, prefix) => {
+        const code = `${prefix}01${gtin}10${lot}${elements}`;
         expect(decodeLabel(code, 'datamatrix')).toMatchObject({ gtin, lot: null });
       }),
       { seed: 2 },
+    );
+  });
+
+  it('gives no part number when the separator before the lot was lost', () => {
+    expect(decodeLabel(`01${GTIN}240X510B77`, 'datamatrix').partNumber).toBeNull();
+  });
+
+  it('reads a lot that resembles two elements if the code starts with a separator', () => {
+    expect(decodeLabel(`${GS}01${GTIN}10B7721S9`, 'datamatrix').lot).toBe('B7721S9');
+  });
+
+  it('reads any final lot from a scanner that keeps separators', () => {
+    fc.assert(
+      fc.property(labelArbitrary, ({ gtin, lot }) => {
+        const label = decodeLabel(`01${gtin}10${lot}`, 'datamatrix', { keepsSeparators: true });
+        expect(label).toMatchObject({ gtin, lot });
+      }),
+      { seed: 4 },
     );
   });
 });

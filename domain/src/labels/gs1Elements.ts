@@ -8,7 +8,7 @@ import { parseSigmaPackCode } from './sigma';
 /** Values by GS1 Application Identifier (AI). */
 export type Gs1Elements = Map<string, string>;
 
-const AI = { gtin: '01', lot: '10', bestBefore: '15', expiry: '17', partNumber: '240' };
+export const AI = { gtin: '01', lot: '10', bestBefore: '15', expiry: '17', partNumber: '240' };
 
 const LOT_PATTERN = /^[ -~]{1,20}$/;
 const PART_NUMBER_PATTERN = /^[ -~]{1,30}$/;

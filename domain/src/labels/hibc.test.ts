@@ -33,6 +33,12 @@ describe('HIBC', () => {
     expect(label).toMatchObject({ gtin: null, partNumber: 'OV304', lot, expiry });
   });
 
+  it('reads the text printed under the bars like the scanned code', () => {
+    const code = encodeHibc('+Z999OV3041/$L42');
+
+    expect(decodeLabel(`*${code}*`)).toEqual(decodeLabel(code, 'code39'));
+  });
+
   it('reads nothing from a code with a wrong check character', () => {
     expect(decodeLabel('+Z999OV3041/$L42%')).toMatchObject({ partNumber: null, lot: null });
   });

@@ -57,8 +57,9 @@ function parseSecondaryField(field: string): Partial<LabelFields> {
 
 /** Decodes a Health Industry Bar Code: the primary data and any concatenated secondary data. */
 export function decodeHibc(text: string): LabelFields | null {
-  if (!text.startsWith('+')) return null;
-  const code = text.toUpperCase();
+  // The text printed under the bars is enclosed in asterisks.
+  const code = text.replace(/^\*(.+?) ?\*$/, '$1').toUpperCase();
+  if (!code.startsWith('+')) return null;
   const message = [code.slice(0, -1), code].find(
     (candidate) => appendCheckCharacter(candidate) === code && MESSAGE_PATTERN.test(candidate),
   );

@@ -1,4 +1,4 @@
-import { GROUP_SEPARATOR } from './gs1';
+export const GROUP_SEPARATOR = '\u001d';
 
 // An AIM symbology identifier (ISO/IEC 15424) for Code 39, Code 128, EAN/UPC, Codabar, Code 93,
 // ITF, PDF417, QR, Data Matrix, GS1 DataBar or Aztec.
@@ -9,6 +9,8 @@ export interface ScannerOutput {
   text: string;
   /** Undefined for a typed code. */
   symbology: string | undefined;
+  /** Whether an AIM prefix marked `text` as GS1 data. */
+  hasGs1Prefix: boolean;
 }
 
 function getAimSymbology(aimPrefix: string, text: string): string {
@@ -21,12 +23,14 @@ function getAimSymbology(aimPrefix: string, text: string): string {
 export function normalizeScannerOutput(code: string, symbology?: string | null): ScannerOutput {
   const trimmedCode = code.replaceAll('\0', '').trim();
   const aimPrefix = AIM_PREFIX_PATTERN.exec(trimmedCode)?.[0];
-  if (!aimPrefix) return { text: trimmedCode, symbology: symbology || undefined };
+  if (!aimPrefix) {
+    return { text: trimmedCode, symbology: symbology || undefined, hasGs1Prefix: false };
+  }
 
   const text = trimmedCode.slice(aimPrefix.length);
   return {
-    // A leading separator is the other way in which scanners mark GS1 data.
-    text: GS1_AIM_PREFIXES.has(aimPrefix) ? GROUP_SEPARATOR + text : text,
+    text,
     symbology: symbology || getAimSymbology(aimPrefix, text),
+    hasGs1Prefix: GS1_AIM_PREFIXES.has(aimPrefix),
   };
 }
