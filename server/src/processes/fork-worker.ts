@@ -5,6 +5,8 @@ import { extname } from 'node:path';
 interface WorkerOptions {
   arguments?: string[];
   nodeArguments?: string[];
+  /** With `pipe`, the caller must read the worker's `stderr`. */
+  stderr?: 'inherit' | 'pipe';
 }
 
 /**
@@ -24,7 +26,7 @@ export function forkWorker(
     // Workers parse untrusted files, so they receive none of the server's secrets.
     env: {},
     serialization: 'advanced',
-    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    stdio: ['ignore', 'ignore', options.stderr ?? 'inherit', 'ipc'],
   });
 }
 

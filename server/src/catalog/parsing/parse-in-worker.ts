@@ -18,11 +18,15 @@ export async function parseInWorker(
 ): Promise<SkippedRow[]> {
   const worker = forkWorker(import.meta.url, 'catalog-worker', {
     nodeArguments: HEAP_LIMIT_ARGUMENTS,
+    stderr: 'pipe',
   });
+  // V8 prints a crash trace at the heap limit, which is a refusal here and not a fault to log.
+  let errorOutput = '';
+  worker.stderr?.on('data', (chunk: Buffer) => (errorOutput += chunk.toString()));
   const timer = setTimeout(() => worker.kill('SIGKILL'), TIMEOUT_MS);
   try {
     worker.send(content);
-    for await (const eventArguments of on(worker, 'message', { close: ['exit'] })) {
+    for await (const eventArguments of on(worker, 'message', { close: ['close'] })) {
       const [message] = eventArguments as [CatalogWorkerMessage];
       if (message.kind === 'done') return message.skippedRows;
       if (message.kind === 'refused') throw new ApiError(message.code, message.message);
@@ -30,7 +34,9 @@ export async function parseInWorker(
     }
     const { exitCode, signalCode } = worker;
     if (isOutOfMemorySignal(signalCode)) throw new ApiError('too_large', TOO_MUCH_CONTENT_MESSAGE);
-    throw new Error(`Catalog worker exited with exitCode=${exitCode}, signal=${signalCode}`);
+    throw new Error(
+      `Catalog worker exited with exitCode=${exitCode}, signal=${signalCode}, stderr=${errorOutput}`,
+    );
   } finally {
     clearTimeout(timer);
     worker.kill('SIGKILL');
