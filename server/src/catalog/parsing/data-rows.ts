@@ -42,7 +42,7 @@ export async function readDataRows(
       headersBySheet.set(row.sheetName, newHeader);
     } else if (header) {
       rowCount += 1;
-      if (rowCount > LIMITS.catalogRows) {
+      if (rowCount + (row.remainingRowCount ?? 0) > LIMITS.catalogRows) {
         throw new CatalogFileError(TOO_MANY_ROWS_MESSAGE, 'too_large');
       }
       onRow(row, header);

@@ -10,6 +10,8 @@ export interface TableRow {
   rowNumber: number;
   /** Set if the file has several sheets. */
   sheetName?: string;
+  /** The number of later rows in the sheet that have a value. Unknown for CSV. */
+  remainingRowCount?: number;
   /** Sparse where a workbook omits empty cells. */
   cells: (Cell | undefined)[];
 }

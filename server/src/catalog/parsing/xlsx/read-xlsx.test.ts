@@ -1,4 +1,5 @@
-import { expect, it } from 'vitest';
+import { LIMITS } from '@reagentry/domain';
+import { expect, it, vi } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import {
   buildCsv,
@@ -9,6 +10,7 @@ import {
   replaceParts,
   TOLUENE,
 } from '../../test/catalog-files';
+import { parseCatalog } from '../parse-catalog';
 
 const SHEET_PATH = 'xl/worksheets/sheet1.xml';
 const SDS_URL = 'https://sheets.test/xylene.pdf';
@@ -18,6 +20,20 @@ function buildInlineRow(rowNumber: number, texts: string[]) {
     (text, index) => `<c r="${'ABC'[index]}${rowNumber}" t="inlineStr"><is><t>${text}</t></is></c>`,
   );
   return `<row r="${rowNumber}">${cells.join('')}</row>`;
+}
+
+/** Builds a title, a header, `rowCount` filled rows and an empty, formatted one. */
+async function buildLongXlsx(rowCount: number) {
+  const rows = [
+    buildInlineRow(1, ['Stores']),
+    buildInlineRow(2, ['Name', 'Maker']),
+    buildInlineRow(3, ['Xylene', 'Acme']),
+    '<row><c><v>1</v></c></row>'.repeat(rowCount - 1),
+    '<row><c s="0"><v></v></c></row>',
+  ];
+  return replaceParts(await buildXlsx([HEADER]), {
+    [SHEET_PATH]: `<worksheet><sheetData>${rows.join('')}</sheetData></worksheet>`,
+  });
 }
 
 async function parseCell(title: string, cell: object) {
@@ -83,6 +99,21 @@ it('imports every sheet, and names the sheet of what it skips', async () => {
     entries: [{ partNumber: '00456' }, { partNumber: 'HS-77' }],
     skipped: [{ sheet: 'Notes' }, { sheet: 'Aromatics', row: 3 }],
   });
+});
+
+it('reads a workbook at exactly the row limit', async () => {
+  const { entries, skipped } = await parseFile(await buildLongXlsx(LIMITS.catalogRows));
+
+  expect(entries.length + skipped.length).toBe(LIMITS.catalogRows);
+});
+
+it('refuses a workbook past the row limit before its first entry', async () => {
+  const onEntry = vi.fn();
+
+  const parsing = parseCatalog(await buildLongXlsx(LIMITS.catalogRows + 1), onEntry);
+
+  await expect(parsing).rejects.toMatchObject({ code: 'too_large' });
+  expect(onEntry).not.toHaveBeenCalled();
 });
 
 it('refuses a workbook whose sheet is malformed', async () => {

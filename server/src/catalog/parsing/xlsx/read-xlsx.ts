@@ -5,6 +5,9 @@ import { findTarget, XmlArchive } from './xml-archive';
 
 const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 const HYPERLINK_FORMULA_PATTERN = /^HYPERLINK\("([^"]+)"\s*[,)]/i;
+const ROW_END_PATTERN = /<\/(?:\w+:)?row>/;
+const VALUE_END_PATTERN = /[^>]<\/(?:\w+:)?[vt]>/;
+const MAX_PARTIAL_ROW_LENGTH = 65_536;
 
 export function isZipArchive(content: Buffer): boolean {
   return content.subarray(0, ZIP_SIGNATURE.length).equals(ZIP_SIGNATURE);
@@ -30,6 +33,18 @@ async function readLinkUrls(archive: XmlArchive, path: string): Promise<Map<unkn
   return linkUrls;
 }
 
+/** Counts the rows that have a value without parsing the XML, which takes many times longer. */
+async function countFilledRows(archive: XmlArchive, path: string): Promise<number> {
+  let rowCount = 0;
+  let partialRow = '';
+  for await (const chunk of await archive.readChunks(path)) {
+    const rows = (partialRow + chunk).split(ROW_END_PATTERN);
+    partialRow = rows.pop()?.slice(-MAX_PARTIAL_ROW_LENGTH) ?? '';
+    rowCount += rows.filter((row) => VALUE_END_PATTERN.test(row)).length;
+  }
+  return rowCount;
+}
+
 async function readSheetRows(
   archive: XmlArchive,
   workbook: Workbook,
@@ -37,7 +52,9 @@ async function readSheetRows(
   onRow: RowHandler,
 ): Promise<void> {
   const linkUrls = await readLinkUrls(archive, path);
+  let remainingRowCount = await countFilledRows(archive, path);
   let rowNumber = 0;
+  let isRowFilled = false;
   let cells: TableRow['cells'] = [];
   let value = '';
   let formulaUrl: string | undefined;
@@ -46,6 +63,7 @@ async function readSheetRows(
     onClose: (name, text, attributes) => {
       if (name === 'v' || name === 't') {
         value += text;
+        isRowFilled ||= text !== '';
       } else if (name === 'f') {
         formulaUrl = HYPERLINK_FORMULA_PATTERN.exec(text)?.[1];
       } else if (name === 'c') {
@@ -56,7 +74,9 @@ async function readSheetRows(
         formulaUrl = undefined;
       } else if (name === 'row') {
         rowNumber = Math.trunc(Number(attributes.r)) || rowNumber + 1;
-        onRow({ rowNumber, cells });
+        if (isRowFilled) remainingRowCount -= 1;
+        onRow({ rowNumber, cells, remainingRowCount: Math.max(remainingRowCount, 0) });
+        isRowFilled = false;
         cells = [];
       }
     },

@@ -48,10 +48,14 @@ export class XmlArchive {
     return new XmlArchive(zipFile, entries);
   }
 
-  async parsePart(path: string, { onOpen, onClose }: XmlHandlers): Promise<void> {
+  async readChunks(path: string): Promise<AsyncIterable<string>> {
     const entry = this.entries.get(path.toLowerCase());
     if (!entry) throw new Error(`The archive has no part at path=${path}`);
+    const stream = await this.zipFile.openReadStreamPromise(entry);
+    return stream.setEncoding('utf8');
+  }
 
+  async parsePart(path: string, { onOpen, onClose }: XmlHandlers): Promise<void> {
     const parser = new SaxesParser({ xmlns: false, position: false });
     let text = '';
     parser.on('opentag', ({ name, attributes }) => {
@@ -64,8 +68,7 @@ export class XmlArchive {
       onClose?.(removePrefix(name), text, attributes),
     );
 
-    const stream = await this.zipFile.openReadStreamPromise(entry);
-    for await (const chunk of stream.setEncoding('utf8')) parser.write(chunk);
+    for await (const chunk of await this.readChunks(path)) parser.write(chunk);
     parser.close();
   }
 
