@@ -60,7 +60,6 @@ export type LookupResponse = z.infer<typeof lookupResponseSchema>;
 export const suggestionQuerySchema = z.object({
   q: z.string().trim().min(1).max(LIMITS.nameLength),
 });
-export type SuggestionQuery = z.infer<typeof suggestionQuerySchema>;
 
 export const productSuggestionsSchema = z.object({ items: z.array(organizationMatchSchema) });
 export type ProductSuggestions = z.infer<typeof productSuggestionsSchema>;

@@ -18,7 +18,6 @@ export const scanOutcomeSchema = z.enum([
   'already_counted',
   ...scanConflictSchema.options,
 ]);
-export type ScanOutcome = z.infer<typeof scanOutcomeSchema>;
 
 /** A scan with `productId` or `product` creates its container. */
 export const scanSchema = containerContentsSchema.extend({
@@ -30,7 +29,6 @@ export const scanSchema = containerContentsSchema.extend({
 export type Scan = z.infer<typeof scanSchema>;
 
 export const serialInputSchema = scanSchema.pick({ serial: true, restore: true });
-export type SerialInput = z.infer<typeof serialInputSchema>;
 
 export const undoQuerySchema = z.object({
   scanId: idSchema.optional().describe('Undo this scan of the container and no other'),

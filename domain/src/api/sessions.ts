@@ -33,7 +33,6 @@ export const sessionSchema = z.object({
 export type Session = z.infer<typeof sessionSchema>;
 
 export const sessionInputSchema = z.object({ locationId: idSchema });
-export type SessionInput = z.infer<typeof sessionInputSchema>;
 
 export const sessionQuerySchema = pageQuerySchema.extend({
   status: sessionStatusSchema.optional(),
