@@ -6,9 +6,12 @@ import { splitChunks } from '../split-chunks';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 const IDLE_TIMEOUT_MS = 60_000;
+const CERTIFICATE_ERROR_PATTERN = /CERT|UNABLE_TO_VERIFY/;
 
 interface SmtpFailure {
   code?: string;
+  /** Node's own error code, such as `CERT_HAS_EXPIRED`. */
+  originalCode?: string;
   response?: string;
   responseCode?: number;
 }
@@ -38,13 +41,18 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   };
 }
 
-function toMailError(cause: SmtpFailure): MailError {
-  if (cause.responseCode === undefined) {
-    return new MailError('The mail server could not be reached.', false, { cause });
+function describeFailure({ code, originalCode, response }: SmtpFailure): string {
+  if (originalCode && CERTIFICATE_ERROR_PATTERN.test(originalCode)) {
+    return "The mail server's certificate is not valid.";
   }
-  const message =
-    cause.code === 'EAUTH'
-      ? 'The mail server refused the login in the server settings.'
-      : `The mail server refused the message: ${cause.response}`;
-  return new MailError(message, cause.responseCode >= 500, { cause });
+  if (code === 'ETLS') return 'The mail server did not accept an encrypted connection.';
+  if (code === 'EAUTH') return 'The mail server refused the login in the server settings.';
+  return response
+    ? `The mail server refused the message: ${response}`
+    : 'The mail server could not be reached.';
+}
+
+function toMailError(cause: SmtpFailure): MailError {
+  const isPermanent = cause.responseCode !== undefined && cause.responseCode >= 500;
+  return new MailError(describeFailure(cause), isPermanent, { cause });
 }
