@@ -52,6 +52,12 @@ describe.each([
     },
   );
 
+  it('prints line breaks and tabs as spaces', async () => {
+    const [page] = await renderPages(buildLabels(1, 'Buffer\r\npH\t7'));
+
+    expect(page.textLines).toContain('Buffer pH 7');
+  });
+
   it('ends a name that does not fit with an ellipsis', async () => {
     const [page] = await renderPages(buildLabels(1, 'W'.repeat(200)));
 

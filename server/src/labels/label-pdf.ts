@@ -30,7 +30,8 @@ interface TextBlock {
   text: string;
   font: string;
   fontSize: number;
-  maxHeight: number;
+  /** Defaults to one line. */
+  maxHeight?: number;
 }
 
 /** Draws the symbol at the left of `bounds`, and returns the width taken with its quiet zone. */
@@ -62,7 +63,7 @@ function drawTextBlocks(
   const measuredBlocks = blocks.map((block) => {
     document.font(block.font).fontSize(block.fontSize);
     const lineHeight = document.currentLineHeight(true);
-    const maxLineCount = Math.max(1, Math.floor(block.maxHeight / lineHeight));
+    const maxLineCount = Math.floor((block.maxHeight ?? lineHeight) / lineHeight);
     const fullHeight = document.heightOfString(block.text, { width });
     return { ...block, height: Math.min(fullHeight, maxLineCount * lineHeight) + LINE_GAP };
   });
@@ -75,18 +76,23 @@ function drawTextBlocks(
   }
 }
 
+/** A name imported from a spreadsheet cell can hold line breaks and tabs. */
+function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ');
+}
+
 function drawLabel(document: PDFKit.PDFDocument, label: LabelContent, bounds: Rectangle): void {
   const codeWidth = drawQrCode(document, label.serial, bounds);
   const maxNameHeight = bounds.height * MAX_NAME_HEIGHT_RATIO;
   const blocks: TextBlock[] = [
-    { text: label.serial, font: SERIAL_FONT, fontSize: FONT_SIZES.serial, maxHeight: 0 },
+    { text: label.serial, font: SERIAL_FONT, fontSize: FONT_SIZES.serial },
     {
-      text: label.name ?? '',
+      text: collapseWhitespace(label.name ?? ''),
       font: TEXT_FONT,
       fontSize: FONT_SIZES.name,
       maxHeight: maxNameHeight,
     },
-    { text: label.details, font: TEXT_FONT, fontSize: FONT_SIZES.details, maxHeight: 0 },
+    { text: collapseWhitespace(label.details), font: TEXT_FONT, fontSize: FONT_SIZES.details },
   ];
   drawTextBlocks(
     document,
