@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { renderApp } from '../../test/renderApp';
 import { createTestOrganization } from '../../test/testOrganization';
 import { pressButton } from '../../test/userActions';
+import { deviceQueues } from '../services/scanQueue/deviceQueues';
 
 describe('Labels', () => {
   it('reprints one container on the first free label', async () => {
@@ -35,6 +36,21 @@ describe('Labels', () => {
     await pressButton('Send');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+  });
+
+  it("says that a session's only new container is still queued", async () => {
+    const { api, member, shelf, startSession } = createTestOrganization();
+    const sessionId = startSession(shelf).id;
+    const product = { name: 'Acetone', size: '1 L', manufacturer: 'Norvale Chemical' };
+    await renderApp({ api, user: member, route: ['Labels', { sessionId }] });
+    await screen.findByText('No new containers');
+    api.isReachable = false;
+
+    await act(() =>
+      deviceQueues.getQueue(member.id).enqueueScan({ sessionId, serial: 'ORG-AB12CD34', product }),
+    );
+
+    expect(await screen.findByText(/^1 scan/)).toBeOnTheScreen();
   });
 
   it('offers blank labels for a session with no new containers', async () => {

@@ -68,6 +68,7 @@ function SessionLabels({ sessionId, onPrintBlank }: SessionLabelsProps): ReactEl
   }
   return (
     <ScreenFrame title={t('labels.title')}>
+      <QueueBanner sessionId={sessionId} />
       {session ? (
         <EmptyState
           icon="qr-code-outline"
