@@ -1,8 +1,14 @@
-/** Legal forms. A company's name ends at the first one. */
-export const LEGAL_FORMS = `
-  inc incorporated llc llp lp ltd ltda ltee limited corp corporation co company companies cie plc
-  pty pvt pte gmbh mbh ag kg kgaa ohg ug se sa sas sarl sl slu sau srl spa bv bvba nv ab oy oyj
-  aps kk ulc sdn bhd`;
+/** Legal forms, by the jurisdictions that use them. A company's name ends at the first one. */
+export const LEGAL_FORMS = {
+  any: 'co company companies cie llp lp se',
+  american: 'inc incorporated llc corp corporation',
+  commonwealth: 'ltd ltee limited plc pty pvt pte ulc sdn bhd',
+  german: 'gmbh mbh ag kg kgaa ohg ug',
+  romance: 'sa sas sarl sl slu sau srl spa ltda',
+  dutch: 'bv bvba nv',
+  nordic: 'ab oy oyj aps',
+  japanese: 'kk',
+};
 
 /** Words that describe a company's trade or territory and do not identify it. */
 export const DESCRIPTIVE_WORDS = `
@@ -21,7 +27,7 @@ export const CONNECTING_WORDS = 'the and und et y compagnie compañía';
 
 /** Words that start too many unrelated names to identify a company alone. */
 export const COMMON_LEADING_WORDS = `
-  advanced air allied american applied atlantic bio british canadian central chemical chemische
-  deutsche dr eastern euro first general global great industrial international lab laboratoires
+  advanced air allied american applied atlantic bio british canadian central chem chemical
+  chemische deutsche dr eastern euro first general global great industrial international lab laboratoires
   laboratorios national new north northern pacific premier pro products quimica royal societe
   southern standard super united universal us western`;

@@ -1,5 +1,10 @@
 export { foldText } from './foldText';
-export { findKnownManufacturer, getManufacturerKey, isSameManufacturer } from './manufacturer';
+export {
+  findKnownManufacturer,
+  getManufacturerKey,
+  isSameManufacturer,
+  mayBeUnrelatedCompanies,
+} from './manufacturer';
 export { getArticleKey, getPartNumberKey } from './partNumber';
 export { getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
 export { matchSheet, type SheetVerdict } from './matchSheet';

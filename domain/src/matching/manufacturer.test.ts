@@ -52,6 +52,8 @@ describe('isSameManufacturer', () => {
     ['Spectrum Brands', 'Spectrum Chemical', false],
     ['North', 'Northfield Flavors Corp.', false],
     ['Northfield Paints', 'Northfield Flavors', false],
+    ['Northfield Paints', 'Northfield Scientific', false],
+    ['Chem Service', 'Chem-Supply Pty Ltd', false],
     ['General', 'General Abrasives', false],
     ['Baker', 'Baker Hughes', false],
   ])('compares %s with %s as %s', (first, second, expected) => {

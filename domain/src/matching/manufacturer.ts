@@ -1,4 +1,5 @@
 import { toComparisonKey } from '../text';
+import { areDisjoint } from './areDisjoint';
 import {
   COMMON_LEADING_WORDS,
   CONNECTING_WORDS,
@@ -26,7 +27,11 @@ function splitWords(text: string): string[] {
   return foldUmlautDigraphs(foldedText).match(/[\p{L}\p{N}]+/gu) ?? [];
 }
 
-const legalForms = new Set(splitWords(LEGAL_FORMS));
+const jurisdictionsByLegalForm = new Map(
+  Object.entries(LEGAL_FORMS).flatMap(([jurisdiction, forms]) =>
+    splitWords(forms).map((form) => [form, jurisdiction] as const),
+  ),
+);
 const descriptiveWords = new Set(splitWords(DESCRIPTIVE_WORDS));
 const connectingWords = new Set(splitWords(CONNECTING_WORDS));
 const commonLeadingWords = new Set(splitWords(COMMON_LEADING_WORDS));
@@ -36,7 +41,9 @@ function getCompanyWords(name: string): string[] {
   const words = splitWords(name.replace(/(\S)\s*\([^)]*\)/g, '$1 ')).filter(
     (word) => !connectingWords.has(word),
   );
-  const legalFormIndex = words.findIndex((word, index) => index > 0 && legalForms.has(word));
+  const legalFormIndex = words.findIndex(
+    (word, index) => index > 0 && jurisdictionsByLegalForm.has(word),
+  );
   return legalFormIndex === -1 ? words : words.slice(0, legalFormIndex);
 }
 
@@ -86,14 +93,23 @@ export const getManufacturerKey = memoize((name): string => {
   return key || toComparisonKey(name);
 });
 
-/** Tests whether `text`, a company or product name, starts with the whole of `manufacturer`. */
-export function startsWithManufacturer(text: string, manufacturer: string): boolean {
-  const prefix = getIdentifyingWords(manufacturer).join('');
+function startsWithWords(text: string, prefixWords: string[]): boolean {
+  const prefix = prefixWords.join('');
   if (prefix.length < 2 || commonLeadingWords.has(prefix) || ambiguousAliases.has(prefix)) {
     return false;
   }
   const words = getCompanyWords(text);
   return words.some((_, index) => words.slice(0, index + 1).join('') === prefix);
+}
+
+/** Tests whether `productName` starts with the identifying words of `manufacturer`. */
+export function startsWithManufacturer(productName: string, manufacturer: string): boolean {
+  return startsWithWords(productName, getIdentifyingWords(manufacturer));
+}
+
+/** "Northfield" is short for "Northfield Flavors", but "Northfield Scientific" is not. */
+function isShortFormOf(shortForm: string, name: string): boolean {
+  return startsWithWords(name, getCompanyWords(shortForm));
 }
 
 function isAcronymOf(acronym: string, name: string): boolean {
@@ -105,9 +121,28 @@ function isAcronymOf(acronym: string, name: string): boolean {
 export function isSameManufacturer(first: string, second: string): boolean {
   return (
     getManufacturerKey(first) === getManufacturerKey(second) ||
-    startsWithManufacturer(first, second) ||
-    startsWithManufacturer(second, first) ||
+    isShortFormOf(first, second) ||
+    isShortFormOf(second, first) ||
     isAcronymOf(first, second) ||
     isAcronymOf(second, first)
+  );
+}
+
+function getJurisdictions(name: string): string[] {
+  return splitWords(name)
+    .slice(1)
+    .flatMap((word) => jurisdictionsByLegalForm.get(word) ?? [])
+    .filter((jurisdiction) => jurisdiction !== 'any');
+}
+
+/**
+ * Tests whether two companies may share only their name: their legal forms are of different
+ * jurisdictions, as with Inc. and (Pty) Ltd, and no known family joins them.
+ */
+export function mayBeUnrelatedCompanies(first: string, second: string): boolean {
+  return (
+    isSameManufacturer(first, second) &&
+    !findKnownManufacturer(first) &&
+    areDisjoint(getJurisdictions(first), getJurisdictions(second))
   );
 }

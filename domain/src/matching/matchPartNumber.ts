@@ -1,6 +1,6 @@
 import { findKnownManufacturer } from './manufacturer';
 import { getArticleKey, getPartNumberKey, getPartNumberStem } from './partNumber';
-import { areNamesRelated } from './productName';
+import { areNamesRelated, haveCommonWord } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
 function stripLeadingZeros(key: string): string {
@@ -42,6 +42,15 @@ function isAmbiguousArticle(articleKey: string, manufacturer: string, sheet: She
   return isAlsoPrintedInOtherScheme || sheetBrand !== findKnownManufacturer(manufacturer)?.brand;
 }
 
+/** Tests whether `partNumber` equals `printed` only if its digits are joined, as 441-02 and 44102. */
+function splitsDigitsOf(partNumber: string, printed: string): boolean {
+  const digitGroups: string[] = partNumber.match(/\d+/g) ?? [];
+  return (
+    getPartNumberKey(partNumber) === getPartNumberKey(printed) &&
+    (printed.match(/\d+/g) ?? []).some((run) => !digitGroups.some((group) => group.includes(run)))
+  );
+}
+
 /**
  * Returns the number on `sheet` that denotes `product`. A number that only probably does (a sister
  * brand's digits, an unknown suffix, a document number) counts if the names are related too.
@@ -60,7 +69,12 @@ export function findMatchingPartNumber(
     (printed) => getSheetArticleKey(sheet, printed) === articleKey,
   );
   if (articleNumber && !isAmbiguousArticle(articleKey, product.manufacturer, sheet)) {
-    return exactNumber ?? articleNumber;
+    // Outside a known scheme, 441-02 may also be pack 02 of article 441.
+    const mayBeAnotherArticle =
+      articleKey === exactKey &&
+      splitsDigitsOf(product.partNumber, articleNumber) &&
+      !haveCommonWord(product.name, sheet.productName ?? '');
+    if (!mayBeAnotherArticle) return exactNumber ?? articleNumber;
   }
 
   const sheetNames = [sheet.productName ?? '', ...sheet.otherNames, ...sheet.synonyms];

@@ -73,9 +73,42 @@ describe('matching by part number', () => {
     expect(getMatchKind({ partNumber: '4410-10', name: 'Nitric acid 10%' }, sheet)).toBeNull();
   });
 
-  it('refuses the other component of a kit that has one number', () => {
-    const sheet = { productName: 'EPOXY PTB', partNumbers: ['8320'] };
-    expect(getMatchKind({ name: 'Epoxy, Part A', partNumber: '8320' }, sheet)).toBeNull();
+  it.each([
+    ['Epoxy, Part A', 'EPOXY PTB'],
+    ['Elastomer base', 'Elastomer Curing Agent'],
+    ['Sodium sulphide', 'Sodium sulfite, anhydrous'],
+    ['Sodium hydroxide 10 M', '0.1M Sodium Hydroxide'],
+    ['Sodium phosphate monobasic', 'Sodium phosphate dibasic'],
+    ['Iron(II) chloride', 'Iron(III) chloride'],
+    ['Ferrous chloride', 'Ferric chloride'],
+    ['2-Bromoaniline', '4-Bromoaniline'],
+  ])(
+    'refuses an equal number if the product is %s and the sheet is for %s',
+    (name, productName) => {
+      const sheet = { productName, partNumbers: ['8320'] };
+      expect(getMatchKind({ name, partNumber: '8320' }, sheet)).toBeNull();
+    },
+  );
+
+  it.each([
+    ['NaCl', 'Sodium chloride'],
+    ['Copper(II) sulphate', 'Kupfer(II)-sulfat'],
+    ['Hydrochloric acid 37%', 'Hydrochloric acid 36.5-38%'],
+    ['Sodium hydroxide 0.1 N', 'Sodium Hydroxide, 0.100 Normal'],
+    ['Buffer pH 7', 'Buffer, pH 7.00'],
+  ])(
+    'accepts an equal number if the product is %s and the sheet is for %s',
+    (name, productName) => {
+      const sheet = { productName, partNumbers: ['8320'] };
+      expect(getMatchKind({ name, partNumber: '8320' }, sheet)).toBe('partNumber');
+    },
+  );
+
+  it.each([
+    ['Boric powder pillows', 'partNumber'],
+    ['Toluene', null],
+  ])('judges 441-02 against 44102 for %s as %s', (name, expected) => {
+    expect(getMatchKind({ name, partNumber: '441-02' }, { partNumbers: ['44102'] })).toBe(expected);
   });
 });
 
@@ -89,6 +122,8 @@ describe('matching by name', () => {
     ['Thread locker 77', 'NORTHFIELD® Threadlocker 77'],
     ['Northfield Zinc Primer', 'Zinc Primer'],
     ['Salzsaeure 0,5 M', 'Salzsäure 0.5M'],
+    ['0.1M Sodium hydroxide', 'Sodium Hydroxide, 0.10 Molar'],
+    ['Boric acid', 'BORIC ACID, REAGENT, ACS'],
     ['Dimethyl sulfoxide', 'Dimethyl sulfoxide (DMSO)'],
   ])('matches %s with %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
@@ -98,6 +133,7 @@ describe('matching by name', () => {
     ['Potassium nitrite', 'Potassium nitrate'],
     ['Potassium', 'Potassium nitrate'],
     ['Nitric acid 1%', 'Nitric acid 10%'],
+    ['Nitric acid 1 M', 'Nitric acid 1 N'],
     ['Nitric acid 1.0%', 'Nitric acid 10%'],
     ['Nitric acid', 'Nitric acid solution'],
     ['Nitric acid', 'Nitric acid 99%'],
@@ -172,6 +208,15 @@ describe('matching the manufacturer', () => {
     ['nothing', {}, null],
   ])('judges a brand that is printed in %s', (_, sheet, expected) => {
     expect(getMatchKind({ manufacturer: 'Brightline', name: 'Boric acid' }, sheet)).toBe(expected);
+  });
+
+  it.each([
+    ['Northfield LLC', 'Northfield Inc.', 'name'],
+    ['Henkel Corporation', 'Henkel Ltd', 'name'],
+    ['Northfield Inc.', 'Northfield (Pty) Ltd', null],
+  ])('judges a name match of %s with %s as %s', (manufacturer, sheetMaker, expected) => {
+    const product = { manufacturer, name: 'Boric acid' };
+    expect(getMatchKind(product, { manufacturer: sheetMaker })).toBe(expected);
   });
 });
 

@@ -1,7 +1,11 @@
-import { isSameManufacturer, startsWithManufacturer } from './manufacturer';
+import {
+  isSameManufacturer,
+  mayBeUnrelatedCompanies,
+  startsWithManufacturer,
+} from './manufacturer';
 import { findMatchingName } from './matchName';
 import { findMatchingPartNumber, listsSameProductLine } from './matchPartNumber';
-import { areDifferentKitComponents } from './productName';
+import { areNamesConflicting } from './nameConflict';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
 export interface SheetVerdict {
@@ -24,13 +28,12 @@ function findMatchingManufacturer(manufacturer: string, sheet: SheetFacts): stri
 export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetVerdict | null {
   if (!sheet.isSds) return null;
   const manufacturer = findMatchingManufacturer(product.manufacturer, sheet);
-  if (!manufacturer || areDifferentKitComponents(product.name, sheet.productName ?? '')) {
-    return null;
-  }
+  if (!manufacturer || areNamesConflicting(product.name, sheet.productName ?? '')) return null;
 
   const partNumber = findMatchingPartNumber(product, sheet);
   if (partNumber) return { matchedBy: 'partNumber', manufacturer, value: partNumber };
   if (listsSameProductLine(product, sheet)) return null;
+  if (mayBeUnrelatedCompanies(product.manufacturer, manufacturer)) return null;
 
   const name = findMatchingName(product, sheet);
   return name ? { matchedBy: 'name', manufacturer, value: name } : null;

@@ -2,7 +2,8 @@
 
 /** Grades and grade trademarks. They describe the testing of a substance, not its hazards. */
 export const GRADE_PHRASES = `
-  acs, certified acs plus, certified, reagent grade, acs reagent, analytical reagent, reagentplus,
+  acs, certified acs plus, certified, reagent grade, acs reagent, reagent acs,
+  analytical reagent, reagentplus,
   laboratory reagent, laboratory grade, lab grade, technical grade, analytical grade, grade,
   for hplc, hplc, lc-ms, lc/ms, for analysis, for synthesis, for molecular biology,
   molecular biology, for spectroscopy, extra pure, puriss, purum, p.a, usp, fcc, ph. eur, ph eur,
@@ -20,6 +21,10 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/(col|flav|od|vap)our/g, '$1or'],
   [/\b(?:solutions|soln)\b/g, 'solution'],
   [/\bper ?cent\b/g, '%'],
+  [/(\d ?)(?:(m)olar|(n)ormal)\b/g, '$1$2$3'],
+  // Trailing zeros: 1.00 is 1, and 0.100 is 0.1. "1.000" stays, because it may be a thousand.
+  [/(\d)(?:[.,]00?|([.,][1-9])0)(?!\d)/g, '$1$2'],
+  [/\b(0[.,]\d*[1-9])0+(?!\d)/g, '$1'],
   [/α/g, 'alpha'],
   [/β/g, 'beta'],
   [/&/g, ' and '],
@@ -49,6 +54,15 @@ export const KIT_COMPONENT_MARKERS: [RegExp, RegExp][] = [
     /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*b\b/,
   ],
   [/\b(?:resin[ae]?|harz)\b/, /\b(?:hardener|harter|durcisseur|endurecedor)\b/],
+];
+
+/** Each pattern matches terms that exclude one another, such as sulfite and sulfide. */
+export const CONTRASTING_TERMS = [
+  /(?:sulf|nitr|phosph|fluor|chlor|brom|iod|cyan|selen|arsen)(?:id|it|at)(?=[eo]?\b)/g,
+  /\b(?:mono|di|tri)basi/g,
+  /\((?:i{1,3}|iv|vi{0,2})\)/g,
+  /\b(?:ferr|cupr|stann|mercur)(?:ous|ic)\b/g,
+  /\b(?:base|curing agent)$/g,
 ];
 
 /** Substances usually sold diluted, for which "99%" is a concentration and not a purity. */

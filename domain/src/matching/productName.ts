@@ -18,7 +18,7 @@ export interface ParsedName {
 }
 
 const GRADE_PATTERNS = GRADE_PHRASES.split(',')
-  .map((phrase) => phrase.trim().replace(/\./g, '\\.'))
+  .map((phrase) => phrase.trim().replace(/\./g, '\\.').replace(/ /g, '[ ,(]+'))
   .sort((first, second) => second.length - first.length);
 const GRADE = new RegExp(`\\b(?:${GRADE_PATTERNS.join('|')})\\b`, 'g');
 
@@ -42,11 +42,16 @@ function stripAbbreviation(name: string): string {
   });
 }
 
-export function parseName(name: string): ParsedName {
-  let text = SPELLING_VARIANTS.reduce(
+/** Returns `name` folded, and with one spelling for each word and concentration. */
+export function normalizeName(name: string): string {
+  return SPELLING_VARIANTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     foldText(stripAbbreviation(name)).replace(/\s+/g, ' ').trim(),
   );
+}
+
+export function parseName(name: string): ParsedName {
+  let text = normalizeName(name);
   const details: string[] = [];
   for (const pattern of OPTIONAL_DETAILS) {
     details.push(pattern.exec(text)?.[1]?.replace(',', '.').replace(' ', '') ?? '');
@@ -61,8 +66,14 @@ export function parseName(name: string): ParsedName {
   };
 }
 
-function isNumber(token: string | undefined): boolean {
+export function isNumber(token: string | undefined): boolean {
   return /\d/.test(token ?? '');
+}
+
+/** Tests for a number or a single letter. The unit of "0.1 M" belongs to its number. */
+function isLocant(token: string, previousToken: string | undefined): boolean {
+  const isUnit = /^[mnx]$/.test(token) && isNumber(previousToken);
+  return /^(?:[\d.]+|\p{L})$/u.test(token) && !isUnit;
 }
 
 /** Returns one key that ignores word breaks and, where that is safe, one that ignores word order. */
@@ -71,7 +82,7 @@ export function getNameKeys({ tokens }: ParsedName): string[] {
   const orderedKey = tokens
     .map((token, index) => (isNumber(token) && isNumber(tokens[index - 1]) ? `-${token}` : token))
     .join('');
-  const locantCount = tokens.filter((token) => /^(?:[\d.]+|\p{L})$/u.test(token)).length;
+  const locantCount = tokens.filter((token, index) => isLocant(token, tokens[index - 1])).length;
   const isOrderSignificant =
     locantCount > 1 || tokens.some((token) => ORDERING_WORDS.includes(token));
   return isOrderSignificant ? [orderedKey] : [orderedKey, [...tokens].sort().join(' ')];
@@ -102,18 +113,10 @@ export function areNamesRelated(first: string, second: string): boolean {
   return shorter.length > 0 && shorter.every((token) => longer.includes(token));
 }
 
-function findKitComponent(name: string, markers: RegExp[]): RegExp | undefined {
-  const found = markers.filter((marker) => marker.test(foldText(name)));
-  return found.length === 1 ? found[0] : undefined;
-}
-
-/** Tests whether the names state opposite components of a kit, such as Part A and Part B. */
-export function areDifferentKitComponents(first: string, second: string): boolean {
-  return KIT_COMPONENT_MARKERS.some((markers) => {
-    const firstComponent = findKitComponent(first, markers);
-    const secondComponent = findKitComponent(second, markers);
-    return Boolean(firstComponent && secondComponent && firstComponent !== secondComponent);
-  });
+/** Tests whether the names have a word of three or more characters in common. */
+export function haveCommonWord(first: string, second: string): boolean {
+  const secondTokens = parseName(second).tokens;
+  return parseName(first).tokens.some((token) => token.length > 2 && secondTokens.includes(token));
 }
 
 /** Tests whether `name` denotes a dilution, a hydrate or a kit's component. */

@@ -138,7 +138,14 @@ describe('editing the product', () => {
     expect(await findSdsMatch(admin, productId)).toBeNull();
   });
 
-  test('turns an attached sheet into an unchecked candidate that a member can accept', async () => {
+  test('stops offering an attached sheet if it is now another maker’s', async () => {
+    const { admin, productId } = await createAcetoneOrganization();
+    await uploadSheet(admin, sheet, { productId });
+    await admin.patch(`/products/${productId}`, { ...ACETONE, manufacturer: 'Corvane Reagents' });
+    expect(await findSdsMatch(admin, productId)).toBeNull();
+  });
+
+  test('turns an attached sheet without text into an unchecked candidate that a member can accept', async () => {
     const { admin, member, productId } = await createAcetoneOrganization();
     await uploadSheet(admin, await renderScannedSheet(), { productId });
     await admin.patch(`/products/${productId}`, { ...ACETONE, partNumber: 'HS-1041' });

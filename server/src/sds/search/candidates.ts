@@ -1,6 +1,7 @@
 import {
   type MatchableProduct,
   matchSheet,
+  mayBeUnrelatedCompanies,
   type RankableSheet,
   rankSheets,
 } from '@reagentry/domain';
@@ -11,13 +12,15 @@ import type { SearchState } from './search-state';
 export type Candidate = MatchedSheet & RankableSheet;
 
 interface AvailableSheet extends Omit<MatchedSheet, 'matchedBy' | 'matchedValue'> {
-  /** True if the sheet is offered, as `unchecked`, even when the reader finds no match. */
-  isOfferedUnchecked: boolean;
+  /** True if a source or a person named the sheet for this very product. */
+  isTiedToProduct: boolean;
 }
 
 /** Returns the sheets that fit the product, rejected ones included, in the sources' order. */
 export function listCandidates(state: SearchState): Candidate[] {
-  return listAvailableSheets(state).flatMap((sheet) => evaluateSheet(state.product, sheet) ?? []);
+  return removeUnrelatedCompanies(
+    listAvailableSheets(state).flatMap((sheet) => evaluateSheet(state.product, sheet) ?? []),
+  );
 }
 
 /** Returns the highest-ranked sheet that was not rejected. */
@@ -28,24 +31,30 @@ export function findBestCandidate(state: SearchState, language: string): Candida
   );
 }
 
+/** A part-number match shows which of two companies with one name makes the product. */
+function removeUnrelatedCompanies(candidates: Candidate[]): Candidate[] {
+  const getCompany = ({ document }: Candidate): string => document.facts.manufacturer ?? '';
+  const confirmedCompanies = candidates
+    .filter(({ matchedBy }) => matchedBy === 'partNumber')
+    .map(getCompany);
+  if (confirmedCompanies.length === 0) return candidates;
+  return candidates.filter((candidate) =>
+    confirmedCompanies.some((company) => !mayBeUnrelatedCompanies(company, getCompany(candidate))),
+  );
+}
+
 function listAvailableSheets({ storedMatch, links }: SearchState): AvailableSheet[] {
-  const sheets: AvailableSheet[] = [];
-  if (storedMatch) {
-    const isOfferedUnchecked = ['attached', 'unchecked'].includes(storedMatch.matchedBy);
-    sheets.push({ ...storedMatch, isOfferedUnchecked });
-  }
-  for (const { url, source, revisionDate, document, isTiedToProduct } of links) {
-    if (!document) continue;
-    const isOfferedUnchecked = isTiedToProduct && document.facts.isSds === null;
-    sheets.push({ document, documentUrl: url, source, revisionDate, isOfferedUnchecked });
-  }
-  return sheets;
+  const linkedSheets = links.flatMap(({ url, document, ...link }) =>
+    document ? { ...link, document, documentUrl: url } : [],
+  );
+  return storedMatch ? [{ ...storedMatch, isTiedToProduct: true }, ...linkedSheets] : linkedSheets;
 }
 
 function evaluateSheet(product: MatchableProduct, sheet: AvailableSheet): Candidate | null {
   const { document, documentUrl, source } = sheet;
   const verdict = matchSheet(product, document.facts);
-  if (!verdict && !sheet.isOfferedUnchecked) return null;
+  const isOfferedUnchecked = sheet.isTiedToProduct && document.facts.isSds === null;
+  if (!verdict && !isOfferedUnchecked) return null;
   return {
     document,
     documentUrl,

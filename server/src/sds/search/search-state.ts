@@ -113,9 +113,11 @@ async function findOutsideLinks(
     revisionDate: null,
     isTiedToProduct: isExact || product.partNumber === null,
   }));
-  const sourceLinks = searches
-    .flatMap((search) => search.links)
-    .map((link) => ({ ...link, isTiedToProduct: true }));
+  const sourceLinks = searches.flatMap(({ query, links }) => {
+    // A search by name also returns the sheets of other part numbers.
+    const isTiedToProduct = query === (product.partNumber ?? product.name);
+    return links.map((link) => ({ ...link, isTiedToProduct }));
+  });
   const links: ProductLink[] = [...catalogLinks, ...sourceLinks].filter(
     ({ url }) => Buffer.byteLength(url) <= LIMITS.urlLength,
   );

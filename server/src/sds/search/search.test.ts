@@ -72,6 +72,22 @@ describe('what is offered', () => {
     expect(await findSdsMatch(admin, productId)).toBeNull();
   });
 
+  test('does not offer a sheet without text that only the fallback search by name found', async () => {
+    const { member, productId } = await createAcetoneOrganization();
+    source.listFile('/scan.pdf', await renderScannedSheet());
+    source.search.mockImplementation(async (_, query) => (query === 'Acetone' ? source.links : []));
+    expect(await findSdsMatch(member, productId)).toBeNull();
+  });
+
+  test('does not fall back from the maker’s sheet to that of a foreign company of the same name', async () => {
+    const { admin, productId } = await createAcetoneOrganization();
+    const foreignSheet = { manufacturer: 'Halvern (Pty) Ltd', partNumber: null };
+    await uploadSheet(admin, await renderAcetoneSheet({ manufacturer: 'Halvern Inc.' }));
+    await uploadSheet(admin, await renderAcetoneSheet(foreignSheet));
+    await decideOnSheet(admin, productId, 'reject');
+    expect(await findSdsMatch(admin, productId)).toBeNull();
+  });
+
   test('answers 404 for another organization’s product', async () => {
     const { sdsPath } = await createAcetoneOrganization();
     const { admin: outsider } = await server.createOrganization();

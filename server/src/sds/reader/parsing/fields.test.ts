@@ -10,6 +10,8 @@ describe('product name', () => {
   it.each([
     ['beside its label', ['Trade name      :   Zinc Primer']],
     ['after a dotted leader', ['PRODUCT NAME......: Zinc Primer']],
+    ['after a colon and a dotted leader', ['PRODUCT NAME:...... Zinc Primer']],
+    ['after alternative labels', ['Trade Name or Designation: Zinc Primer']],
     ['after a label without a colon', ['Product name Zinc Primer']],
     ['after a letter-spaced label', ['P ro duc t N a me:  Zinc Primer']],
     ['under a subheading', ['1.1. Product identifier', 'Zinc Primer', 'For steel only']],

@@ -63,7 +63,7 @@ export function parseLabel(cellText: string): Label | null {
     if (!kind) continue;
 
     const remainder = text.slice(endIndex).replace(LABEL_QUALIFIER, '');
-    const delimiter = /^[\s.…_]*(?::|$)[\s:]*|^\s*[.…_]{2,}\s*/.exec(remainder);
+    const delimiter = /^[\s.…_]*(?::|$)(?:[\s:…_]|\.{2,})*|^\s*[.…_]{2,}\s*/.exec(remainder);
     if (delimiter) return { kind, inlineValue: remainder.slice(delimiter[0].length) };
 
     const inlineValue = UNDELIMITED_VALUE.exec(remainder)?.[1];

@@ -17,6 +17,7 @@ describe('revision date', () => {
     'Date of previous issue: 2015-01-01    Date of issue/Date of revision  : 2020-03-04',
     'Date of first issue: 2011-01-01    Issue date: 2020-03-04',
     'Next revision: 2023-01-01    Effective date: 2020-03-04',
+    'Issue date: 2017-03-04    Revision date: 2020-03-04',
     'Revision #5 Date: 2020-03-04',
     'Replaces version 2.0 of 2015-01-01, revised 2020-03-04',
     'Revision date / version: 2020-03-04 / 0012',

@@ -41,12 +41,6 @@ function resolveDate(date: SheetDate, dates: SheetDate[], regionalOrder: DateOrd
   return date.readings[passingOrders.find((orders) => orders.length === 1)?.[0] ?? regionalOrder];
 }
 
-/** Where sheets expire after three or five years, some print the expiry as "Revision date". */
-function isReviewDeadline(revisionDate: string, issueDate: string): boolean {
-  const yearCount = parseInt(revisionDate, 10) - parseInt(issueDate, 10);
-  return [3, 5].includes(yearCount) && revisionDate.slice(4) === issueDate.slice(4);
-}
-
 /** Returns the date of this version of the sheet: its revision, else its issue or creation. */
 export function findRevisionDate(
   allDates: SheetDate[],
@@ -70,8 +64,5 @@ export function findRevisionDate(
     return readings.sort().at(-1) ?? null;
   };
 
-  const revisionDate = resolveRole('revision');
-  const issueDate = resolveRole('issue');
-  if (revisionDate && issueDate && isReviewDeadline(revisionDate, issueDate)) return issueDate;
-  return revisionDate ?? issueDate ?? resolveRole('creation');
+  return resolveRole('revision') ?? resolveRole('issue') ?? resolveRole('creation');
 }

@@ -10,6 +10,7 @@ export const FIELD_LABELS = {
     nom du produit, nom de produit, désignation du produit, désignation de l'article, Produktname, Produktbezeichnung,
     Artikelbezeichnung, nombre del producto, nombre de producto, nombre comercial del producto`,
   tradeName: `trade name, trade names, commercial name, trade name/designation, label name,
+    trade name or designation, trade name or designation of the mixture,
     trade name and synonyms, trade/material name, product/trade name, nom commercial, dénomination commerciale, désignation commerciale,
     nom commercial du produit, marque commerciale, Handelsname, Handelsbezeichnung,
     nombre comercial, denominación comercial`,
