@@ -1,12 +1,17 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   type BeforeApplicationShutdown,
   Logger,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
-import type pg from 'pg';
+import pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
+import { translateDatabaseError } from '../http/database-errors';
 import { formatError } from '../logging';
+
+const POOL_SIZE = 2;
+const OUTAGE_RETRY_INTERVAL_MS = 500;
 
 const JOB_OPTIONS = {
   // Exponential backoff from 2 s keeps retrying for more than 9 hours.
@@ -31,12 +36,15 @@ export type JobHandler<Payload> = (payload: Payload, attempt: JobAttempt) => Pro
 export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly logger = new Logger(JobQueue.name);
   private readonly handlers = new Map<string, JobHandler<never>>();
+  private readonly pool: pg.Pool;
   private readonly boss: PgBoss;
+  private isStopping = false;
 
   constructor(connectionConfig: pg.ClientConfig) {
+    this.pool = new pg.Pool({ ...connectionConfig, max: POOL_SIZE });
+    this.pool.on('error', (error) => this.logger.error(error.message));
     this.boss = new PgBoss({
-      ...(connectionConfig as PgBoss.DatabaseOptions),
-      max: 2,
+      db: { executeSql: (text, values) => this.runQueueQuery(text, values) },
       schedule: false,
       maintenanceIntervalSeconds: 10,
     });
@@ -57,10 +65,21 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
     if (jobId === null) throw new Error(`Job queue "${name}" has no registered handler`);
   }
 
+  /** Repeats the idempotent `operation` until the database is back or the server shuts down. */
+  async retryDuringOutage<Result>(operation: () => Promise<Result>): Promise<Result> {
+    for (;;) {
+      try {
+        return await operation();
+      } catch (error) {
+        if (this.isStopping || translateDatabaseError(error)?.code !== 'unavailable') throw error;
+        await setTimeout(OUTAGE_RETRY_INTERVAL_MS);
+      }
+    }
+  }
+
   async onApplicationBootstrap(): Promise<void> {
-    await this.boss.start();
+    await this.createQueues();
     for (const [name, handler] of this.handlers) {
-      await this.boss.createQueue(name);
       const options = { includeMetadata: true, pollingIntervalSeconds: 0.5 } as const;
       await this.boss.work<never>(name, options, async ([job]) => {
         if (job) await this.runJob(job, handler);
@@ -69,7 +88,32 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
   }
 
   async beforeApplicationShutdown(): Promise<void> {
+    this.isStopping = true;
     await this.boss.stop();
+    await this.pool.end();
+  }
+
+  /** Servers that start together take turns, because concurrent `createQueue` calls deadlock. */
+  private async createQueues(): Promise<void> {
+    const lockHolder = await this.pool.connect();
+    try {
+      await lockHolder.query(`SELECT pg_advisory_lock(hashtext('reagentry:job-queues'))`);
+      await this.boss.start();
+      for (const name of this.handlers.keys()) await this.boss.createQueue(name);
+    } finally {
+      // Closes the connection, which releases the lock.
+      lockHolder.release(true);
+    }
+  }
+
+  /**
+   * pg-boss does not await the query that ends a job, so a rejection would crash the process. The
+   * query is retried during an outage, and skipped after shutdown, which leaves the job to expire.
+   */
+  private runQueueQuery(text: string, values: unknown[]): Promise<{ rows: unknown[] }> {
+    return this.retryDuringOutage(async () =>
+      this.pool.ending ? { rows: [] } : this.pool.query(text, values),
+    );
   }
 
   private async runJob(

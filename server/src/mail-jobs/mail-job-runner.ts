@@ -89,7 +89,8 @@ export class MailJobRunner {
       const message = await this.prepareMessage(type, payload);
       if (message === null) return;
       await this.options.mailer.send(message);
-      await saveOutcome({ status: 'sent', error: null });
+      // Failing now would send the message again.
+      await this.jobQueue.retryDuringOutage(() => saveOutcome({ status: 'sent', error: null }));
     } catch (error) {
       const outcome = toFailureOutcome(error, attempt);
       await saveOutcome(outcome);
