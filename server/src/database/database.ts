@@ -15,6 +15,12 @@ const applyScope = prepareStatement(`
     set_config('app.role', $3, true), set_config('app.login_email', $4, true),
     set_config('app.token_hash', $5, true)`);
 
+// Named, so that each connection parses it once. `prepareStatement` would need a transaction.
+const FIND_ACTOR = {
+  name: 'find_actor',
+  text: 'SELECT user_id AS "userId", org_id AS "orgId", role FROM find_actor($1)',
+};
+
 /** The only route to the tables. The data source is private, so every query has a scope. */
 export class Database implements OnApplicationShutdown {
   private constructor(
@@ -55,11 +61,14 @@ export class Database implements OnApplicationShutdown {
 
   /** Resolves an access token in one round trip; the SQL function sets its own scope. */
   async findActor(tokenHash: string): Promise<Actor | null> {
-    const [actor] = await this.dataSource.query<Actor[]>(
-      'SELECT user_id AS "userId", org_id AS "orgId", role FROM find_actor($1)',
-      [tokenHash],
-    );
-    return actor ?? null;
+    const queryRunner = this.dataSource.createQueryRunner();
+    try {
+      const client: pg.PoolClient = await queryRunner.connect();
+      const { rows } = await client.query<Actor>({ ...FIND_ACTOR, values: [tokenHash] });
+      return rows[0] ?? null;
+    } finally {
+      await queryRunner.release();
+    }
   }
 
   close(): Promise<void> {
