@@ -8,7 +8,7 @@ import {
   startScanning,
   typeCode,
 } from './support/scanner-steps';
-import { getSessionFilter, openRecentSession } from './support/session-steps';
+import { getSessionFilter, openRecentSession, startSession } from './support/session-steps';
 
 let inventory: InventoryClient;
 
@@ -94,6 +94,26 @@ test('the queue and the list survive a restart while the server does not answer'
   await expect(getSessionFilter(phone, 'Not seen 2')).toBeVisible();
   await phone.page.unrouteAll();
   await expectTally(session, { found: 1 });
+});
+
+test('every stored session is listed after a restart, while roster requests hang', async ({
+  org,
+  phone,
+}) => {
+  await phone.signIn(org.member);
+  for (const location of [org.shelf, org.otherRoom]) {
+    await startSession(phone, location);
+    await phone.tapButton('Back');
+  }
+  await phone.page.route(/\/sessions\b/, (route) => route.abort());
+  await phone.page.route(/\/roster\b/, () => undefined);
+
+  await phone.page.reload();
+  await phone.openTab('Sessions');
+
+  await expect(phone.getText('These are the open sessions saved on this phone.')).toBeVisible();
+  await expect(phone.getButton(/Shelf A/)).toBeVisible();
+  await expect(phone.getButton(/Room 102/)).toBeVisible();
 });
 
 test('queued scans are kept through an expired sign-in', async ({ org, phone }) => {

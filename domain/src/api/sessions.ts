@@ -42,7 +42,7 @@ export type SessionQuery = z.infer<typeof sessionQuerySchema>;
 
 export const sessionOverviewSchema = z.object({
   openCount: z.int(),
-  recent: z.array(sessionSchema),
+  recent: z.array(sessionSchema).describe('The latest open sessions, then the latest completed'),
 });
 export type SessionOverview = z.infer<typeof sessionOverviewSchema>;
 

@@ -20,7 +20,7 @@ import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../http/paging';
 import { findSubtreeIds, toLocationSummary } from '../locations/location-tree';
 import { findSessionRows, requireSession, toSession } from './session-queries';
 
-const RECENT_SESSION_COUNT = 5;
+const RECENT_COUNT_PER_STATUS = 5;
 
 const sessionCursorSchema = z.object({ statusChangedAt: timestampSchema, id: idSchema });
 const itemCursorSchema = z.object({ scannedAt: timestampSchema, containerId: idSchema });
@@ -52,8 +52,10 @@ export class SessionsService {
     const { orgId } = actor;
     return this.database.runTransaction(actor, async (manager) => {
       const openCount = await manager.countBy(SessionEntity, { orgId, status: 'open' });
-      const rows = await findSessionRows(manager, { orgId, limit: RECENT_SESSION_COUNT });
-      return { openCount, recent: rows.map(toSession) };
+      const filter = { orgId, limit: RECENT_COUNT_PER_STATUS };
+      const openRows = await findSessionRows(manager, { ...filter, status: 'open' });
+      const completedRows = await findSessionRows(manager, { ...filter, status: 'completed' });
+      return { openCount, recent: [...openRows, ...completedRows].map(toSession) };
     });
   }
 

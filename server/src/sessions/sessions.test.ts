@@ -214,6 +214,13 @@ describe('GET /sessions', () => {
       recent: [{ id: shelfSession.id }, { id: otherRoomSession.id }],
     });
   });
+
+  it('keeps an open session in the overview after many later ones are completed', async () => {
+    for (let index = 0; index < 6; index++) {
+      await client.completeSession(await client.startSession(org.otherRoom));
+    }
+    expect((await org.member.get('/sessions/overview')).recent[0].id).toBe(shelfSession.id);
+  });
 });
 
 describe("another organization's session", () => {

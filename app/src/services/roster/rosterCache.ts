@@ -17,6 +17,16 @@ export function getRoster(sessionId: string): Roster | undefined {
   return rosterStore.getState()[sessionId];
 }
 
+/** Reads the stored roster into memory, unless one is already there. */
+export async function loadStoredRoster(sessionId: string): Promise<void> {
+  if (getRoster(sessionId)) return;
+  const userId = getCredentials()?.user.id;
+  const storedRoster = await readStoredRoster(sessionId);
+  if (storedRoster && !getRoster(sessionId) && getCredentials()?.user.id === userId) {
+    rosterStore.setState({ [sessionId]: storedRoster });
+  }
+}
+
 /**
  * Loads the stored roster if necessary, then applies the server's changes. Throws `ApiError`.
  *
@@ -27,11 +37,8 @@ export async function refreshRoster(sessionId: string, signal: AbortSignal): Pro
   const userId = getCredentials()?.user.id;
   const hasUserChanged = (): boolean => getCredentials()?.user.id !== userId;
 
-  if (!getRoster(sessionId)) {
-    const storedRoster = await readStoredRoster(sessionId);
-    if (hasUserChanged()) return;
-    if (storedRoster && !getRoster(sessionId)) rosterStore.setState({ [sessionId]: storedRoster });
-  }
+  await loadStoredRoster(sessionId);
+  if (hasUserChanged()) return;
 
   let isCurrent = false;
   while (!isCurrent && !signal.aborted) {

@@ -21,7 +21,7 @@ import {
   type Tables,
 } from './tables';
 
-const RECENT_SESSION_COUNT = 10;
+const RECENT_COUNT_PER_STATUS = 10;
 
 export function getOpenSession(tables: Tables, sessionId: string | undefined): SessionRow {
   const session = getRow(tables.sessions, sessionId);
@@ -57,7 +57,9 @@ export const sessionRoutes: Routes = {
   'GET /sessions': ({ tables, query }) => toPage(listSessions(tables, query), query),
   'GET /sessions/overview': ({ tables }) => ({
     openCount: listSessions(tables, { status: 'open' }).length,
-    recent: listSessions(tables, {}).slice(0, RECENT_SESSION_COUNT),
+    recent: (['open', 'completed'] as const).flatMap((status) =>
+      listSessions(tables, { status }).slice(0, RECENT_COUNT_PER_STATUS),
+    ),
   }),
   'GET /sessions/:id': ({ tables, ids }) => toSession(tables, getRow(tables.sessions, ids[0])),
   'GET /sessions/:id/history': ({ tables, ids, query }) =>
