@@ -1,19 +1,13 @@
 import { buildScan, InventoryClient } from '@reagentry/dev/testing/inventory-client';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createCountingFixture } from '../../../test/counting-fixture';
 import { setUpTestServer } from '../../../test/test-server';
 
 const server = setUpTestServer();
-let org;
-let client;
-let session;
-let container;
+let org, client, session, container;
 
-// `session` counts Room 101, and `container` is in Room 102.
 beforeEach(async () => {
-  org = await server.createOrganization();
-  client = new InventoryClient(org.member);
-  [container] = await client.seedContainers(org.otherRoom);
-  session = await client.startSession(org.room);
+  ({ org, client, session, container } = await createCountingFixture(server));
 });
 
 describe('DELETE /sessions/:id/items/:containerId', () => {
