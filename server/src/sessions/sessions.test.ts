@@ -211,15 +211,15 @@ describe('GET /sessions', () => {
   it('gives an overview with the number of open sessions', async () => {
     expect(await org.member.get('/sessions/overview')).toMatchObject({
       openCount: 1,
-      recent: [{ id: shelfSession.id }, { id: otherRoomSession.id }],
+      recent: [{ id: otherRoomSession.id }, { id: shelfSession.id }],
     });
   });
 
   it('keeps an open session in the overview after many later ones are completed', async () => {
     for (let index = 0; index < 6; index++) {
-      await client.completeSession(await client.startSession(org.otherRoom));
+      await client.completeSession(await client.startSession(org.shelf));
     }
-    expect((await org.member.get('/sessions/overview')).recent[0].id).toBe(shelfSession.id);
+    expect((await org.member.get('/sessions/overview')).recent[0].id).toBe(otherRoomSession.id);
   });
 });
 
