@@ -57,6 +57,20 @@ describe('a rejected sheet does not return', () => {
     expect(await findSdsMatch(member, productId)).toBeNull();
   });
 
+  test('from a mirror, when an earlier sheet at its link was rejected too', async () => {
+    const { member, productId, sdsPath } = await createAcetoneOrganization();
+    source.listFile('/a.pdf', olderSheet);
+    const firstMatch = await findSdsMatch(member, productId);
+    source.hostFile('/a.pdf', rejectedSheet);
+    await server.query(`UPDATE sds_downloads SET expires_at = 'epoch'`);
+    const secondMatch = await findSdsMatch(member, productId);
+    for (const { documentUrl, documentId } of [firstMatch, secondMatch]) {
+      await member.post(`${sdsPath}/reject`, { documentUrl, documentId });
+    }
+    source.listFile('/mirror.pdf', rejectedSheet);
+    expect(await findSdsMatch(member, productId)).toBeNull();
+  });
+
   test('when it is removed from the library and uploaded again', async () => {
     const { admin, productId } = await createAcetoneOrganization();
     const { id } = await uploadSheet(admin, rejectedSheet);

@@ -81,10 +81,13 @@ export class SdsMatchEntity {
 /** Holds the document's hashes and no reference to it, so that it outlives the document. */
 @Entity('sds_rejections')
 export class SdsRejectionEntity {
-  @PrimaryColumn('uuid')
+  @PrimaryGeneratedColumn('uuid')
+  id!: string;
+
+  @Column('uuid')
   productId!: string;
 
-  @PrimaryColumn('text')
+  @Column('text')
   documentUrl!: string;
 
   @Column('uuid')

@@ -86,6 +86,7 @@ export class CreateSds1799370000006 implements MigrationInterface {
       ${buildRowSecuritySql('sds_matches', { select: ANY_ROLE, insert: CAN_WRITE_MATCH, update: CAN_WRITE_MATCH, delete: ANY_ROLE })}
 
       CREATE TABLE sds_rejections (
+        id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
         org_id uuid NOT NULL,
         product_id uuid NOT NULL,
         document_url text COLLATE "C" NOT NULL,
@@ -93,10 +94,11 @@ export class CreateSds1799370000006 implements MigrationInterface {
         text_fingerprint text,
         rejected_by text NOT NULL,
         rejected_at timestamptz(3) NOT NULL DEFAULT now(),
-        PRIMARY KEY (product_id, document_url),
         FOREIGN KEY (org_id, product_id) REFERENCES products (org_id, id),
         FOREIGN KEY (org_id, rejected_by) REFERENCES users (org_id, id)
       );
+      -- One URL can serve different documents over time, and each needs its own rejection.
+      CREATE UNIQUE INDEX ON sds_rejections (product_id, document_url, coalesce(content_hash, ''));
       ${buildRowSecuritySql('sds_rejections', { select: ANY_ROLE, insert: ANY_ROLE })}
 
       -- Counts each product's containers with an index-only scan.
