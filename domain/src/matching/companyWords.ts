@@ -25,9 +25,8 @@ export const DESCRIPTIVE_WORDS = `
 /** Words that carry no meaning in a company's name. */
 export const CONNECTING_WORDS = 'the and und et y compagnie compañía';
 
-/** Words that start too many unrelated names to identify a company alone. */
+/** Words that, like the descriptive ones, start too many names to identify a company alone. */
 export const COMMON_LEADING_WORDS = `
-  advanced air allied american applied atlantic bio british canadian central chem chemical
-  chemische deutsche dr eastern euro first general global great industrial international lab laboratoires
-  laboratorios national new north northern pacific premier pro products quimica royal societe
-  southern standard super united universal us western`;
+  advanced air allied american applied atlantic bio british canadian central chemische deutsche dr
+  eastern euro first general great lab national new northern premier pro royal societe southern
+  standard super united universal western`;

@@ -54,6 +54,7 @@ describe('isSameManufacturer', () => {
     ['Northfield Paints', 'Northfield Flavors', false],
     ['Northfield Paints', 'Northfield Scientific', false],
     ['Chem Service', 'Chem-Supply Pty Ltd', false],
+    ['Research Products', 'Research Chemicals Inc.', false],
     ['General', 'General Abrasives', false],
     ['Baker', 'Baker Hughes', false],
   ])('compares %s with %s as %s', (first, second, expected) => {

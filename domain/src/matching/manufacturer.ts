@@ -34,7 +34,7 @@ const jurisdictionsByLegalForm = new Map(
 );
 const descriptiveWords = new Set(splitWords(DESCRIPTIVE_WORDS));
 const connectingWords = new Set(splitWords(CONNECTING_WORDS));
-const commonLeadingWords = new Set(splitWords(COMMON_LEADING_WORDS));
+const commonLeadingWords = new Set([...splitWords(COMMON_LEADING_WORDS), ...descriptiveWords]);
 
 /** Returns the words of `name` up to its legal form, without parenthesized remarks. */
 function getCompanyWords(name: string): string[] {
@@ -93,23 +93,17 @@ export const getManufacturerKey = memoize((name): string => {
   return key || toComparisonKey(name);
 });
 
-function startsWithWords(text: string, prefixWords: string[]): boolean {
-  const prefix = prefixWords.join('');
+/**
+ * Tests whether `text`, a company or product name, starts with all of `manufacturer` but its legal
+ * form. "Northfield Flavors" starts with "Northfield Inc.", and not with "Northfield Scientific".
+ */
+export function startsWithManufacturer(text: string, manufacturer: string): boolean {
+  const prefix = getCompanyWords(manufacturer).join('');
   if (prefix.length < 2 || commonLeadingWords.has(prefix) || ambiguousAliases.has(prefix)) {
     return false;
   }
   const words = getCompanyWords(text);
   return words.some((_, index) => words.slice(0, index + 1).join('') === prefix);
-}
-
-/** Tests whether `productName` starts with the identifying words of `manufacturer`. */
-export function startsWithManufacturer(productName: string, manufacturer: string): boolean {
-  return startsWithWords(productName, getIdentifyingWords(manufacturer));
-}
-
-/** "Northfield" is short for "Northfield Flavors", but "Northfield Scientific" is not. */
-function isShortFormOf(shortForm: string, name: string): boolean {
-  return startsWithWords(name, getCompanyWords(shortForm));
 }
 
 function isAcronymOf(acronym: string, name: string): boolean {
@@ -121,8 +115,8 @@ function isAcronymOf(acronym: string, name: string): boolean {
 export function isSameManufacturer(first: string, second: string): boolean {
   return (
     getManufacturerKey(first) === getManufacturerKey(second) ||
-    isShortFormOf(first, second) ||
-    isShortFormOf(second, first) ||
+    startsWithManufacturer(first, second) ||
+    startsWithManufacturer(second, first) ||
     isAcronymOf(first, second) ||
     isAcronymOf(second, first)
   );

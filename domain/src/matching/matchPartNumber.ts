@@ -31,8 +31,9 @@ export function getProductNumberKeys({ manufacturer, partNumber }: MatchableProd
   return keys.map(stripLeadingZeros).filter(Boolean);
 }
 
-/** Tests whether a sister brand's catalog could have given `articleKey` to the sheet's product. */
+/** Tests whether `articleKey` may be a placeholder (N/A), or the digits of a sister brand. */
 function isAmbiguousArticle(articleKey: string, manufacturer: string, sheet: SheetFacts): boolean {
+  if (!/\d/.test(articleKey)) return true;
   if (!/^\d+$/.test(articleKey)) return false;
   const sheetBrand = findKnownManufacturer(sheet.brand ?? sheet.manufacturer ?? '')?.brand;
   const isAlsoPrintedInOtherScheme = sheet.partNumbers.some(

@@ -45,6 +45,7 @@ describe('matching by part number', () => {
     ['Fisher', 'A108-96', 'Alfa Aesar', 'A10896', null],
     ['Pierce', '28341', 'Alfa Aesar', '28341', null],
     ['Northfield', '4410-2', 'Northfield', '4410-1', null],
+    ['Northfield', 'N/A', 'Northfield', 'NA', null],
     ['Talwerk', 'B0394', 'Northfield', 'B0394', null],
   ])(
     'judges %s %s against %s %s as %s',
@@ -80,6 +81,8 @@ describe('matching by part number', () => {
     ['Sodium hydroxide 10 M', '0.1M Sodium Hydroxide'],
     ['Sodium phosphate monobasic', 'Sodium phosphate dibasic'],
     ['Iron(II) chloride', 'Iron(III) chloride'],
+    ['Degreaser', 'Degreaser (at 1:25 dilution)'],
+    ['Degreaser concentrate', 'Degreaser RTU'],
     ['Ferrous chloride', 'Ferric chloride'],
     ['2-Bromoaniline', '4-Bromoaniline'],
   ])(
@@ -144,6 +147,7 @@ describe('matching by name', () => {
     ['Iron(II) chloride', 'Iron(III) chloride'],
     ['Chloride of iron', 'Chloride of iron (III)'],
     ['2-Methyl-1-butanol', '1-Methyl-2-butanol'],
+    ['2′-Chloroacetophenone', '2-Chloroacetophenone'],
     ['(R)-Limonene', '(S)-Limonene'],
     ['(+)-Carvone', '(-)-Carvone'],
     ['Water in methanol', 'Methanol in water'],
@@ -208,6 +212,11 @@ describe('matching the manufacturer', () => {
     ['nothing', {}, null],
   ])('judges a brand that is printed in %s', (_, sheet, expected) => {
     expect(getMatchKind({ manufacturer: 'Brightline', name: 'Boric acid' }, sheet)).toBe(expected);
+  });
+
+  it('does not take the first word of a product name for a longer company name', () => {
+    const product = { manufacturer: 'Epoxy Technology', name: 'Epoxy hardener' };
+    expect(getMatchKind(product, { productName: 'Epoxy hardener' })).toBeNull();
   });
 
   it.each([

@@ -1,5 +1,5 @@
 import { areDisjoint } from './areDisjoint';
-import { CONTRASTING_TERMS, KIT_COMPONENT_MARKERS } from './nameVocabulary';
+import { CONTRASTING_TERMS, PAIRED_PRODUCT_MARKERS, USE_DILUTION } from './nameVocabulary';
 import { isNumber, normalizeName, parseName } from './productName';
 
 /** Returns, for each kind of contrast, the terms of that kind that `name` states. */
@@ -7,7 +7,7 @@ function findContrastingTerms(name: string): string[][] {
   const text = normalizeName(name);
   return [
     ...CONTRASTING_TERMS.map((pattern) => text.match(pattern) ?? []),
-    ...KIT_COMPONENT_MARKERS.map((markers) =>
+    ...PAIRED_PRODUCT_MARKERS.map((markers) =>
       markers.filter((marker) => marker.test(text)).map(({ source }) => source),
     ),
   ];
@@ -18,6 +18,10 @@ function haveContrastingTerms(first: string, second: string): boolean {
   return findContrastingTerms(first).some((terms, index) =>
     areDisjoint(terms, secondTerms[index] ?? []),
   );
+}
+
+function isUseDilution(name: string): boolean {
+  return USE_DILUTION.test(normalizeName(name));
 }
 
 function differOnlyInNumbers(first: string, second: string): boolean {
@@ -37,5 +41,9 @@ function differOnlyInNumbers(first: string, second: string): boolean {
  * Unrelated names do not conflict, because one may be a translation or a formula of the other.
  */
 export function areNamesConflicting(first: string, second: string): boolean {
-  return haveContrastingTerms(first, second) || differOnlyInNumbers(first, second);
+  return (
+    haveContrastingTerms(first, second) ||
+    differOnlyInNumbers(first, second) ||
+    isUseDilution(first) !== isUseDilution(second)
+  );
 }

@@ -25,6 +25,7 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   // Trailing zeros: 1.00 is 1, and 0.100 is 0.1. "1.000" stays, because it may be a thousand.
   [/(\d)(?:[.,]00?|([.,][1-9])0)(?!\d)/g, '$1$2'],
   [/\b(0[.,]\d*[1-9])0+(?!\d)/g, '$1'],
+  [/[’′]/g, "'"],
   [/α/g, 'alpha'],
   [/β/g, 'beta'],
   [/&/g, ' and '],
@@ -47,13 +48,14 @@ export const ORDERING_WORDS = [
   'con',
 ];
 
-/** Pairs of markers for the two components of a kit, which often share one part number. */
-export const KIT_COMPONENT_MARKERS: [RegExp, RegExp][] = [
+/** Pairs of markers for two products that often share one part number, such as a kit's parts. */
+export const PAIRED_PRODUCT_MARKERS: [RegExp, RegExp][] = [
   [
     /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*a\b/,
     /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*b\b/,
   ],
   [/\b(?:resin[ae]?|harz)\b/, /\b(?:hardener|harter|durcisseur|endurecedor)\b/],
+  [/\b(?:concentrate|konzentrat)\b/, /\b(?:rtu|ready[ -]to[ -]use|gebrauchsfertig)\b/],
 ];
 
 /** Each pattern matches terms that exclude one another, such as sulfite and sulfide. */
@@ -64,6 +66,9 @@ export const CONTRASTING_TERMS = [
   /\b(?:ferr|cupr|stann|mercur)(?:ous|ic)\b/g,
   /\b(?:base|curing agent)$/g,
 ];
+
+/** Marks the sheet of a concentrate's dilution, which prints the concentrate's part number. */
+export const USE_DILUTION = /\buse[ -](?:sol|dil)ution\b|\d:\d+ dilution\b|\bdiluted \d+:\d/;
 
 /** Substances usually sold diluted, for which "99%" is a concentration and not a purity. */
 export const USUALLY_DILUTED =

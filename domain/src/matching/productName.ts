@@ -2,7 +2,7 @@ import { foldText, foldUmlautDigraphs } from './foldText';
 import {
   GRADE_PHRASES,
   HYDRATION_WORDS,
-  KIT_COMPONENT_MARKERS,
+  PAIRED_PRODUCT_MARKERS,
   ORDERING_WORDS,
   SOLUTION_WORDS,
   SPELLING_VARIANTS,
@@ -30,7 +30,7 @@ const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
 const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
 const ABBREVIATION = /^(.+?) \(([A-Z]{2,6})\)/;
-const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|\(-\)/gu;
+const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|(?<=\d)'|\(-\)/gu;
 
 /** Removes a parenthesized abbreviation of the words before it, as in "Tetrahydrofuran (THF)". */
 function stripAbbreviation(name: string): string {
@@ -122,7 +122,7 @@ export function haveCommonWord(first: string, second: string): boolean {
 /** Tests whether `name` denotes a dilution, a hydrate or a kit's component. */
 export function isPreparationName(name: string): boolean {
   const text = foldText(name).replace(PURITY, ' ');
-  return [CONCENTRATION, SOLUTION_WORDS, HYDRATION_WORDS, ...KIT_COMPONENT_MARKERS.flat()].some(
+  return [CONCENTRATION, SOLUTION_WORDS, HYDRATION_WORDS, ...PAIRED_PRODUCT_MARKERS.flat()].some(
     (pattern) => text.search(pattern) !== -1,
   );
 }
