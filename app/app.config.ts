@@ -33,6 +33,8 @@ const config: ExpoConfig = {
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: false },
       NSLocalNetworkUsageDescription:
         "Reagentry connects to your organization's server, which may be on this network.",
+      // App Store Connect requires this key, because react-native-blob-util links the Photos API.
+      NSPhotoLibraryUsageDescription: 'Reagentry reads only the files that you choose to upload.',
     },
   },
   android: {
