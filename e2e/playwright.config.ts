@@ -3,6 +3,7 @@ import { getChromiumLaunchOptions, PHONE_CONTEXT_OPTIONS } from '../dev/testing/
 
 export default defineConfig({
   globalSetup: './support/global-setup.ts',
+  testIgnore: '**/e2e/release/**',
   outputDir: 'results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -4,16 +4,21 @@ import { fileURLToPath } from 'node:url';
 import { exportBrowserApp } from '../server/expo-cli';
 import { REPOSITORY_DIRECTORY } from './production-server';
 
-const APP_DIRECTORY = fileURLToPath(new URL('../browser/dist', import.meta.url));
+export const APP_DIRECTORY = fileURLToPath(new URL('../browser/dist', import.meta.url));
 
 export interface AppServer {
   url: string;
   stop(): Promise<void>;
 }
 
-/** Serves the app and the API from one origin. SKIP_APP_EXPORT=1 reuses the previous bundle. */
-export async function startAppServer(databaseUrl: string): Promise<AppServer> {
+/** Bundles the app into `APP_DIRECTORY`. SKIP_APP_EXPORT=1 reuses the previous bundle. */
+export async function bundleApp(): Promise<void> {
   if (!process.env.SKIP_APP_EXPORT) await exportBrowserApp(APP_DIRECTORY);
+}
+
+/** Serves the app and the API from one origin. */
+export async function startAppServer(databaseUrl: string): Promise<AppServer> {
+  await bundleApp();
   const child = fork(
     new URL('app-server-process.ts', import.meta.url),
     [databaseUrl, APP_DIRECTORY],

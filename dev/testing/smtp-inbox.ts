@@ -10,6 +10,8 @@ export const REFUSED_MAIL_DOMAIN = 'refused.test';
 /** A real SMTP server on loopback that keeps what it receives. It can be stopped and restarted. */
 export class SmtpInbox {
   readonly messages: MailMessage[] = [];
+  /** Runs after a message is stored and before its sender receives the acknowledgement. */
+  beforeAcknowledge?: () => Promise<void>;
   private server: SMTPServer | null = null;
   private port = 0;
 
@@ -29,7 +31,7 @@ export class SmtpInbox {
       onRcptTo: ({ address }, _session, done) =>
         done(address.endsWith(`@${REFUSED_MAIL_DOMAIN}`) ? new Error('No such mailbox') : null),
       onData: (stream, { envelope }, done) => {
-        simpleParser(stream).then(({ subject = '', text = '', attachments }) => {
+        simpleParser(stream).then(async ({ subject = '', text = '', attachments }) => {
           this.messages.push({
             to: envelope.rcptTo.map((recipient) => recipient.address).join(', '),
             subject,
@@ -40,6 +42,7 @@ export class SmtpInbox {
               content,
             })),
           });
+          await this.beforeAcknowledge?.();
           done();
         }, done);
       },
