@@ -6,7 +6,6 @@ import {
   saveProductForm,
   scanSerial,
   startScanning,
-  typeCode,
 } from './support/scanner-steps';
 import { getVibrations, recordVibrations } from './support/vibrations';
 

@@ -1,9 +1,4 @@
-import {
-  ACETONE,
-  buildScan,
-  createSerial,
-  InventoryClient,
-} from '@reagentry/dev/testing/inventory-client';
+import { ACETONE, buildScan, createSerial } from '@reagentry/dev/testing/inventory-client';
 import { LIMITS, scanResultSchema } from '@reagentry/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCountingFixture } from '../../../test/counting-fixture';
