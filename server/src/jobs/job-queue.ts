@@ -7,8 +7,10 @@ import {
 import pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { EntityManager } from 'typeorm';
+import { addSessionSetting } from '../database/connection';
 import { translateDatabaseError } from '../http/database-errors';
 import { formatError } from '../logging';
+import { forceJobRowSecurity, JOB_ACCESS_SETTING } from './job-row-security';
 
 const POOL_SIZE = 2;
 const OUTAGE_RETRY_INTERVAL_MS = 500;
@@ -30,8 +32,8 @@ export interface JobAttempt {
 export type JobHandler<Payload> = (payload: Payload, attempt: JobAttempt) => Promise<void>;
 
 /**
- * Background jobs in PostgreSQL, each taken by one server process at a time. pg-boss owns its
- * schema, which has no row-level security, so a payload holds ids and never user content.
+ * Background jobs in PostgreSQL, each taken by one server process at a time. pg-boss archives
+ * finished jobs, so a payload holds ids and never user content.
  */
 export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly logger = new Logger(JobQueue.name);
@@ -41,7 +43,8 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
   private isStopping = false;
 
   constructor(connectionConfig: pg.ClientConfig) {
-    this.pool = new pg.Pool({ ...connectionConfig, max: POOL_SIZE });
+    const config = addSessionSetting(connectionConfig, JOB_ACCESS_SETTING, 'on');
+    this.pool = new pg.Pool({ ...config, max: POOL_SIZE });
     this.pool.on('error', (error) => this.logger.error(error.message));
     this.boss = new PgBoss({
       db: { executeSql: (text, values) => this.runQueueQuery(text, values) },
@@ -61,7 +64,9 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
     const db: PgBoss.Db = {
       executeSql: async (text, values) => ({ rows: await manager.query(text, values) }),
     };
+    await manager.query(`SET LOCAL ${JOB_ACCESS_SETTING} = 'on'`);
     const jobId = await this.boss.send(name, payload, { ...JOB_OPTIONS, db });
+    await manager.query(`SET LOCAL ${JOB_ACCESS_SETTING} = 'off'`);
     if (jobId === null) throw new Error(`Job queue "${name}" has no registered handler`);
   }
 
@@ -100,6 +105,7 @@ export class JobQueue implements OnApplicationBootstrap, BeforeApplicationShutdo
       await lockHolder.query(`SELECT pg_advisory_lock(hashtext('reagentry:job-queues'))`);
       await this.boss.start();
       for (const name of this.handlers.keys()) await this.boss.createQueue(name);
+      await forceJobRowSecurity(lockHolder);
     } finally {
       // Closes the connection, which releases the lock.
       lockHolder.release(true);

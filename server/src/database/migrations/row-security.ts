@@ -5,7 +5,7 @@ export const CURRENT_ORG_ID = `(SELECT nullif(current_setting('app.org_id', true
 export const CURRENT_USER_ID = `(SELECT current_setting('app.user_id', true))`;
 export const IS_ADMIN = `(SELECT current_setting('app.role', true) = 'admin')`;
 export const ANY_ROLE = 'true';
-const IS_MAINTENANCE = `(SELECT current_setting('app.maintenance', true) = 'on')`;
+export const IS_MAINTENANCE = `(SELECT current_setting('app.maintenance', true) = 'on')`;
 
 /** SQL conditions that apply in addition to the organization. An omitted command is denied. */
 export interface TablePolicies {
