@@ -12,7 +12,7 @@ import {
 import { ApiError } from '../http/api-error';
 import { AccountMailService } from './account-mail.service';
 import { recordAttempt } from './attempts';
-import { hashToken } from './tokens';
+import { hashToken, lockAccount } from './tokens';
 
 @Injectable()
 export class PasswordService {
@@ -50,6 +50,7 @@ export class PasswordService {
     const passwordHash = await hash(password);
 
     const { email } = await this.database.runTransaction({ orgId, userId }, async (manager) => {
+      await lockAccount(manager, userId);
       const { affected } = await manager.delete(AuthTokenEntity, { tokenHash });
       if (affected === 0) throw new ApiError('invalid_link');
       await manager.upsert(CredentialEntity, { orgId, userId, passwordHash }, ['userId']);

@@ -13,7 +13,7 @@ import type { Actor } from '../database/scope';
 import { ApiError } from '../http/api-error';
 import { toUser } from '../users/user.mapper';
 import { type AttemptKey, recordAttempt } from './attempts';
-import { hashToken, issueToken } from './tokens';
+import { hashToken, issueToken, lockAccount } from './tokens';
 
 @Injectable()
 export class SignInService {
@@ -36,11 +36,9 @@ export class SignInService {
 
     return this.database.runTransaction({ orgId, userId, loginEmail: email }, async (manager) => {
       // A password reset since the check above must not be outlived by this token.
-      const currentCredential = await manager.findOne(CredentialEntity, {
-        where: { userId, passwordHash },
-        lock: { mode: 'pessimistic_read' },
-      });
-      if (!currentCredential) throw new ApiError('invalid_credentials');
+      await lockAccount(manager, userId);
+      const isPasswordCurrent = await manager.existsBy(CredentialEntity, { userId, passwordHash });
+      if (!isPasswordCurrent) throw new ApiError('invalid_credentials');
       await manager.delete(AuthAttemptEntity, attemptKey);
       const organization = await manager.findOneByOrFail(OrganizationEntity, { id: orgId });
       return {

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { add, type Duration } from 'date-fns';
 import { type EntityManager, LessThan } from 'typeorm';
 import { AuthTokenEntity, type TokenPurpose } from '../database/entities';
+import { acquireTransactionLock } from '../database/locks';
 import type { Actor } from '../database/scope';
 
 export type TokenOwner = Pick<Actor, 'orgId' | 'userId'>;
@@ -14,6 +15,11 @@ export const TOKEN_LIFETIMES: Record<TokenPurpose, Duration> = {
 
 export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
+}
+
+/** Serializes a user's sign-ins, password changes and deletion, which would otherwise deadlock. */
+export function lockAccount(manager: EntityManager, userId: string): Promise<void> {
+  return acquireTransactionLock(manager, `account:${userId}`);
 }
 
 /** Returns a new random token, of which only the hash is stored. */

@@ -11,6 +11,7 @@ import {
 import { type EntityManager, In, Not } from 'typeorm';
 import { z } from 'zod';
 import { AccountMailService } from '../auth/account-mail.service';
+import { lockAccount } from '../auth/tokens';
 import { Database } from '../database/database';
 import { AuthTokenEntity, CredentialEntity, UserEntity } from '../database/entities';
 import { acquireTransactionLock } from '../database/locks';
@@ -96,6 +97,7 @@ export class UsersService {
       await lockAdminRoles(manager, actor);
       await requireOtherAdmin(manager, await requireActiveUser(manager, id));
       if (id === actor.userId) throw new ApiError('cannot_delete_self');
+      await lockAccount(manager, id);
       await manager.update(
         UserEntity,
         { id },
