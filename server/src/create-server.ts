@@ -6,20 +6,25 @@ import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fa
 import type { FastifyRequest, FastifyServerOptions } from 'fastify';
 import type { ServerOptions } from './config/server-options';
 import { Database } from './database/database';
+import { handleClientError, handleRouterError } from './http/transport-errors';
 import { registerRequestLogging } from './logging';
 import { ServerModule } from './server.module';
 
 // Fits a full sync call in which every scan describes a new product.
 const JSON_BODY_LIMIT_BYTES = 8 * 1024 * 1024;
+// Fits a lookup URL whose code has the maximum length in percent-encoded three-byte characters.
+const HTTP_OPTIONS = { maxHeaderSize: 32 * 1024 };
 const REQUEST_TIMEOUT_MS = 10 * 60 * 1000;
 
 /** Migrates the database and builds the server. The caller starts it with `listen`. */
 export async function createServer(options: ServerOptions): Promise<NestFastifyApplication> {
   const adapter = new FastifyAdapter({
-    ...(options.tls && { https: options.tls }),
+    ...(options.tls ? { https: { ...HTTP_OPTIONS, ...options.tls } } : { http: HTTP_OPTIONS }),
     trustProxy: toFastifyTrustProxy(options.trustProxy),
     bodyLimit: JSON_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleRouterError,
+    clientErrorHandler: handleClientError,
   });
   const database = await Database.open(options.databaseUrl);
   const server = await NestFactory.create<NestFastifyApplication>(
@@ -49,7 +54,9 @@ function hasBody({ headers }: FastifyRequest): boolean {
   return Number(headers['content-length']) > 0 || headers['transfer-encoding'] !== undefined;
 }
 
-/** `true` trusts only the direct peer: trusting every hop would let clients forge an address. */
-function toFastifyTrustProxy(setting: string | undefined): FastifyServerOptions['trustProxy'] {
-  return setting === 'true' ? (_address, hop) => hop === 0 : setting;
+/** Fastify trusts no proxy when given a number, so a hop count becomes a predicate. */
+function toFastifyTrustProxy(
+  setting: ServerOptions['trustProxy'],
+): FastifyServerOptions['trustProxy'] {
+  return typeof setting === 'number' ? (_address, hop) => hop < setting : setting;
 }

@@ -9,7 +9,8 @@ export interface ServerOptions {
   /** The address used in mails and document links, without a trailing slash. */
   publicUrl: string;
   tls?: { cert: Buffer; key: Buffer };
-  trustProxy?: string;
+  /** The number of proxies in front of the server, or their addresses. */
+  trustProxy?: number | string[];
   /** The `host:port` pairs that may be private addresses or plain http. */
   trustedSourceHosts: string[];
   logLevel: LogLevel;

@@ -23,6 +23,31 @@ const stringMapSchema = z
   .pipe(z.record(z.string(), z.string()))
   .default({});
 
+const listSchema = z.string().transform((text) =>
+  text
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean),
+);
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+const trustProxySchema = z.union(
+  [
+    // `true` means one hop: trusting every hop would let clients forge their address.
+    z.literal('true').transform(() => 1),
+    z.coerce.number().int().min(1),
+    listSchema.pipe(z.array(proxyAddressSchema)),
+  ],
+  'must be a list of IP addresses or CIDR ranges, a number of proxies, or true',
+);
+
 function createUrlTemplateSchema(...placeholders: string[]): z.ZodOptional<z.ZodString> {
   return z
     .string()
@@ -51,7 +76,7 @@ export const serverSettingsSchema = accountSettingsSchema
     PORT: z.coerce.number().int().min(0).max(65_535).default(8443),
     TLS_CERT_FILE: z.string().optional(),
     TLS_KEY_FILE: z.string().optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: trustProxySchema.optional(),
     SMTP_URL: z
       .string()
       .refine((url) => /^smtps?:\/\//.test(url) && URL.canParse(url), 'must be an smtp(s):// URL'),
@@ -62,14 +87,7 @@ export const serverSettingsSchema = accountSettingsSchema
     SDS_SEARCH_URL: createUrlTemplateSchema('{manufacturer}', '{query}'),
     SDS_SEARCH_HEADERS: stringMapSchema,
     SDS_SEARCH_FIELDS: stringMapSchema,
-    TRUSTED_SOURCE_HOSTS: z
-      .string()
-      .transform((hosts) =>
-        hosts
-          .toLowerCase()
-          .split(/[\s,]+/)
-          .filter(Boolean),
-      )
+    TRUSTED_SOURCE_HOSTS: listSchema
       .pipe(z.array(z.string().regex(/^[^/]+:\d+$/, 'must be a list of host:port')))
       .default([]),
   })
