@@ -4,6 +4,7 @@ import type { ApiRequest } from './apiClient';
 import { toApiResult, unwrapResult, type ApiResult } from './apiResult';
 import { expireAccessToken, getCredentials } from './authState';
 import { setOnline } from './connectivity';
+import { CURRENT_USER_QUERY_KEY, queryClient } from './queryClient';
 
 /** The schema for a response whose body the caller does not read. */
 export const ignoredBodySchema = z.unknown();
@@ -37,6 +38,10 @@ export async function requestApi<Data>(
   if (result.kind !== 'aborted') setOnline(result.kind !== 'offline');
   if (accessToken && result.kind === 'rejected' && result.status === 401) {
     await expireAccessToken(accessToken);
+  }
+  if (result.kind === 'rejected' && result.error.code === 'forbidden') {
+    // The user is no longer an admin. Refetching them removes the Admin screens.
+    void queryClient.invalidateQueries({ queryKey: CURRENT_USER_QUERY_KEY });
   }
   return result;
 }

@@ -17,6 +17,8 @@ declare module '@tanstack/react-query' {
 export const CACHE_KEY_PREFIX = 'cache/';
 const CACHE_OWNER_KEY = 'cacheOwnerId';
 
+export const CURRENT_USER_QUERY_KEY = ['users', 'current'];
+
 export const queryClient = new QueryClient({
   defaultOptions: {
     // `networkMode: 'always'` makes an offline request fail, where the default would pause it.
