@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { createSerial } from '@reagentry/dev/testing/inventory-client';
 import { API_ERRORS } from '@reagentry/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { encodeCursor } from '../../src/http/paging';
@@ -81,7 +83,11 @@ function expectHandled({ status, headers, body }, input) {
   expect.soft(body.message, description).toMatch(/^.{1,1000}$/s);
 }
 
-describe.each(ROUTE_SAMPLES)('$route', (sample) => {
+const SAMPLES_WITH_INPUT = ROUTE_SAMPLES.filter(
+  ({ route, params, query }) => params || query || !route.startsWith('GET'),
+);
+
+describe.each(SAMPLES_WITH_INPUT)('$route', (sample) => {
   const isReadOnly = sample.route.startsWith('GET');
   const inputNames = ['params', 'query', 'body', 'filename'].filter((name) => name in sample);
   let org;
@@ -123,4 +129,19 @@ describe.each(ROUTE_SAMPLES)('$route', (sample) => {
       }
     });
   }
+});
+
+describe('a sync call', () => {
+  it('succeeds whichever field of a scan is malformed, apart from its id', async () => {
+    const org = await createPopulatedOrganization(server);
+    const { body } = ROUTE_SAMPLES.find((sample) => sample.body?.scans?.[0].product);
+    const [fields] = body.scans;
+
+    for (const scan of MALFORMED_VALUES.flatMap((value) => replaceEachLeaf(fields, value))) {
+      const serial = scan.serial === fields.serial ? createSerial() : scan.serial;
+      const batch = { sentAt: new Date(), scans: [{ ...scan, id: randomUUID(), serial }] };
+      const reply = await org.member.request('POST', `/sessions/${org.ids.session}/sync`, batch);
+      expect.soft(reply.status, JSON.stringify(scan).slice(0, 300)).toBe(200);
+    }
+  });
 });

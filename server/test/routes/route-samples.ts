@@ -8,6 +8,7 @@ const TIMESTAMP = '2026-03-04T10:00:00.000Z';
 const PRODUCT = { ...ACETONE, size: '1 L', barcode: 'NEW-CODE' };
 const CONTENTS = { id: NEW_ID, serial: 'ORG-AB23CD45', lot: 'L-17', expiry: '2031-05-31' };
 const UNKNOWN_EMAIL = 'nobody@unknown.test';
+const FILE_CONTENTS = { catalog: CATALOG_CSV, sheet: SHEET_PDF };
 const PAGE = { cursor: '' };
 const LABELS = { template: 'avery5160', startPosition: 2 };
 
@@ -100,9 +101,12 @@ const SAMPLES_BY_ACCESS = {
     ['DELETE /products/{id}/barcodes/{barcodeId}', { params: [':product', ':barcode'] }],
     ['GET /products/without-sds', { query: PAGE }],
     ['GET /catalog'],
-    ['POST /catalog', { filename: 'catalog.csv' }],
+    ['POST /catalog', { file: 'catalog' }],
     ['GET /sds-documents', { query: { ...PAGE, q: 'acetone' } }],
-    ['POST /sds-documents', { filename: 'sheet.pdf', body: { productId: ':product' } }],
+    [
+      'POST /sds-documents',
+      { file: 'sheet', filename: 'sheet.pdf', body: { productId: ':product' } },
+    ],
     ['DELETE /sds-documents/{id}', { params: [':document'] }],
   ],
 };
@@ -121,13 +125,11 @@ export function listIdKeys(sample) {
 /** Returns the arguments of `ApiCaller.request` for `sample`. */
 export function buildRequest(sample, ids) {
   const json = JSON.stringify(sample).replace(PLACEHOLDER_PATTERN, (_, key) => `"${ids[key]}"`);
-  const { route, params = [], query, body, filename } = JSON.parse(json);
+  const { route, params = [], query, body, file, filename = file } = JSON.parse(json);
   const [method, template] = route.split(' ');
   const pathname = template.replace(/\{\w+\}/g, () =>
     encodeURIComponent(String(params.shift()).toWellFormed()),
   );
   const path = `${pathname}?${new URLSearchParams(query)}`;
-  if (filename === undefined) return [method, path, body];
-  const content = template === '/catalog' ? CATALOG_CSV : SHEET_PDF;
-  return [method, path, buildUploadForm(filename, content, body)];
+  return [method, path, file ? buildUploadForm(filename, FILE_CONTENTS[file], body) : body];
 }
