@@ -1,5 +1,5 @@
 import { buildUploadForm } from '@reagentry/dev/testing/api-caller';
-import { InventoryClient } from '@reagentry/dev/testing/inventory-client';
+import { buildScan, InventoryClient } from '@reagentry/dev/testing/inventory-client';
 import { decideOnSheet } from '@reagentry/dev/testing/sds-api';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { CATALOG_CSV, createPopulatedOrganization } from '../../test/populated-organization';
@@ -15,7 +15,8 @@ let otherOrg;
 
 /** Gives `org` a row in each table that `createPopulatedOrganization` leaves empty. */
 async function fillRemainingTables() {
-  const inventory = new InventoryClient(org.admin);
+  const inventory = new InventoryClient(org.member);
+  await inventory.syncScans({ id: org.ids.session }, [buildScan(org.ids.serial)]);
   await inventory.seedContainers(org.otherRoom);
   await inventory.completeSession(await inventory.startSession(org.otherRoom));
   await decideOnSheet(org.member, org.ids.product, 'accept');
@@ -140,10 +141,17 @@ describe('a member', () => {
     await expect(insertRowCopy(demotedCreator, 'products')).rejects.toThrow(POLICY_VIOLATION);
   });
 
-  it('deletes only from the tables that an undo, a reopening or a rejection clears', async () => {
-    const deletableNames = ['containers', 'session_items', 'session_not_seen', 'sds_matches'];
+  it('deletes only from the tables that sign-out, undo, reopen and SDS retry clear', async () => {
+    const deletableNames = [
+      'auth_tokens',
+      'containers',
+      'repeat_scans',
+      'session_items',
+      'session_not_seen',
+      'sds_matches',
+    ];
     for (const { name } of tables) {
-      if (name === 'auth_tokens' || deletableNames.includes(name)) continue;
+      if (deletableNames.includes(name)) continue;
       const [, rowCount] = await server.queryAs(org.member, `DELETE FROM ${name}`);
       expect.soft(rowCount, name).toBe(0);
     }
