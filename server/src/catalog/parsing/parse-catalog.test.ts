@@ -65,6 +65,14 @@ describe('a CSV file', () => {
 
     expect(entries.at(-1).name).toBe('Tips, 10 µL');
   });
+
+  it('in Windows-1252 keeps a micro sign that is its only non-ASCII character', async () => {
+    const csv = `Name,Maker,Size\n${'Polyclonal antibody,Acme,100µL\n'.repeat(30)}`;
+
+    const { entries } = await parseFile(iconv.encode(csv, 'windows-1252'));
+
+    expect(entries).toMatchObject([{ size: '100µL' }]);
+  });
 });
 
 describe('a row', () => {
@@ -105,11 +113,14 @@ describe('a row', () => {
     });
   });
 
-  it('is skipped if an unquoted separator shifted its cells', async () => {
-    const { skipped } = await parseFile('Name,Maker\n1,4-Dioxane,Acme\n');
+  it.each(['Acetone, dry,Acme,1 L', '1,4-Dioxane,Acme,'])(
+    'is skipped if an unquoted separator shifted its cells: %s',
+    async (row) => {
+      const { skipped } = await parseFile(`Name,Maker,Size\n${row}\nXylene,Acme,1 L,,\n`);
 
-    expect(skipped).toEqual([{ row: 2, reason: expect.stringContaining('more cells') }]);
-  });
+      expect(skipped).toEqual([{ row: 2, reason: expect.stringContaining('more cells') }]);
+    },
+  );
 
   it.each([
     ['barcode', ['0036000291452', 'Phenol', '', 'Acme', '']],

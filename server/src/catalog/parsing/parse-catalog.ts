@@ -1,7 +1,7 @@
 import { LIMITS, type SkippedRow } from '@reagentry/domain';
 import { type CatalogEntry, toCatalogEntry } from './catalog-entry';
 import { readDataRows } from './data-rows';
-import type { Header } from './header';
+import type { Column, Header } from './header';
 import { parseRowFields } from './row-fields';
 import { hasText, type TableRow } from './table';
 import { isZipArchive } from './xlsx/read-xlsx';
@@ -10,6 +10,17 @@ const SHIFTED_ROW_REASON =
   'The row has more cells than the header. Put quotes around text that contains the separator.';
 const NO_HEADER_REASON =
   'The whole sheet was left out: it has no "Name" and "Manufacturer" columns.';
+
+// What precedes the first comma in a name such as 1,4-Dioxane or N,N-Dimethylformamide.
+const LOCANT_PATTERN = /^(?:\d{1,2}|N)'?$/;
+
+/** Whether an unquoted separator split a cell of a CSV row. */
+function isShiftedRow({ cells }: TableRow, { cellCount, columns }: Header): boolean {
+  if (cells.length <= cellCount) return false;
+  // Spreadsheets also write surplus empty cells, so those are no evidence by themselves.
+  const isLocant = ({ index }: Column): boolean => LOCANT_PATTERN.test(cells[index]?.text ?? '');
+  return hasText(cells.slice(cellCount)) || (columns.name ?? []).some(isLocant);
+}
 
 function hasMoreLinesThan(content: Buffer, lineCount: number): boolean {
   let offset = 0;
@@ -34,7 +45,7 @@ export async function parseCatalog(
 
   /** Returns the reason that `row` was skipped, or null if it became an entry. */
   function importRow(row: TableRow, header: Header): string | null {
-    if (isCsv && hasText(row.cells.slice(header.cellCount))) return SHIFTED_ROW_REASON;
+    if (isCsv && isShiftedRow(row, header)) return SHIFTED_ROW_REASON;
     const fields = parseRowFields(row, header);
     if ('reason' in fields) return fields.reason;
 

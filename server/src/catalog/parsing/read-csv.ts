@@ -17,8 +17,9 @@ function toCells(texts: string[]): Cell[] {
 /** chardet is slow, and mistakes UTF-8 with few accents for Latin-1, so it sees only a sample. */
 function detectEncoding(content: Buffer): string {
   const sample = isUtf8(content) ? null : splitChunks(content).find((chunk) => !isAscii(chunk));
-  const encoding = sample && chardet.detect(sample);
-  return encoding && iconv.encodingExists(encoding) ? encoding : 'utf8';
+  const encoding = sample ? chardet.detect(sample) : 'UTF-8';
+  // Its guesses among code pages are unreliable: it reads "100µL" as Big5 or Latin-2.
+  return encoding?.startsWith('UTF-') ? encoding : 'windows-1252';
 }
 
 /** Takes Papa Parse's guess for the header line alone, because title lines mislead it. */
