@@ -47,14 +47,18 @@ export const PREFILLED_FIELDS = [...PRODUCT_FIELDS, 'lot', 'expiry'] as const;
 /** Values for any of the form's fields, from a match, a label or an earlier scan. */
 export type FieldSource = Partial<Record<keyof ContainerFormText, string | null>>;
 
-/** Returns, for each field, the first value that `product`, `label` or `fallback` has. */
+/**
+ * Returns, for each field, the first value that `product`, `label` or `fallback` has. `fallback`
+ * can describe another product, so beside a `product` it gives only the lot and expiry.
+ */
 export function mergeFieldSources(
   product: (FieldSource & { productId?: string | null }) | null,
   label: FieldSource | null,
   fallback: FieldSource,
 ): FieldSource {
+  const defaults: FieldSource = product ? { lot: fallback.lot, expiry: fallback.expiry } : fallback;
   const values: FieldSource = Object.fromEntries(
-    PREFILLED_FIELDS.map((field) => [field, product?.[field] || label?.[field] || fallback[field]]),
+    PREFILLED_FIELDS.map((field) => [field, product?.[field] || label?.[field] || defaults[field]]),
   );
   values.expiry &&= formatDate(values.expiry);
   // Filling in a blank field of an existing product would count as an edit, and save a copy of it.
