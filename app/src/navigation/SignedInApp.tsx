@@ -7,9 +7,11 @@ import { getPersistOptions, queryClient } from '../services/queryClient';
 import { MailJobNotices } from './MailJobNotices';
 import { RootNavigator } from './RootNavigator';
 import { SignedInServices } from './SignedInServices';
+import { useFormDraftReopening } from './useFormDraftReopening';
 
 export function SignedInApp({ user }: { user: User }): ReactElement {
   useCurrentUserRefresh();
+  useFormDraftReopening(user.id);
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={getPersistOptions(user.id)}>
       <CurrentUserContext value={user}>

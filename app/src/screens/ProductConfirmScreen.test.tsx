@@ -2,7 +2,7 @@ import { HttpError } from '@reagentry/dev/stand-ins/app/inMemoryApi';
 import { screen, userEvent } from '@testing-library/react-native';
 import { getCurrentRoute, renderApp } from '../../test/renderApp';
 import { createTestOrganization } from '../../test/testOrganization';
-import { pressButton } from '../../test/userActions';
+import { pressButton, submitSignIn } from '../../test/userActions';
 
 const KNOWN_UPC = '899871100106';
 const UNKNOWN_UPC = '078100003146';
@@ -147,6 +147,35 @@ describe('saving', () => {
     await pressButton('Save');
 
     expect(await screen.findByText('Wrong grade')).toBeOnTheScreen();
+  });
+});
+
+describe('an expired sign-in', () => {
+  /** Types into the form, and the request for suggestions answers 401. */
+  async function expireWhileTyping() {
+    await openForm({ code: `0100${UNKNOWN_UPC}10B77`, serial: 'ORG-KEPT0001' });
+    await screen.findByText('Unknown barcode');
+    org.api.revokeAllTokens();
+    await enterText('Name', 'Glycine');
+  }
+
+  it('reopens the unsaved form for the same user', async () => {
+    await expireWhileTyping();
+
+    await submitSignIn(org.member.email);
+
+    await screen.findByDisplayValue('Glycine');
+    await enterText('Manufacturer', 'Corvane');
+    expect(await saveContainer()).toMatchObject({ serial: 'ORG-KEPT0001', lot: 'B77' });
+  });
+
+  it('does not show the unsaved form to another user', async () => {
+    await expireWhileTyping();
+
+    await submitSignIn(org.admin.email);
+
+    await screen.findByRole('button', { name: 'Start Session' });
+    expect(getCurrentRoute().name).toBe('Home');
   });
 });
 

@@ -6,6 +6,7 @@ import { Banner, Button, DiscardSheet, ScreenFrame } from '..';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContainerForm } from '../../hooks/useContainerForm';
 import { useContainerSave } from '../../hooks/useContainerSave';
+import { useFormDraft } from '../../hooks/useFormDraft';
 import type { FieldSource } from '../../services/product/containerForm';
 import { isRejectedMatch } from '../../services/product/matchSelection';
 import { SPACING } from '../../theme';
@@ -39,6 +40,7 @@ export function NewContainerForm({
   const [sessionId, setSessionId] = useState(initialSessionId);
   const containerForm = useContainerForm(initialCode, initialValues);
   const save = useContainerSave(sessionId, containerForm, replacesScanId);
+  useFormDraft(containerForm);
   const { form, code, lookup, originalMatch, currentMatch, applyCode, chooseMatch } = containerForm;
   const { isSubmitting } = form.formState;
   const summarizedMatch = currentMatch ?? originalMatch;

@@ -1,5 +1,6 @@
 import { ManualEntryScreen } from '../../screens/ManualEntryScreen';
 import { ProductConfirmScreen } from '../../screens/ProductConfirmScreen';
+import type { FieldSource } from '../../services/product/containerForm';
 import type { ScreenRegistry } from '../screenRegistry';
 
 export type ProductParams = {
@@ -9,8 +10,9 @@ export type ProductParams = {
     symbology?: string;
     serial?: string;
     conflictScanId?: string;
+    draftValues?: FieldSource;
   };
-  ManualEntry: { sessionId: string };
+  ManualEntry: { sessionId: string; draftValues?: FieldSource };
 };
 
 export const productScreens: ScreenRegistry<keyof ProductParams> = {
