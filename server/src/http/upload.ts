@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import { ApiError } from './api-error';
 
@@ -16,7 +17,7 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
     const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 4096 };
     for await (const part of request.parts({ limits })) {
       if (part.type === 'field') fields[part.fieldname] = part.value;
-      else upload = { filename: part.filename ?? '', content: await part.toBuffer() };
+      else upload = { filename: decodeFilename(part.filename), content: await part.toBuffer() };
     }
     if (upload) return { ...upload, fields };
   } catch (error) {
@@ -25,4 +26,13 @@ export async function readUpload(request: FastifyRequest, maxBytes: number): Pro
     }
   }
   throw new ApiError('invalid_input', 'file: expected a multipart/form-data body with one file');
+}
+
+/**
+ * React Native percent-encodes the filename and other clients do not, so it is decoded only if it
+ * is exactly what `encodeURIComponent` produces.
+ */
+function decodeFilename(filename = ''): string {
+  const decoded = unescape(filename);
+  return encodeURIComponent(decoded) === filename ? decoded : filename;
 }
