@@ -4,6 +4,7 @@ import {
   type Page,
   type Product,
   type ProductBarcode,
+  type ProductDetails,
   type ProductInput,
   type ProductQuery,
   toComparisonKey,
@@ -78,7 +79,7 @@ export class ProductsService {
         await replaceBarcode(manager, product, columns.barcode);
       }
       await manager.update(ProductEntity, { id }, columns);
-      if (changesSdsSearchKey(product, input)) await revertAcceptedSds(manager, id);
+      if (getSdsSearchKey(product) !== getSdsSearchKey(input)) await revertAcceptedSds(manager, id);
       return toProduct({ ...product, ...columns });
     });
   }
@@ -135,8 +136,6 @@ async function replaceBarcode(
   if (barcode) await linkBarcodes(manager, product.orgId, [{ productId, barcode }]);
 }
 
-function changesSdsSearchKey(product: ProductEntity, input: ProductInput): boolean {
-  return (['manufacturer', 'partNumber'] as const).some(
-    (field) => toComparisonKey(product[field] ?? '') !== toComparisonKey(input[field] ?? ''),
-  );
+function getSdsSearchKey({ manufacturer, partNumber, name }: ProductDetails): string {
+  return JSON.stringify([manufacturer, partNumber ?? name].map(toComparisonKey));
 }
