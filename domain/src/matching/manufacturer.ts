@@ -3,8 +3,9 @@ import { areDisjoint } from './areDisjoint';
 import {
   COMMON_LEADING_WORDS,
   CONNECTING_WORDS,
-  DESCRIPTIVE_WORDS,
   LEGAL_FORMS,
+  TERRITORY_WORDS,
+  TRADE_WORDS,
 } from './companyWords';
 import { foldText, foldUmlautDigraphs } from './foldText';
 import { AMBIGUOUS_ALIASES, MANUFACTURER_FAMILIES } from './manufacturerFamilies';
@@ -18,6 +19,8 @@ export interface KnownManufacturer {
 const WEB_ADDRESS =
   /\b(?:https?:\/\/)?(?:[a-z0-9-]+\.)*?([a-z0-9-]{2,})\.(?:com?\.[a-z]{2}|com|net|org|biz|info|eu|de|fr|es|it|nl|be|at|ch|ca|us|uk|in|mx|jp|cn|io)\b(?:\/\S*)?/g;
 const DOTTED_INITIALS = /\b(?:[a-z]\.)+[a-z]\b/g;
+/** Makes "Labs" equal "Laboratories", and "Chemie" equal "Chemicals". */
+const TRADE_STEM_LENGTH = 3;
 
 function splitWords(text: string): string[] {
   const foldedText = foldText(text)
@@ -32,7 +35,8 @@ const jurisdictionsByLegalForm = new Map(
     splitWords(forms).map((form) => [form, jurisdiction] as const),
   ),
 );
-const descriptiveWords = new Set(splitWords(DESCRIPTIVE_WORDS));
+const tradeWords = new Set(splitWords(TRADE_WORDS));
+const descriptiveWords = new Set([...tradeWords, ...splitWords(TERRITORY_WORDS)]);
 const connectingWords = new Set(splitWords(CONNECTING_WORDS));
 const commonLeadingWords = new Set([...splitWords(COMMON_LEADING_WORDS), ...descriptiveWords]);
 
@@ -129,14 +133,20 @@ function getJurisdictions(name: string): string[] {
     .filter((jurisdiction) => jurisdiction !== 'any');
 }
 
+function getTradeStems(name: string): string[] {
+  return getCompanyWords(name)
+    .filter((word) => tradeWords.has(word))
+    .map((word) => word.slice(0, TRADE_STEM_LENGTH));
+}
+
 /**
- * Tests whether two companies may share only their name: their legal forms are of different
- * jurisdictions, as with Inc. and (Pty) Ltd, and no known family joins them.
+ * Tests whether two companies outside the known families may share only their name: they differ in
+ * jurisdiction (Inc. and Pty Ltd) or in trade (Scientific and Adhesives).
  */
 export function mayBeUnrelatedCompanies(first: string, second: string): boolean {
+  if (!isSameManufacturer(first, second) || findKnownManufacturer(first)) return false;
   return (
-    isSameManufacturer(first, second) &&
-    !findKnownManufacturer(first) &&
-    areDisjoint(getJurisdictions(first), getJurisdictions(second))
+    areDisjoint(getJurisdictions(first), getJurisdictions(second)) ||
+    areDisjoint(getTradeStems(first), getTradeStems(second))
   );
 }

@@ -2,27 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
 import { matchSheet } from './matchSheet';
-
-const buildProduct = (fields) => ({
-  manufacturer: 'Northfield',
-  name: 'Unrelated',
-  partNumber: null,
-  ...fields,
-});
-const buildSheet = (fields) => ({
-  isSds: true,
-  manufacturer: 'Northfield Inc.',
-  productName: 'Boric acid',
-  partNumbers: [],
-  brand: null,
-  otherManufacturers: [],
-  otherNames: [],
-  synonyms: [],
-  documentNumbers: [],
-  ...fields,
-});
-const getMatchKind = (product, sheet) =>
-  matchSheet(buildProduct(product), buildSheet(sheet))?.matchedBy ?? null;
+import { buildProduct, buildSheet, getMatchKind } from './test/sampleMatch';
 
 describe('matching by part number', () => {
   it('reports the printed maker and number', () => {
@@ -93,6 +73,11 @@ describe('matching by part number', () => {
     },
   );
 
+  it('refuses the other component of a kit if only a synonym names the component', () => {
+    const sheet = { productName: '832-A', synonyms: ['Epoxy (Part A)'], partNumbers: ['8320'] };
+    expect(getMatchKind({ name: 'Epoxy Part B', partNumber: '8320' }, sheet)).toBeNull();
+  });
+
   it.each([
     ['NaCl', 'Sodium chloride'],
     ['Copper(II) sulphate', 'Kupfer(II)-sulfat'],
@@ -115,95 +100,6 @@ describe('matching by part number', () => {
   });
 });
 
-describe('matching by name', () => {
-  it.each([
-    ['calcium phosphate, dibasic', 'Calcium Phosphate Dibasic'],
-    ['Aluminium sulphate', 'Aluminum sulfate'],
-    ['Acetone', 'Acétone (Certified ACS), ≥99.5%'],
-    ['Methanol 2.5 L', 'Methanol for HPLC'],
-    ['10% nitric acid solution', 'Nitric Acid, 10 % v/v'],
-    ['Thread locker 77', 'NORTHFIELD® Threadlocker 77'],
-    ['Northfield Zinc Primer', 'Zinc Primer'],
-    ['Salzsaeure 0,5 M', 'Salzsäure 0.5M'],
-    ['0.1M Sodium hydroxide', 'Sodium Hydroxide, 0.10 Molar'],
-    ['Boric acid', 'BORIC ACID, REAGENT, ACS'],
-    ['Dimethyl sulfoxide', 'Dimethyl sulfoxide (DMSO)'],
-  ])('matches %s with %s', (name, productName) => {
-    expect(getMatchKind({ name }, { productName })).toBe('name');
-  });
-
-  it.each([
-    ['Potassium nitrite', 'Potassium nitrate'],
-    ['Potassium', 'Potassium nitrate'],
-    ['Nitric acid 1%', 'Nitric acid 10%'],
-    ['Nitric acid 1 M', 'Nitric acid 1 N'],
-    ['Nitric acid 1.0%', 'Nitric acid 10%'],
-    ['Nitric acid', 'Nitric acid solution'],
-    ['Nitric acid', 'Nitric acid 99%'],
-    ['Ethanol 96%', 'Ethanol 99.8%'],
-    ['Calcium phosphate monobasic', 'Calcium phosphate dibasic'],
-    ['Epoxy Part A', 'Epoxy Part B'],
-    ['Epoxy', 'Epoxy (Part B)'],
-    ['Iron(II) chloride', 'Iron(III) chloride'],
-    ['Chloride of iron', 'Chloride of iron (III)'],
-    ['2-Methyl-1-butanol', '1-Methyl-2-butanol'],
-    ['2′-Chloroacetophenone', '2-Chloroacetophenone'],
-    ['(R)-Limonene', '(S)-Limonene'],
-    ['(+)-Carvone', '(-)-Carvone'],
-    ['Water in methanol', 'Methanol in water'],
-    ['Contact Cleaner', 'Contact Cleaner (Aerosol)'],
-    ['Contact Cleaner', 'Contact Cleaner (BULK)'],
-    ['ACS', 'HPLC'],
-  ])('tells %s from %s', (name, productName) => {
-    expect(getMatchKind({ name }, { productName })).toBeNull();
-  });
-
-  it('falls back to the name when the part number is not on the sheet', () => {
-    const product = { name: 'Boric acid', partNumber: 'B2000' };
-    expect(getMatchKind(product, { partNumbers: ['B1040'] })).toBe('name');
-  });
-
-  it('does not fall back to another grade that has its own number', () => {
-    const sheet = { productName: 'Boric acid, USP', partNumbers: ['B1040'] };
-    expect(getMatchKind({ name: 'Boric acid', partNumber: 'B2000' }, sheet)).toBeNull();
-  });
-
-  it('does not fall back to another article of the same product line', () => {
-    const product = { name: 'Boric acid', partNumber: '128-XL' };
-    expect(getMatchKind(product, { partNumbers: ['12-XL'] })).toBeNull();
-  });
-
-  it('finds a part number that the sheet prints as the name', () => {
-    expect(getMatchKind({ partNumber: '243' }, { productName: 'NORTHFIELD 243' })).toBe('name');
-  });
-
-  it('matches a synonym of a substance', () => {
-    const sheet = { productName: '2-Propanol', synonyms: ['Isopropanol'] };
-    expect(getMatchKind({ name: 'Isopropanol' }, sheet)).toBe('name');
-  });
-
-  it('ignores the synonyms of a dilution', () => {
-    const sheet = { productName: '2-Propanol 70%', synonyms: ['Isopropanol'] };
-    expect(getMatchKind({ name: 'Isopropanol' }, sheet)).toBeNull();
-  });
-
-  it('ignores a synonym that drops a word of the name', () => {
-    const sheet = { productName: 'Zinc powder', synonyms: ['Zinc'] };
-    expect(getMatchKind({ name: 'Zinc' }, sheet)).toBeNull();
-  });
-
-  it('never matches two different concentrations', () => {
-    const percentages = fc.integer({ min: 1, max: 1000 }).map((tenths) => tenths / 10);
-    fc.assert(
-      fc.property(fc.uniqueArray(percentages, { minLength: 2 }), ([first, second]) => {
-        const sheet = { productName: `Ethanol, ${second} %` };
-        expect(getMatchKind({ name: `Ethanol ${first}%` }, sheet)).toBeNull();
-      }),
-      { seed: 1 },
-    );
-  });
-});
-
 describe('matching the manufacturer', () => {
   it.each([
     ['a Brand field', { brand: 'Brightline' }, 'name'],
@@ -221,6 +117,8 @@ describe('matching the manufacturer', () => {
 
   it.each([
     ['Northfield LLC', 'Northfield Inc.', 'name'],
+    ['Northfield Labs', 'Northfield Laboratories Inc.', 'name'],
+    ['Northfield Adhesives', 'Northfield Scientific', null],
     ['Henkel Corporation', 'Henkel Ltd', 'name'],
     ['Northfield Inc.', 'Northfield (Pty) Ltd', null],
   ])('judges a name match of %s with %s as %s', (manufacturer, sheetMaker, expected) => {

@@ -5,7 +5,7 @@ import {
 } from './manufacturer';
 import { findMatchingName } from './matchName';
 import { findMatchingPartNumber, listsSameProductLine } from './matchPartNumber';
-import { areNamesConflicting } from './nameConflict';
+import { hasNameConflict } from './nameConflict';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
 export interface SheetVerdict {
@@ -28,7 +28,7 @@ function findMatchingManufacturer(manufacturer: string, sheet: SheetFacts): stri
 export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetVerdict | null {
   if (!sheet.isSds) return null;
   const manufacturer = findMatchingManufacturer(product.manufacturer, sheet);
-  if (!manufacturer || areNamesConflicting(product.name, sheet.productName ?? '')) return null;
+  if (!manufacturer || hasNameConflict(product.name, sheet)) return null;
 
   const partNumber = findMatchingPartNumber(product, sheet);
   if (partNumber) return { matchedBy: 'partNumber', manufacturer, value: partNumber };

@@ -1,6 +1,7 @@
 import { areDisjoint } from './areDisjoint';
 import { CONTRASTING_TERMS, PAIRED_PRODUCT_MARKERS, USE_DILUTION } from './nameVocabulary';
 import { isNumber, normalizeName, parseName } from './productName';
+import type { SheetFacts } from './sheetFacts';
 
 /** Returns, for each kind of contrast, the terms of that kind that `name` states. */
 function findContrastingTerms(name: string): string[][] {
@@ -37,13 +38,17 @@ function differOnlyInNumbers(first: string, second: string): boolean {
 }
 
 /**
- * Tests whether the names denote neighboring products, such as 1% and 10%, or Part A and Part B.
- * Unrelated names do not conflict, because one may be a translation or a formula of the other.
+ * Tests whether `sheet` is for a near product of `name`, such as 10% for 1%, or Part B for Part A.
+ * An unrelated name is no conflict, because it may be a translation or a formula.
  */
-export function areNamesConflicting(first: string, second: string): boolean {
+export function hasNameConflict(name: string, sheet: SheetFacts): boolean {
+  const sheetName = sheet.productName ?? '';
+  // A sheet that is named by a code may state "Part A" only among its other names.
+  const allSheetNames = [sheetName, ...sheet.otherNames, ...sheet.synonyms].join('; ');
   return (
-    haveContrastingTerms(first, second) ||
-    differOnlyInNumbers(first, second) ||
-    isUseDilution(first) !== isUseDilution(second)
+    haveContrastingTerms(name, sheetName) ||
+    haveContrastingTerms(name, allSheetNames) ||
+    differOnlyInNumbers(name, sheetName) ||
+    isUseDilution(name) !== isUseDilution(sheetName)
   );
 }

@@ -1,0 +1,33 @@
+import { matchSheet, type SheetVerdict } from '../matchSheet';
+import type { MatchableProduct, SheetFacts } from '../sheetFacts';
+
+export function buildProduct(fields: Partial<MatchableProduct>): MatchableProduct {
+  return { manufacturer: 'Northfield', name: 'Unrelated', partNumber: null, ...fields };
+}
+
+export function buildSheet(fields: Partial<SheetFacts>): SheetFacts {
+  return {
+    isSds: true,
+    manufacturer: 'Northfield Inc.',
+    productName: 'Boric acid',
+    partNumbers: [],
+    revisionDate: null,
+    language: 'en',
+    signalWord: null,
+    pageCount: 1,
+    textFingerprint: null,
+    brand: null,
+    otherManufacturers: [],
+    otherNames: [],
+    synonyms: [],
+    documentNumbers: [],
+    ...fields,
+  };
+}
+
+export function getMatchKind(
+  product: Partial<MatchableProduct>,
+  sheet: Partial<SheetFacts>,
+): SheetVerdict['matchedBy'] | null {
+  return matchSheet(buildProduct(product), buildSheet(sheet))?.matchedBy ?? null;
+}
