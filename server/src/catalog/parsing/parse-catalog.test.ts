@@ -113,14 +113,20 @@ describe('a row', () => {
     });
   });
 
-  it.each(['Acetone, dry,Acme,1 L', '1,4-Dioxane,Acme,'])(
+  it.each(['Acetone, dry,Acme,1 L', 'Acetone, dry,Acme,', '1,4-Dioxane,Acme,'])(
     'is skipped if an unquoted separator shifted its cells: %s',
     async (row) => {
-      const { skipped } = await parseFile(`Name,Maker,Size\n${row}\nXylene,Acme,1 L,,\n`);
+      const { skipped } = await parseFile(`Name,Maker,Size\n${row}\nXylene,Acme,1 L,\n`);
 
       expect(skipped).toEqual([{ row: 2, reason: expect.stringContaining('more cells') }]);
     },
   );
+
+  it('is skipped if it has surplus empty cells that earlier rows lack', async () => {
+    const { skipped } = await parseFile('Name,Maker,Size\nXylene,Acme,1 L\nPhenol,Acme,Inc.,\n');
+
+    expect(skipped).toEqual([{ row: 3, reason: expect.stringContaining('more cells') }]);
+  });
 
   it.each([
     ['barcode', ['0036000291452', 'Phenol', '', 'Acme', '']],

@@ -14,12 +14,20 @@ const NO_HEADER_REASON =
 // What precedes the first comma in a name such as 1,4-Dioxane or N,N-Dimethylformamide.
 const LOCANT_PATTERN = /^(?:\d{1,2}|N)'?$/;
 
-/** Whether an unquoted separator split a cell of a CSV row. */
-function isShiftedRow({ cells }: TableRow, { cellCount, columns }: Header): boolean {
-  if (cells.length <= cellCount) return false;
-  // Spreadsheets also write surplus empty cells, so those are no evidence by themselves.
-  const isLocant = ({ index }: Column): boolean => LOCANT_PATTERN.test(cells[index]?.text ?? '');
-  return hasText(cells.slice(cellCount)) || (columns.name ?? []).some(isLocant);
+/**
+ * Whether an unquoted separator split a cell of a CSV row. Some programs end every row with surplus
+ * empty cells, so those count only beyond `minCellCount`, the fewest in any full row so far, or
+ * when the name itself looks split.
+ */
+function isShiftedRow({ cells }: TableRow, header: Header, minCellCount: number): boolean {
+  if (cells.length <= header.cellCount) return false;
+  const isSplit = ({ index }: Column): boolean =>
+    LOCANT_PATTERN.test(cells[index]?.text ?? '') || /^ +\S/.test(cells[index + 1]?.text ?? '');
+  return (
+    cells.length > minCellCount ||
+    hasText(cells.slice(header.cellCount)) ||
+    (header.columns.name ?? []).some(isSplit)
+  );
 }
 
 function hasMoreLinesThan(content: Buffer, lineCount: number): boolean {
@@ -42,10 +50,14 @@ export async function parseCatalog(
   const isCsv = !isZipArchive(content);
   const rowLabelsByHash = new Map<string, number | string>();
   const skippedRows: SkippedRow[] = [];
+  let minCellCount = Infinity;
 
   /** Returns the reason that `row` was skipped, or null if it became an entry. */
   function importRow(row: TableRow, header: Header): string | null {
-    if (isCsv && isShiftedRow(row, header)) return SHIFTED_ROW_REASON;
+    if (row.cells.length >= header.cellCount) {
+      minCellCount = Math.min(minCellCount, row.cells.length);
+    }
+    if (isCsv && isShiftedRow(row, header, minCellCount)) return SHIFTED_ROW_REASON;
     const fields = parseRowFields(row, header);
     if ('reason' in fields) return fields.reason;
 
