@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './coveredScreens.css';
 import { createApp } from '@reagentry/app/App';
 import { createAxiosApiClient } from '@reagentry/app/src/adapters/axiosApiClient';
 import { registerRootComponent } from 'expo';

@@ -2,3 +2,5 @@ declare module '*.wasm' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.css';
