@@ -14,6 +14,8 @@ const TAB_ICONS = {
   Account: 'person-circle',
 } as const satisfies Record<TabName, IconName>;
 
+// iOS has no accessibility trait for `tab`, so VoiceOver would not announce it as a control.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const BLUR_INTENSITY = 60;
 // The capsule has a fixed height, which larger labels would overflow.
 const MAX_FONT_SCALE = 1.2;
@@ -35,7 +37,7 @@ export function TabCapsule({ state, navigation, insets }: BottomTabBarProps): Re
           return (
             <Pressable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={t(`tabs.${name}`)}
               aria-selected={isSelected}
               onPress={() => {

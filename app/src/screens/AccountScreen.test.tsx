@@ -12,7 +12,7 @@ async function renderAccount() {
   organization.startSession(organization.room);
   const { tokenStore } = await renderApp({ api: organization.api, user: organization.member });
   await screen.findByText('Room 101');
-  await fireEventAsync.press(screen.getByRole('tab', { name: 'Account' }));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Account' }));
   return { ...organization, tokenStore };
 }
 
