@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { FONT_FAMILIES, FONT_SIZES, usePalette, type Palette, type Tone } from '../theme';
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 export type TextVariant = keyof typeof styles;
 export type TextColor = 'default' | 'muted' | Tone;
 
@@ -14,6 +16,11 @@ interface AppTextProps extends TextProps {
 export function resolveTextColor(palette: Palette, color: TextColor): string {
   if (color === 'default') return palette.text;
   return color === 'muted' ? palette.mutedText : palette[color].text;
+}
+
+/** Returns a smaller variant for a long `title`, so that chemical names rarely break mid-word. */
+export function getTitleVariant(title: string, shortVariant: TextVariant = 'title'): TextVariant {
+  return title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : shortVariant;
 }
 
 export function AppText({

@@ -16,7 +16,7 @@ export interface InputBoxProps extends Omit<TextInputProps, 'style'> {
   icon?: IconName;
   /** An `IconButton` inside the outline, after the text. */
   trailing?: ReactNode;
-  /** Sets the text in monospace. */
+  /** Sets the value, but not the placeholder, in monospace. */
   isCode?: boolean;
   isInvalid?: boolean;
 }
@@ -34,6 +34,7 @@ export function InputBox({
   const styles = useStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const isMonospace = isCode && Boolean(inputProps.value);
   return (
     <View
       style={[
@@ -64,7 +65,7 @@ export function InputBox({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, isCode && styles.code, inputProps.multiline && styles.multiline]}
+        style={[styles.input, isMonospace && styles.code, inputProps.multiline && styles.multiline]}
       />
       {trailing}
     </View>

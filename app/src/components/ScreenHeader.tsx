@@ -2,13 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HEADER_HEIGHT, SPACING } from '../theme';
-import { AppText } from './AppText';
+import { AppText, getTitleVariant } from './AppText';
 import { IconButton } from './IconButton';
 
 // The header does not scroll, so unbounded font scaling would leave no room for the content.
 const MAX_FONT_SCALE = 1.4;
-// A longer title, typically a chemical name, is set smaller so that its ending stays visible.
-const MAX_SHORT_TITLE_LENGTH = 24;
 
 interface ScreenHeaderProps {
   title: string;
@@ -24,7 +22,6 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const shortTitleVariant = onBack ? 'title' : 'display';
   return (
     <View style={styles.header}>
       {onBack && (
@@ -38,7 +35,7 @@ export function ScreenHeader({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant={title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : shortTitleVariant}
+          variant={getTitleVariant(title, onBack ? 'title' : 'display')}
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >

@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, Switch, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, Switch, View } from 'react-native';
 import { LIGHT_PALETTE, SPACING, TARGET_SIZES, usePalette } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
+const THUMB_COLOR = LIGHT_PALETTE.surface;
+// The iOS thumb is already white, and `thumbColor` would remove its shadow.
+const THUMB_PROPS = Platform.select({
+  android: { thumbColor: THUMB_COLOR },
+  web: { thumbColor: THUMB_COLOR, activeThumbColor: THUMB_COLOR },
+});
+
 interface SwitchRowProps {
   label: string;
-  description?: string;
   icon?: IconName;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({
-  label,
-  description,
-  icon,
-  value,
-  onChange,
-}: SwitchRowProps): ReactElement {
+export function SwitchRow({ label, icon, value, onChange }: SwitchRowProps): ReactElement {
   const palette = usePalette();
   return (
     <View style={styles.row}>
@@ -30,20 +30,13 @@ export function SwitchRow({
         style={[styles.row, styles.fill]}
       >
         {icon && <Icon name={icon} color="primary" />}
-        <View style={styles.fill}>
-          <AppText>{label}</AppText>
-          {description ? (
-            <AppText variant="detail" color="muted">
-              {description}
-            </AppText>
-          ) : null}
-        </View>
+        <AppText style={styles.fill}>{label}</AppText>
       </Pressable>
       <Switch
+        {...THUMB_PROPS}
         accessibilityLabel={label}
         value={value}
         onValueChange={onChange}
-        thumbColor={LIGHT_PALETTE.surface}
         trackColor={{ false: palette.controlBorder, true: palette.primary.fill }}
         ios_backgroundColor={palette.controlBorder}
       />

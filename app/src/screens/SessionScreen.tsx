@@ -37,7 +37,7 @@ export function SessionScreen({ navigation, route }: ScreenProps<'Session'>): Re
   return (
     <ScreenFrame
       title={session.location.name}
-      subtitle={formatLocationPath(session.location.path.slice(0, -1))}
+      subtitle={formatLocationPath(session.location.path.slice(-3, -1))}
       isScrollable={false}
       headerActions={
         <IconButton

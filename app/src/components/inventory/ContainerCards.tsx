@@ -4,7 +4,7 @@ import { isPast } from 'date-fns/isPast';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ApprovalBadge, Badge, Banner, Card, DetailRow } from '..';
+import { AppText, ApprovalBadge, Badge, Banner, Card, DetailRow, getTitleVariant } from '..';
 import { formatDate, formatRecentTime } from '../../utils/dates';
 import { formatLocationPath } from '../../utils/text';
 import { ContainerStatusBadge } from './ContainerStatusBadge';
@@ -16,7 +16,7 @@ export function ContainerCards({ container }: { container: Container }): ReactEl
   return (
     <>
       <Card>
-        <AppText role="heading" aria-level={2} variant="title">
+        <AppText role="heading" aria-level={2} variant={getTitleVariant(product.name)}>
           {product.name}
         </AppText>
         <DetailRow label={t('container.size')} value={product.size} />

@@ -1,6 +1,6 @@
 import type { Container } from '@reagentry/domain';
 import type { ReactElement } from 'react';
-import { AppText, ApprovalBadge, RowCard } from '..';
+import { AppText, ApprovalBadge, BadgeRow, RowCard } from '..';
 import { formatLocationPath, joinDetails } from '../../utils/text';
 import { ContainerStatusBadge } from './ContainerStatusBadge';
 
@@ -11,6 +11,8 @@ interface ContainerRowProps {
 
 export function ContainerRow({ container, onPress }: ContainerRowProps): ReactElement {
   const { product, location, serial, status } = container;
+  const isDisposed = status === 'disposed';
+  const isUnapproved = product.approval !== 'approved';
   return (
     <RowCard
       title={product.name}
@@ -21,8 +23,12 @@ export function ContainerRow({ container, onPress }: ContainerRowProps): ReactEl
       <AppText variant="detail" color="primary" numberOfLines={2}>
         {formatLocationPath(location.path.slice(1))}
       </AppText>
-      {status === 'disposed' && <ContainerStatusBadge status={status} />}
-      {product.approval !== 'approved' && <ApprovalBadge approval={product.approval} />}
+      {(isDisposed || isUnapproved) && (
+        <BadgeRow>
+          {isDisposed && <ContainerStatusBadge status={status} />}
+          {isUnapproved && <ApprovalBadge approval={product.approval} />}
+        </BadgeRow>
+      )}
     </RowCard>
   );
 }

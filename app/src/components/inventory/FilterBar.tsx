@@ -2,7 +2,7 @@ import { LOCATION_LEVELS, type LocationSummary } from '@reagentry/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, IconButton } from '..';
+import { Chip, IconButton } from '..';
 import { useLocationPicker } from '../../hooks/useLocationPicker';
 import { SPACING } from '../../theme';
 
@@ -27,12 +27,12 @@ export function FilterBar({ location, onLocationChange, children }: FilterBarPro
     <View style={styles.bar}>
       <View style={styles.chips}>{children}</View>
       <View style={styles.location}>
-        <Button
-          variant={location ? 'primary' : 'secondary'}
+        <Chip
+          role="button"
           icon="location-outline"
           label={name}
           accessibilityLabel={t('locationFilter.label', { name })}
-          style={styles.locationButton}
+          isSelected={location !== null}
           onPress={() => void changeLocation()}
         />
         {location && (
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     maxWidth: '100%',
   },
-  locationButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
 });

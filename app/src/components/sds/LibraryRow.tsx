@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { Badge } from '../Badge';
+import { BadgeRow } from '../BadgeRow';
 import { IconButton } from '../IconButton';
 import { RowCard } from '../RowCard';
-import { BadgeRow } from './BadgeRow';
 import { SignalWordBadge } from './SignalWordBadge';
 
 const MAX_LISTED_PART_NUMBERS = 2;

@@ -7,7 +7,7 @@ import { formatDate } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
-import { BadgeRow } from './BadgeRow';
+import { BadgeRow } from '../BadgeRow';
 import { SignalWordBadge } from './SignalWordBadge';
 
 interface MatchSummaryProps {

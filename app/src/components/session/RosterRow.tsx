@@ -2,10 +2,8 @@ import type { RosterEntry } from '@reagentry/domain';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ApprovalBadge, AppText, Badge, IconButton, RowCard } from '..';
+import { ApprovalBadge, AppText, Badge, BadgeRow, IconButton, RowCard } from '..';
 import type { RosterViewEntry } from '../../services/roster/rosterView';
-import { SPACING } from '../../theme';
 import { formatRecentTime } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
 import { CATEGORY_APPEARANCES } from './categoryAppearances';
@@ -54,7 +52,7 @@ export function RosterRow({ entry, onOpen, onUndo }: RosterRowProps): ReactEleme
           {joinDetails([scannedByName, formatRecentTime(scannedAt)])}
         </AppText>
       )}
-      <View style={styles.badges}>
+      <BadgeRow>
         {entry.source !== 'unchecked_scan' && (
           <Badge {...CATEGORY_APPEARANCES[category]} label={t(`filters.${category}`)} />
         )}
@@ -66,17 +64,7 @@ export function RosterRow({ entry, onOpen, onUndo }: RosterRowProps): ReactEleme
           <Badge tone="danger" icon="trash-outline" label={t('entry.disposed')} />
         )}
         {entry.approval !== 'approved' && <ApprovalBadge approval={entry.approval} />}
-      </View>
+      </BadgeRow>
     </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  badges: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginTop: SPACING.xs,
-  },
-});

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Card, ProgressBar } from '..';
 import { SPACING } from '../../theme';
+import { describeProgress } from './describeProgress';
 import { describeStatusChange } from './describeStatusChange';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
@@ -19,7 +20,7 @@ export function SessionProgressCard({ session, tally }: SessionProgressCardProps
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <AppText variant="title">{t('progress', { counted: tally.counted, total })}</AppText>
+        <AppText variant="title">{describeProgress(tally)}</AppText>
         <View>
           <SessionStatusBadge status={session.status} />
         </View>

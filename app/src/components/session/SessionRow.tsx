@@ -1,10 +1,8 @@
 import type { Session } from '@reagentry/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, RowCard } from '..';
-import { SPACING } from '../../theme';
+import { AppText, BadgeRow, RowCard } from '..';
 import { formatLocationPath } from '../../utils/text';
+import { describeProgress } from './describeProgress';
 import { describeStatusChange } from './describeStatusChange';
 import { SessionStatusBadge } from './SessionStatusBadge';
 
@@ -14,7 +12,6 @@ interface SessionRowProps {
 }
 
 export function SessionRow({ session, onPress }: SessionRowProps): ReactElement {
-  const { t } = useTranslation('session');
   const { location, status, tally } = session;
 
   return (
@@ -26,22 +23,10 @@ export function SessionRow({ session, onPress }: SessionRowProps): ReactElement 
       <AppText variant="detail" color="muted">
         {describeStatusChange(session)}
       </AppText>
-      <View style={styles.status}>
+      <BadgeRow>
         <SessionStatusBadge status={status} />
-        <AppText variant="label">
-          {t('progress', { counted: tally.counted, total: tally.counted + tally.notSeen })}
-        </AppText>
-      </View>
+        <AppText variant="label">{describeProgress(tally)}</AppText>
+      </BadgeRow>
     </RowCard>
   );
 }
-
-const styles = StyleSheet.create({
-  status: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    marginTop: SPACING.xs,
-  },
-});
