@@ -22,6 +22,7 @@ const STYLES = `
   input, button { width: 100%; min-height: 52px; padding: 0 16px; font: inherit; font-size: 16px }
   input { margin-top: 6px; border: 1px solid var(--muted); border-radius: 14px;
     background: var(--background); color: inherit }
+  input:focus { outline: 2px solid var(--primary); outline-offset: -1px }
   button { margin-top: 24px; border: 0; border-radius: 26px; background: var(--primary);
     color: var(--on-primary); font-weight: 700; cursor: pointer }`;
 

@@ -25,6 +25,7 @@ export function AttachmentConfirmSheet({
   return (
     <ConfirmSheet
       isOpen
+      isDestructive
       title={t(`attachment.warnings.${getWarningKey(warning)}`)}
       message={t('attachment.consequence')}
       confirmLabel={t('attachment.confirm')}
