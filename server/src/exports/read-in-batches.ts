@@ -15,6 +15,8 @@ export async function* readInBatches(
   if (!manager.queryRunner) throw new Error('A cursor requires the manager of an open transaction');
   // TypeORM's own `query` takes no row mode.
   const client: pg.PoolClient = await manager.queryRunner.connect();
+  // By default a cursor is planned for reading only a tenth of its rows.
+  await client.query('SET LOCAL cursor_tuple_fraction = 1');
   await client.query(`DECLARE batch_cursor NO SCROLL CURSOR FOR ${sql}`, values);
   for (;;) {
     const { rows } = await client.query({
