@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { TEST_PASSWORD } from '../../dev/testing/accounts';
-import { signIn } from '../../dev/testing/api-caller';
+import { ApiCaller, signIn } from '../../dev/testing/api-caller';
 import { InventoryClient } from '../../dev/testing/inventory-client';
 import { populateDatabase, readAllTables } from '../../dev/testing/populated-database';
 import { findSdsMatch } from '../../dev/testing/sds-api';
@@ -78,3 +78,21 @@ for (const [databaseLogin, restoreHeading] of Object.entries(RESTORE_HEADING_BY_
     });
   });
 }
+
+test("a restore into the same cluster resets a phone's roster", async ({ deployment, org }) => {
+  const inventory = new InventoryClient(org.member);
+  const session = await inventory.startSession(org.shelf);
+  await runDocumentedCommands('Back up', deployment.databaseUrl);
+  await inventory.createContainer(session);
+  const { cursor } = await inventory.getRoster(session);
+
+  const restoredUrl = await deployment.cluster.createDatabase('owner');
+  await runDocumentedCommands(RESTORE_HEADING_BY_LOGIN.owner, restoredUrl);
+  const server = await deployment.startServer({ DATABASE_URL: restoredUrl });
+
+  const restoredInventory = new InventoryClient(new ApiCaller(server.url, org.member.accessToken));
+  expect(await restoredInventory.getRoster(session, cursor)).toMatchObject({
+    isReset: true,
+    entries: [],
+  });
+});

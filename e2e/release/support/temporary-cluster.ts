@@ -15,6 +15,10 @@ const PARENT_DIRECTORY = '/tmp';
 
 export type DatabaseLogin = 'owner' | 'superuser';
 
+function generateName() {
+  return `reagentry_${randomBytes(8).toString('hex')}`;
+}
+
 function findProgramDirectory() {
   if (!existsSync(DEBIAN_INSTALL_DIRECTORY)) return dirname(which.sync('initdb'));
   const version = Math.max(...readdirSync(DEBIAN_INSTALL_DIRECTORY).map(Number));
@@ -30,7 +34,7 @@ function getProcessIdentity() {
 
 /** A PostgreSQL cluster that one test may stop. It listens only on a socket in its directory. */
 export class TemporaryCluster {
-  private readonly directory = `${PARENT_DIRECTORY}/reagentry-${randomBytes(8).toString('hex')}`;
+  private readonly directory = join(PARENT_DIRECTORY, generateName());
 
   static async create() {
     const cluster = new TemporaryCluster();
@@ -42,15 +46,15 @@ export class TemporaryCluster {
       '--no-sync',
     ]);
     await cluster.start();
+    await cluster.runAdminQuery('CREATE ROLE owner LOGIN');
     return cluster;
   }
 
   /** Creates an empty database that belongs to `login`, and returns its address for that login. */
   async createDatabase(login: DatabaseLogin) {
-    const adminUrl = this.buildUrl('superuser', 'postgres');
-    if (login === 'owner') await runMaintenanceQuery(adminUrl, 'CREATE ROLE owner LOGIN');
-    await runMaintenanceQuery(adminUrl, `CREATE DATABASE reagentry OWNER "${login}"`);
-    return this.buildUrl(login, 'reagentry');
+    const name = generateName();
+    await this.runAdminQuery(`CREATE DATABASE ${name} OWNER "${login}"`);
+    return this.buildUrl(login, name);
   }
 
   async start() {
@@ -74,6 +78,10 @@ export class TemporaryCluster {
   private buildUrl(login: DatabaseLogin, databaseName: string) {
     const host = encodeURIComponent(this.directory);
     return `postgresql://${login}:${DATABASE_PASSWORD}@${host}:5432/${databaseName}`;
+  }
+
+  private runAdminQuery(text: string) {
+    return runMaintenanceQuery(this.buildUrl('superuser', 'postgres'), text);
   }
 
   private async runProgram(name: string, args: string[]) {

@@ -26,10 +26,12 @@ type RosterCursor = z.infer<typeof cursorSchema>;
 interface DatabaseState {
   snapshot: string;
   startedAt: Date;
+  tableOid: number;
 }
 
 const selectDatabaseState = prepareStatement<DatabaseState>(
-  'SELECT pg_current_snapshot() AS snapshot, pg_postmaster_start_time() AS "startedAt"',
+  `SELECT pg_current_snapshot() AS snapshot, pg_postmaster_start_time() AS "startedAt",
+    'session_items'::regclass::oid AS "tableOid"`,
 );
 
 @Injectable()
@@ -68,9 +70,15 @@ export class RosterService {
 }
 
 /**
- * A cursor is valid within one epoch. Completing or reopening replaces the not-seen list, and a
- * database that was restarted may have been restored from a backup, with other transaction ids.
+ * A cursor is valid within one epoch. Completing or reopening replaces the not-seen list. A restore
+ * discards changes: from files it restarts PostgreSQL, and from a dump it gives tables new oids.
  */
-function getEpoch(session: Session, database: DatabaseState): string {
-  return [session.id, session.completedAt, session.reopenedAt, database.startedAt.getTime()].join();
+function getEpoch(session: Session, { startedAt, tableOid }: DatabaseState): string {
+  return [
+    session.id,
+    session.completedAt,
+    session.reopenedAt,
+    startedAt.getTime(),
+    tableOid,
+  ].join();
 }
