@@ -39,7 +39,12 @@ export const locationInputSchema = z.object({
 });
 export type LocationInput = z.infer<typeof locationInputSchema>;
 
-export const locationUpdateSchema = z.object({ name: nameSchema });
+/** Only `name` can change. `parentId` and `level`, if sent, must have their current values. */
+export const locationUpdateSchema = z.object({
+  parentId: idSchema.nullish(),
+  level: locationLevelSchema.optional(),
+  name: nameSchema,
+});
 export type LocationUpdate = z.infer<typeof locationUpdateSchema>;
 
 export const locationQuerySchema = pageQuerySchema.extend({

@@ -17,7 +17,7 @@ const ERROR_CODE_BY_CONSTRAINT: Record<string, ApiErrorCode> = {
 /** Keys are SQLSTATE codes or their two-character classes. */
 const ERROR_CODE_BY_SQL_STATE: Record<string, ApiErrorCode> = {
   '08': 'unavailable', // connection_exception
-  '22': 'invalid_input', // data_exception, such as a NUL character in text
+  '22': 'invalid_input', // data_exception, such as a date out of range
   '40': 'unavailable', // transaction_rollback
   '53': 'unavailable', // insufficient_resources
   '57': 'unavailable', // operator_intervention
@@ -25,6 +25,8 @@ const ERROR_CODE_BY_SQL_STATE: Record<string, ApiErrorCode> = {
   '42501': 'forbidden', // insufficient_privilege, raised by row-level security
   '54000': 'too_large', // program_limit_exceeded
 };
+
+const INVALID_CHARACTER_SQL_STATE = '22021';
 
 // pg reports a lost or timed-out connection as a plain Error with no code.
 const CONNECTION_FAILURE_MESSAGE = /^Connection terminated|not queryable$|trying to connect$/;
@@ -36,6 +38,9 @@ export function translateDatabaseError(thrown: unknown): ApiError | null {
     return isConnectionFailure(error) ? new ApiError('unavailable') : null;
   }
   const sqlState = error.code ?? '';
+  if (sqlState === INVALID_CHARACTER_SQL_STATE) {
+    return new ApiError('invalid_input', 'The text contains a character that cannot be saved.');
+  }
   const code =
     ERROR_CODE_BY_SQL_STATE[sqlState] ??
     ERROR_CODE_BY_SQL_STATE[sqlState.slice(0, 2)] ??

@@ -19,6 +19,11 @@ it.each([
   expect([reply.status, reply.body]).toEqual([status, { code, message: expect.any(String) }]);
 });
 
+it('names the cause when text contains a NUL character', async () => {
+  const reply = await org.admin.request('POST', '/locations', { level: 'site', name: 'a\0b' });
+  expect(reply.body.message).toBe('The text contains a character that cannot be saved.');
+});
+
 it('answers an oversized body with too_large', async () => {
   // Injected, because on a socket the early refusal races with the client's upload.
   const payload = { email: 'x'.repeat(9 * 1024 * 1024) };

@@ -43,9 +43,9 @@ export class LocationsController {
   renameLocation(
     @CurrentActor() actor: Actor,
     @IdParam() id: string,
-    @Body() { name }: LocationUpdateDto,
+    @Body() update: LocationUpdateDto,
   ): Promise<Location> {
-    return this.locations.renameLocation(actor, id, name);
+    return this.locations.renameLocation(actor, id, update);
   }
 
   @Delete(':id')

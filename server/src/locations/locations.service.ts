@@ -5,6 +5,7 @@ import {
   type Location,
   type LocationInput,
   type LocationQuery,
+  type LocationUpdate,
   type Page,
   toComparisonKey,
 } from '@reagentry/domain';
@@ -58,12 +59,16 @@ export class LocationsService {
     });
   }
 
-  renameLocation(actor: Actor, id: string, name: string): Promise<Location> {
+  renameLocation(actor: Actor, id: string, update: LocationUpdate): Promise<Location> {
     return this.changeTree(actor, async (manager) => {
-      const { path } = await requireLocation(manager, id);
+      const location = await requireLocation(manager, id);
+      const { name, parentId = location.parentId, level = location.level } = update;
+      if (parentId !== location.parentId || level !== location.level) {
+        throw new ApiError('invalid_input', 'A location can be renamed, but not moved.');
+      }
       await manager.update(LocationEntity, { id }, buildNameColumns(name));
       await manager.query('UPDATE locations SET path[$1] = $2 WHERE id = ANY($3)', [
-        path.length,
+        location.path.length,
         name,
         await findSubtreeIds(manager, id),
       ]);

@@ -65,6 +65,17 @@ describe('PATCH /locations/:id', () => {
     const { items } = await org.member.get(`/locations?parentId=${org.room.id}`);
     expect(items[0].path).toEqual(['Main Campus', 'Biology', 'Room 101', 'Shelf A']);
   });
+
+  it('accepts an unchanged parentId and level', async () => {
+    const update = { ...org.shelf, name: 'Shelf B' };
+    expect((await org.admin.patch(`/locations/${org.shelf.id}`, update)).name).toBe('Shelf B');
+  });
+
+  it('refuses a changed parentId', async () => {
+    const update = { ...org.shelf, parentId: org.otherRoom.id };
+    const reply = await org.admin.request('PATCH', `/locations/${org.shelf.id}`, update);
+    expect(reply.status).toBe(400);
+  });
 });
 
 describe('DELETE /locations/:id', () => {
