@@ -1,5 +1,5 @@
 import { getProductNameVariants, getSheetNames } from './matchName';
-import { getPrintedNumberKeys, getProductNumberKeys } from './matchPartNumber';
+import { getPrintedNumberKeys, getProductNumberKeys, getSheetNumbers } from './matchPartNumber';
 import { getNameKeys, parseName, type ParsedName } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
@@ -16,7 +16,7 @@ function buildKeys(numberKeys: string[], names: ParsedName[]): string[] {
 /** Returns the keys to store for `sheet`. Every product that it matches looks up one of them. */
 export function getSheetIndexKeys(sheet: SheetFacts): string[] {
   if (!sheet.isSds) return [];
-  const numberKeys = [...sheet.partNumbers, ...sheet.documentNumbers].flatMap((printed) =>
+  const numberKeys = getSheetNumbers(sheet).flatMap((printed) =>
     getPrintedNumberKeys(sheet, printed),
   );
   return buildKeys(numberKeys, getSheetNames(sheet).map(parseName));

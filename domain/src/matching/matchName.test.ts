@@ -15,6 +15,14 @@ describe('matching by name', () => {
     ['0.1M Sodium hydroxide', 'Sodium Hydroxide, 0.10 Molar'],
     ['Boric acid', 'BORIC ACID, REAGENT, ACS'],
     ['Dimethyl sulfoxide', 'Dimethyl sulfoxide (DMSO)'],
+    ['Hand Gel', 'Hand Gel - (EU GHS 2020 - EN)'],
+    ['Bench Spray', 'Bench Spray EPA Reg. No. 1234-56'],
+    ['Floor Soap', 'Floor Soap - All Fragrances'],
+    ['Floor Soap Pine', 'Floor Soap (Pine Scent)'],
+    ['Degreaser RTU', 'Ready-to-Use Degreaser'],
+    ['Degreaser 2.5 gallons', 'Degreaser'],
+    ['Degreaser, 32 fl. oz.', 'Degreaser'],
+    ['Bench wipe', 'Bench Wipes'],
   ])('matches %s with %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
   });
@@ -41,6 +49,11 @@ describe('matching by name', () => {
     ['Contact Cleaner', 'Contact Cleaner (Aerosol)'],
     ['Contact Cleaner', 'Contact Cleaner (BULK)'],
     ['ACS', 'HPLC'],
+    ['Floor Soap', 'Floor Soap (Pine Scent)'],
+    ['Laundry Booster', 'Laundry Scent Booster'],
+    ['Degreaser', 'Degreaser (Ready-to-Use)'],
+    ['Degreaser 1 gal', 'Degreaser 12 oz'],
+    ['Hexane', 'Hexanes'],
   ])('tells %s from %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
   });

@@ -3,6 +3,11 @@ import { getArticleKey, getPartNumberKey, getPartNumberStem } from './partNumber
 import { areNamesRelated, haveCommonWord } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
+/** A word with three or more digits in a row that is not a quantity or a concentration. */
+const CODE_IN_NAME =
+  /(?<=^|[\s,(#])[A-Z\d-]*\d{3}[A-Z\d-]*(?=$|[\s)]|,\D)(?! ?(?:%|(?:pp[mb]|[mkuµ]?[glm]|n)\b))/gi;
+const SERIES_PREFIX = /^[A-Z]{1,4} (?=.*\d{3})/;
+
 function stripLeadingZeros(key: string): string {
   return key.replace(/^0+/, '');
 }
@@ -12,6 +17,21 @@ function getSheetArticleKey(sheet: SheetFacts, partNumber: string): string {
     (name) => name && findKnownManufacturer(name),
   );
   return getArticleKey(knownName ?? '', partNumber);
+}
+
+/**
+ * Returns every number on `sheet` that a pack may print: its part numbers with and without a series
+ * prefix (FG 4410), its document numbers, and the codes in its product name.
+ */
+export function getSheetNumbers(sheet: SheetFacts): string[] {
+  return [
+    ...sheet.partNumbers,
+    ...sheet.partNumbers
+      .filter((printed) => SERIES_PREFIX.test(printed))
+      .map((printed) => printed.replace(SERIES_PREFIX, '')),
+    ...sheet.documentNumbers,
+    ...(sheet.productName?.match(CODE_IN_NAME) ?? []),
+  ];
 }
 
 /** Returns the keys under which a number printed on `sheet` can be found. */
@@ -82,7 +102,7 @@ export function findMatchingPartNumber(
   if (!sheetNames.some((name) => areNamesRelated(product.name, name))) return undefined;
   return (
     exactNumber ??
-    [...sheet.partNumbers, ...sheet.documentNumbers].find((printed) =>
+    getSheetNumbers(sheet).find((printed) =>
       getPrintedNumberKeys(sheet, printed).some((key) => productKeys.includes(key)),
     )
   );

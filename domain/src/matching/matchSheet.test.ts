@@ -38,6 +38,8 @@ describe('matching by part number', () => {
   describe.each([
     ['an unknown suffix', '4410-2', { partNumbers: ['4410'] }],
     ['a lost leading zero', '5089', { partNumbers: ['05089'] }],
+    ['a series prefix', '441-0210', { partNumbers: ['FG 441-0210'] }],
+    ['a code in the name', 'BA-210', { productName: 'Boric acid powder, fine, BA210' }],
     ['a document number', '001013', { documentNumbers: ['001013'] }],
   ])('with %s', (_, partNumber, sheet) => {
     it('matches if the names are related', () => {
@@ -47,6 +49,11 @@ describe('matching by part number', () => {
     it('does not match otherwise', () => {
       expect(getMatchKind({ partNumber, name: 'Nitric acid' }, sheet)).toBeNull();
     });
+  });
+
+  it('does not take a concentration in the name for a part number', () => {
+    const sheet = { productName: 'Lead standard 1000 ppm' };
+    expect(getMatchKind({ partNumber: '1000', name: 'Lead standard' }, sheet)).toBeNull();
   });
 
   it('refuses an unknown suffix whose product has another concentration', () => {

@@ -20,8 +20,15 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/\bgrey\b/g, 'gray'],
   [/(col|flav|od|vap)our/g, '$1or'],
   [/\b(?:solutions|soln)\b/g, 'solution'],
+  [/\bready[ -]to[ -]use\b/g, 'rtu'],
+  // Only product forms lose their plural: hexanes is not hexane.
+  [/\b(wipe|tablet|pellet|flake|crystal|granule|bead|pad)s\b/g, '$1'],
   [/\bper ?cent\b/g, '%'],
   [/(\d ?)(?:(m)olar|(n)ormal)\b/g, '$1$2$3'],
+  [/(\d ?)gallons?\b/g, '$1gal'],
+  [/(\d ?)quarts?\b/g, '$1qt'],
+  [/(\d ?)(?:fl\.? ?)?(?:oz|ounces?)\b/g, '$1oz'],
+  [/(\d) ?lit(?:er|re)s?\b/g, '$1 l'],
   // Trailing zeros: 1.00 is 1, and 0.100 is 0.1. "1.000" stays, because it may be a thousand.
   [/(\d)(?:[.,]00?|([.,][1-9])0)(?!\d)/g, '$1$2'],
   [/\b(0[.,]\d*[1-9])0+(?!\d)/g, '$1'],
@@ -29,6 +36,17 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/α/g, 'alpha'],
   [/β/g, 'beta'],
   [/&/g, ' and '],
+];
+
+/** Text in a name that does not tell one product from another. */
+export const NAME_ANNOTATIONS = [
+  // The regulation, region and language of the sheet: (US GHS 2012 - EN).
+  /\((?:[a-z]{2,3}[ -]+)?(?:ghs|clp|whmis|osha|hazcom)(?:[ -]+(?:[a-z]{2}|\d{4}))*\)/g,
+  // A registration or document number.
+  /\b(?:epa(?: reg(?:istration)?)?|m?sds)\b[ .]*(?:no|number)?[ .:#]*\d{3}[\d-]*/g,
+  /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b/g,
+  // "Lemon Scent" is "Lemon". In "Scent Free" or "Scent Booster" the word is significant.
+  /(?<=\p{L} )scent(?=$| ?[(),]| -)/gu,
 ];
 
 /** Words that add nothing to a name that states a concentration. */
@@ -55,7 +73,7 @@ export const PAIRED_PRODUCT_MARKERS: [RegExp, RegExp][] = [
     /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*b\b/,
   ],
   [/\b(?:resin[ae]?|harz)\b/, /\b(?:hardener|harter|durcisseur|endurecedor)\b/],
-  [/\b(?:concentrate|konzentrat)\b/, /\b(?:rtu|ready[ -]to[ -]use|gebrauchsfertig)\b/],
+  [/\b(?:concentrate|konzentrat)\b/, /\b(?:rtu|gebrauchsfertig)\b/],
 ];
 
 /** Each pattern matches terms that exclude one another, such as sulfite and sulfide. */

@@ -2,6 +2,7 @@ import { foldText, foldUmlautDigraphs } from './foldText';
 import {
   GRADE_PHRASES,
   HYDRATION_WORDS,
+  NAME_ANNOTATIONS,
   PAIRED_PRODUCT_MARKERS,
   ORDERING_WORDS,
   SOLUTION_WORDS,
@@ -24,7 +25,7 @@ const GRADE = new RegExp(`\\b(?:${GRADE_PATTERNS.join('|')})\\b`, 'g');
 
 const PURITY = /(?:^|[\s(≥>=]|,\s)(?:min\.? ?)?(9[5-9](?:[.,]\d+)?) ?\+? ?%/;
 const CONCENTRATION_BASIS = /\b([wvm]\/[wvm])\b/;
-const PACK_SIZE = /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?)| [gl]))\)?$/;
+const PACK_SIZE = /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)| [gl]))\.?\)?$/;
 /** Details that one name may omit, but on which two names must not disagree. */
 const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
@@ -50,8 +51,12 @@ export function normalizeName(name: string): string {
   );
 }
 
+function stripAnnotations(text: string): string {
+  return NAME_ANNOTATIONS.reduce((result, pattern) => result.replace(pattern, ''), text).trim();
+}
+
 export function parseName(name: string): ParsedName {
-  let text = normalizeName(name);
+  let text = stripAnnotations(normalizeName(name));
   const details: string[] = [];
   for (const pattern of OPTIONAL_DETAILS) {
     details.push(pattern.exec(text)?.[1]?.replace(',', '.').replace(' ', '') ?? '');

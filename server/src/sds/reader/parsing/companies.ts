@@ -26,6 +26,7 @@ const NAME_WITH_LEGAL_FORM = new RegExp(
   `^[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
   'u',
 );
+const COMPANY_SEPARATOR = /(?<=\b(?:Inc|LLC|Ltd|Corp|GmbH)\.?) ?\/ ?/i;
 const INTRODUCTION =
   /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
 const ADDRESS =
@@ -81,7 +82,8 @@ function findEvidentCompanies(lines: TextLine[]): string[] {
   return lines
     .filter((line) => !parseHeading(line))
     .flat()
-    .flatMap(({ text }) => parseCompany(stripLabel(text)) ?? [])
+    .flatMap(({ text }) => stripLabel(text).split(COMPANY_SEPARATOR))
+    .flatMap((text) => parseCompany(text) ?? [])
     .filter(isEvidentCompany);
 }
 

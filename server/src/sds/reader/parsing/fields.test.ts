@@ -27,6 +27,7 @@ describe('product name', () => {
       'in a table under a subheading',
       ['1.1.     Product identifier', 'Trade name     : Zinc Primer', 'UFI            : 0F1X-G86J'],
     ],
+    ['under two labels', ['Product Identification', 'Identifier Used on the Label', 'Zinc Primer']],
     ['without a label', ['Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
@@ -74,6 +75,9 @@ describe('part numbers', () => {
     [['Other means of identification: 7664-93-9'], []],
     [['Synonyms: C2H2; UN 1001'], []],
     [['Synonyms: E330'], []],
+    [['Product code: NF\u20102040; NF \u20102041'], ['NF-2040', 'NF-2041']],
+    [['Synonyms: 7664\u201093\u20109'], []],
+    [['Part number: see Section 16'], []],
     [['Product code: Not available'], []],
     [['CAS No.: 67-64-1', 'Zip code: 45400'], []],
   ])('reads %j as %j', (lines, expected) => {
@@ -105,6 +109,11 @@ describe('manufacturer', () => {
   it('does not take a surname for a known brand', () => {
     const facts = parseIdentification([IDENTIFICATION, 'Prepared by: Baker']);
     expect(facts.otherManufacturers).toEqual([]);
+  });
+
+  it('records both companies of a pair that a slash joins', () => {
+    const facts = parseIdentification(['Product: Primer', 'Company: Northfield Inc./Talwerk AG']);
+    expect(facts.otherManufacturers).toEqual(['Talwerk AG']);
   });
 
   it('records a parent company and a web domain', () => {

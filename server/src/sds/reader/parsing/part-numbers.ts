@@ -10,9 +10,15 @@ const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\
 const CHEMICAL_IDENTIFIER =
   /(?:^|\s)(?:\d+-\d{2}-\d|\d{3}-\d{3}-\d|UN ?\d{4}|[ER][ -]?\d{3}[a-z]?|(?:[A-Z][a-z]?\d{0,2}){2,12})(?:$|[,;])/;
 const PHONE_NUMBER = /\(\d{3}\) ?\d{3}-\d{4}/g;
+const SECTION_REFERENCE = /\b(?:section|rubrique|Abschnitt|sección) \d{1,2}\b/gi;
+const TYPOGRAPHIC_HYPHEN = / ?[\u2010\u2011\u2212](?=\w)|[\u2010\u2011]|\b[\u00ad\u2013]\b/g;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
 const LETTER_CODE = /^[A-Z]{1,4}(?:-[A-Za-z]{1,4})?$/;
 const DATE = /^\d{1,2}([./])\d{1,2}\1\d{2,4}$/;
+
+function normalizeHyphens(text: string): string {
+  return text.replace(TYPOGRAPHIC_HYPHEN, '-');
+}
 
 function isCode(word: string): boolean {
   return CODE.test(word) && /\d/.test(word) && !/[a-z]{4}/.test(word) && !DATE.test(word);
@@ -34,6 +40,7 @@ function parseNumberList(text: string): string[] {
   return text
     .replace(FOREIGN_IDENTIFIER, ',')
     .replace(PHONE_NUMBER, ',')
+    .replace(SECTION_REFERENCE, ',')
     .replace(QUANTITY, ',')
     .split(LIST_SEPARATOR)
     .flatMap(parseListItem);
@@ -41,7 +48,9 @@ function parseNumberList(text: string): string[] {
 
 /** Tests whether `text` consists of part numbers only. */
 export function isNumberList(text: string): boolean {
-  const words = text.split(/[\s,;/&]+/).filter(Boolean);
+  const words = normalizeHyphens(text)
+    .split(/[\s,;/&]+/)
+    .filter(Boolean);
   return words.some(isCode) && words.every((word) => isCode(word) || LETTER_CODE.test(word));
 }
 
@@ -49,7 +58,7 @@ function readNumbers({ rows }: Field): string[] {
   const endIndex = rows.findIndex((row, index) => index > 0 && !isNumberList(row[0]?.text ?? ''));
   const texts = (endIndex === -1 ? rows : rows.slice(0, endIndex))
     .flat()
-    .map(({ text }) => text)
+    .map(({ text }) => normalizeHyphens(text))
     .filter((text, index) => index === 0 || isNumberList(text));
   // A number may wrap at one of its hyphens.
   const numbers = texts.join('\n').replace(/\b-\n/g, '-').split('\n').flatMap(parseNumberList);
@@ -65,7 +74,11 @@ export function findPartNumbers(
   const numericFields = selectFields(fields, ['identifier', 'material', 'synonyms']).filter(
     ({ rows }) => {
       const text = rows[0]?.[0]?.text ?? '';
-      return text !== productName && isNumberList(text) && !CHEMICAL_IDENTIFIER.test(text);
+      return (
+        text !== productName &&
+        isNumberList(text) &&
+        !CHEMICAL_IDENTIFIER.test(normalizeHyphens(text))
+      );
     },
   );
   const labelledNumbers = [...selectFields(fields, ['partNumber']), ...numericFields].flatMap(

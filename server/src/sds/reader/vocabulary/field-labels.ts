@@ -16,7 +16,8 @@ export const FIELD_LABELS = {
     nombre comercial, denominación comercial`,
   /** The name on most sheets, and the number on some. */
   identifier: `product identifier, product identifiers, GHS product identifier, product identity, material identification,
-    product identifier used on the label, product identification, identificateur de produit,
+    ${combinePhrases('product identifier, primary identifier, identifier', 'used on the label')},
+    primary identifier, product identification, identificateur de produit,
     identificateur du produit, identificateurs de produit, identificateur SGH du produit,
     identifiant du produit, identification du produit, étiquette d'un produit,
     Produktidentifikator, Produktidentifikatoren, identificador del producto,
