@@ -1,3 +1,4 @@
+import { stripItemCode } from './itemCode';
 import { getProductNameVariants, getSheetNames } from './matchName';
 import { getPrintedNumberKeys, getProductNumberKeys, getSheetNumbers } from './matchPartNumber';
 import { getNameKeys, parseName, type ParsedName } from './productName';
@@ -19,7 +20,8 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
   const numberKeys = getSheetNumbers(sheet).flatMap((printed) =>
     getPrintedNumberKeys(sheet, printed),
   );
-  return buildKeys(numberKeys, getSheetNames(sheet).map(parseName));
+  const names = new Set(getSheetNames(sheet).flatMap((name) => [name, stripItemCode(name)]));
+  return buildKeys(numberKeys, [...names].map(parseName));
 }
 
 /** Returns the keys that select candidate sheets for `product`. `matchSheet` then decides. */

@@ -22,6 +22,7 @@ describe('matching by name', () => {
     ['Degreaser RTU', 'Ready-to-Use Degreaser'],
     ['Degreaser 2.5 gallons', 'Degreaser'],
     ['Degreaser, 32 fl. oz.', 'Degreaser'],
+    ['Gear Oil 220', 'Gear Oil, ISO VG 220'],
     ['Bench wipe', 'Bench Wipes'],
   ])('matches %s with %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
@@ -53,6 +54,7 @@ describe('matching by name', () => {
     ['Laundry Booster', 'Laundry Scent Booster'],
     ['Degreaser', 'Degreaser (Ready-to-Use)'],
     ['Degreaser 1 gal', 'Degreaser 12 oz'],
+    ['Gear Oil 320', 'Gear Oil, ISO VG 220'],
     ['Hexane', 'Hexanes'],
   ])('tells %s from %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
@@ -75,6 +77,32 @@ describe('matching by name', () => {
 
   it('finds a part number that the sheet prints as the name', () => {
     expect(getMatchKind({ partNumber: '243' }, { productName: 'NORTHFIELD 243' })).toBe('name');
+  });
+
+  it.each(['NF204 - Heavy Duty Floor Soap', 'Heavy Duty Floor Soap, Item #204'])(
+    'ignores the item code in %s for a product without a number',
+    (productName) => {
+      expect(getMatchKind({ name: 'Heavy Duty Floor Soap' }, { productName })).toBe('name');
+    },
+  );
+
+  it('keeps the item code for a product with another number', () => {
+    const product = { name: 'Heavy Duty Floor Soap', partNumber: 'NF205' };
+    expect(getMatchKind(product, { productName: 'NF204 - Heavy Duty Floor Soap' })).toBeNull();
+  });
+
+  it('keeps the item code of a short name', () => {
+    expect(getMatchKind({ name: 'Floor Soap' }, { productName: 'NF204 - Floor Soap' })).toBeNull();
+  });
+
+  it('matches one of the branded products that a name lists', () => {
+    const sheet = { productName: 'Northfield Rock Salt, Northfield Pool Salt' };
+    expect(getMatchKind({ name: 'Pool Salt' }, sheet)).toBe('name');
+  });
+
+  it('does not match one ingredient of a mixture', () => {
+    const sheet = { productName: 'Sodium chloride, Sodium azide' };
+    expect(getMatchKind({ name: 'Sodium chloride' }, sheet)).toBeNull();
   });
 
   it('matches a synonym of a substance', () => {

@@ -1,4 +1,5 @@
-import { getIdentifyingWords } from './manufacturer';
+import { stripItemCode } from './itemCode';
+import { getIdentifyingWords, startsWithManufacturer } from './manufacturer';
 import {
   areNamesRelated,
   isIdenticalName,
@@ -9,9 +10,21 @@ import {
 } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
+/** Splits `name` at its commas if each item starts with the brand. Otherwise it may be a mixture. */
+function splitProductList(name: string, manufacturer: string): string[] {
+  const [brand = ''] = getIdentifyingWords(manufacturer);
+  const items = name.split(', ');
+  return items.every((item) => startsWithManufacturer(item, brand)) ? items : [];
+}
+
 /** Returns the names that denote the product of `sheet`. */
-export function getSheetNames({ productName, otherNames, synonyms }: SheetFacts): string[] {
+export function getSheetNames(sheet: SheetFacts): string[] {
+  const { productName, synonyms } = sheet;
   if (!productName) return [];
+  const otherNames = [
+    ...sheet.otherNames,
+    ...splitProductList(productName, sheet.manufacturer ?? ''),
+  ];
   // The sheet of "Acetic acid 10%" lists "Ethanoic acid", which is the undiluted product.
   if (isPreparationName(productName)) return [productName, ...otherNames.filter(isPreparationName)];
   // A synonym that only adds or drops a word names a broader or narrower product.
@@ -44,11 +57,15 @@ export function getProductNameVariants(product: MatchableProduct): ParsedName[] 
  * have numbers, and so disagree on them, the names must also agree in grade and purity.
  */
 export function findMatchingName(product: MatchableProduct, sheet: SheetFacts): string | undefined {
-  const hasOtherNumbers = /\d/.test(product.partNumber ?? '') && sheet.partNumbers.length > 0;
+  const hasPartNumber = /\d/.test(product.partNumber ?? '');
+  const hasOtherNumbers = hasPartNumber && sheet.partNumbers.length > 0;
   const isMatch = hasOtherNumbers ? isIdenticalName : isSameName;
   const variants = getProductNameVariants(product);
   return getSheetNames(sheet).find((name) => {
-    const sheetName = parseName(name);
-    return variants.some((variant) => isMatch(variant, sheetName));
+    // The product's part number did not match, so an item code in `name` is another article's.
+    const spellings = hasPartNumber ? [name] : [...new Set([name, stripItemCode(name)])];
+    return spellings
+      .map(parseName)
+      .some((sheetName) => variants.some((variant) => isMatch(variant, sheetName)));
   });
 }

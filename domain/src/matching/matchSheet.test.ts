@@ -70,6 +70,7 @@ describe('matching by part number', () => {
     ['Iron(II) chloride', 'Iron(III) chloride'],
     ['Degreaser', 'Degreaser (at 1:25 dilution)'],
     ['Degreaser concentrate', 'Degreaser RTU'],
+    ['Chlorinated degreaser', 'Non-Chlorinated Degreaser'],
     ['Ferrous chloride', 'Ferric chloride'],
     ['2-Bromoaniline', '4-Bromoaniline'],
   ])(
@@ -115,6 +116,12 @@ describe('matching the manufacturer', () => {
     ['nothing', {}, null],
   ])('judges a brand that is printed in %s', (_, sheet, expected) => {
     expect(getMatchKind({ manufacturer: 'Brightline', name: 'Boric acid' }, sheet)).toBe(expected);
+  });
+
+  it('finds a brand after the item code that starts the product name', () => {
+    const product = { manufacturer: 'Brightline', name: 'Pine Floor Soap', partNumber: '204' };
+    const sheet = { productName: '204, BRIGHTLINE PINE FLOOR SOAP' };
+    expect(getMatchKind(product, sheet)).toBe('partNumber');
   });
 
   it('does not take the first word of a product name for a longer company name', () => {

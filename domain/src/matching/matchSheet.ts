@@ -1,3 +1,4 @@
+import { stripItemCode } from './itemCode';
 import {
   isSameManufacturer,
   mayBeUnrelatedCompanies,
@@ -21,7 +22,8 @@ function findMatchingManufacturer(manufacturer: string, sheet: SheetFacts): stri
     (name) => name && isSameManufacturer(name, manufacturer),
   );
   if (printedName) return printedName;
-  return startsWithManufacturer(sheet.productName ?? '', manufacturer) ? manufacturer : undefined;
+  const productName = stripItemCode(sheet.productName ?? '');
+  return startsWithManufacturer(productName, manufacturer) ? manufacturer : undefined;
 }
 
 /** Returns why `sheet` is the SDS of `product`, or null if it is not or there is doubt. */

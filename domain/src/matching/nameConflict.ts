@@ -25,6 +25,19 @@ function isUseDilution(name: string): boolean {
   return USE_DILUTION.test(normalizeName(name));
 }
 
+/** Tests whether `first` has "non-" before a word that `second` states without it. */
+function negatesWordOf(first: string, second: string): boolean {
+  const [firstTokens = [], secondTokens = []] = [first, second].map(
+    (name) => parseName(name).tokens,
+  );
+  return (
+    !secondTokens.includes('non') &&
+    firstTokens.some(
+      (token, index) => firstTokens[index - 1] === 'non' && secondTokens.includes(token),
+    )
+  );
+}
+
 function differOnlyInNumbers(first: string, second: string): boolean {
   const [firstTokens = [], secondTokens = []] = [first, second].map((name) =>
     parseName(name).tokens.sort(),
@@ -48,6 +61,8 @@ export function hasNameConflict(name: string, sheet: SheetFacts): boolean {
   return (
     haveContrastingTerms(name, sheetName) ||
     haveContrastingTerms(name, allSheetNames) ||
+    negatesWordOf(name, sheetName) ||
+    negatesWordOf(sheetName, name) ||
     differOnlyInNumbers(name, sheetName) ||
     isUseDilution(name) !== isUseDilution(sheetName)
   );

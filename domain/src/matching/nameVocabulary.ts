@@ -45,6 +45,8 @@ export const NAME_ANNOTATIONS = [
   // A registration or document number.
   /\b(?:epa(?: reg(?:istration)?)?|m?sds)\b[ .]*(?:no|number)?[ .:#]*\d{3}[\d-]*/g,
   /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b/g,
+  // The standard of a lubricant's viscosity grade. The grade itself is significant.
+  /\biso(?: vg)?(?= \d{2,3}$)/g,
   // "Lemon Scent" is "Lemon". In "Scent Free" or "Scent Booster" the word is significant.
   /(?<=\p{L} )scent(?=$| ?[(),]| -)/gu,
 ];

@@ -10,6 +10,13 @@ describe('document classification', () => {
   it.each([
     ['a complete sheet', buildSheetText()],
     ['a sheet without a title', IDENTIFICATION + LATER_SECTIONS],
+    [
+      'section numbers written as words',
+      `Safety Data Sheet${IDENTIFICATION}
+      Section Two: Composition
+      Section Four: First Aid
+      Section Fourteen: Transport information`,
+    ],
     ['letter-spaced headings', IDENTIFICATION + LATER_SECTIONS.replace(/[a-z](?=[a-z])/gi, '$& ')],
   ])('accepts %s', (_, text) => {
     expect(classifyText(text)).toBe(true);

@@ -28,7 +28,7 @@ const NAME_WITH_LEGAL_FORM = new RegExp(
 );
 const COMPANY_SEPARATOR = /(?<=\b(?:Inc|LLC|Ltd|Corp|GmbH)\.?) ?\/ ?/i;
 const INTRODUCTION =
-  /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
+  /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\binformation,? (?:please )?contact\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
 const ADDRESS =
   /^(?:(?:\d[\w/-]*|one),? .*\b(?:plaza|st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d|(?:[A-Z]{1,2}-)?\d{4,5} \p{L})|\b[A-Z]{2},? \d{5}\b/iu;
 const PHONE_OR_LINK = /\d{3}[ .)-]+\d{3}[ .-]\d{4}|\+ ?\d{2}|^(?:tel|fax|ph)\b|@|www\.|https?:/i;

@@ -28,6 +28,10 @@ describe('product name', () => {
       ['1.1.     Product identifier', 'Trade name     : Zinc Primer', 'UFI            : 0F1X-G86J'],
     ],
     ['under two labels', ['Product Identification', 'Identifier Used on the Label', 'Zinc Primer']],
+    [
+      'beside a Spanish label on two rows',
+      ['Nombre comercial o            Zinc Primer', 'denominación de la mezcla'],
+    ],
     ['without a label', ['Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
@@ -75,6 +79,8 @@ describe('part numbers', () => {
     [['Other means of identification: 7664-93-9'], []],
     [['Synonyms: C2H2; UN 1001'], []],
     [['Synonyms: E330'], []],
+    [['Product code: Part#4410 16oz'], ['4410']],
+    [['Trade name: TX-10,TX-20,TX-30 Toner'], ['TX-10', 'TX-20', 'TX-30']],
     [['Product code: NF\u20102040; NF \u20102041'], ['NF-2040', 'NF-2041']],
     [['Synonyms: 7664\u201093\u20109'], []],
     [['Part number: see Section 16'], []],
@@ -92,6 +98,7 @@ describe('manufacturer', () => {
     [['Emergency: 3E Company', 'Northfield, LLC P.O. Box 9'], 'Northfield, LLC'],
     [['Northfield Science', '12 Mill Road'], 'Northfield Science'],
     [['1.3 Details of the supplier', 'France', 'Vallon SAS'], 'Vallon SAS'],
+    [['For more information, contact Northfield Inc.'], 'Northfield Inc.'],
     [['Website: www.northfield.com'], 'northfield.com'],
   ])('reads %j as %s', (lines, expected) => {
     const facts = parseIdentification(['Product name: Zinc Primer', ...lines]);

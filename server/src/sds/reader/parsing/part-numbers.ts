@@ -2,6 +2,7 @@ import type { TextLine } from '../sheet-text';
 import { isEmptyValue, selectFields, type Field } from './fields';
 
 const MAX_NUMBER_COUNT = 500;
+const MIN_MODEL_LIST_LENGTH = 3;
 const LIST_SEPARATOR = /[,;|•()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
 const QUANTITY =
   /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
@@ -28,7 +29,7 @@ function isCode(word: string): boolean {
 function parseListItem(item: string): string[] {
   const words = item
     .split(' ')
-    .map((word) => word.replace(/^#|[.:*]+$/g, ''))
+    .map((word) => word.replace(/^(?:part|item|cat)?#|[.:*]+$/gi, ''))
     .filter((word) => isCode(word) || /^\d$/.test(word) || LETTER_CODE.test(word));
   const areSeparateNumbers = words.every((word) => word.length >= 4);
   return areSeparateNumbers ? words : [words.join(' ')];
@@ -65,6 +66,13 @@ function readNumbers({ rows }: Field): string[] {
   return numbers.some((number) => number.length > 1 && /\d/.test(number)) ? numbers : [];
 }
 
+/** Tests whether a name field starts with a list of model numbers, such as "TX-10, TX-20, TX-30". */
+function isModelList({ rows }: Field): boolean {
+  const items = (rows[0]?.[0]?.text ?? '').split(/[,; ]+/).slice(0, MIN_MODEL_LIST_LENGTH);
+  const models = items.filter((item) => /^[A-Z]+-?\d{2}/.test(item) && isCode(item));
+  return models.length === MIN_MODEL_LIST_LENGTH;
+}
+
 /** Returns the part numbers that the identification section prints. */
 export function findPartNumbers(
   lines: TextLine[],
@@ -81,9 +89,12 @@ export function findPartNumbers(
       );
     },
   );
-  const labelledNumbers = [...selectFields(fields, ['partNumber']), ...numericFields].flatMap(
-    readNumbers,
-  );
+  const modelLists = selectFields(fields, ['productName', 'tradeName']).filter(isModelList);
+  const labelledNumbers = [
+    ...selectFields(fields, ['partNumber']),
+    ...numericFields,
+    ...modelLists,
+  ].flatMap(readNumbers);
   const numbers =
     labelledNumbers.length > 0
       ? labelledNumbers

@@ -4,6 +4,7 @@ import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/p
 import {
   FULL_IDENTIFICATION_HEADINGS,
   SECTION_HEADINGS,
+  SECTION_NUMBER_WORDS,
   SECTION_WORDS,
   type SectionTopic,
 } from '../vocabulary/section-headings';
@@ -30,9 +31,10 @@ const MAX_SUMMARY_LINES = 250;
 const TOPICS_AFTER_IDENTIFICATION: SectionTopic[] = ['hazards', 'composition', 'firstAid'];
 
 const SPACED_SECTION_WORDS = parsePhrases(SECTION_WORDS).map((word) => [...word].join(' ?'));
+const NUMBER_WORDS = parsePhrases(SECTION_NUMBER_WORDS);
 const SECTION_NUMBER = new RegExp(
   `^[^a-z0-9]*(?:(?:${SPACED_SECTION_WORDS.join('|')})[^a-z0-9]*)?` +
-    '(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|[ivx]{1,4}\\b)',
+    `(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|(?:[ivx]{1,4}|${NUMBER_WORDS.join('|')})\\b)`,
 );
 const TOPIC_PATTERNS = Object.entries(SECTION_HEADINGS).map(([topic, phrases]) => ({
   topic: topic as SectionTopic,

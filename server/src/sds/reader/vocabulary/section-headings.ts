@@ -68,6 +68,10 @@ export type SectionTopic = keyof typeof SECTION_HEADINGS;
 /** Words that precede a section's number. */
 export const SECTION_WORDS = 'section, rubrique, Abschnitt, sección, chapter, Kapitel, part';
 
+/** Section numbers that are written as words. */
+export const SECTION_NUMBER_WORDS = `one, two, three, four, five, six, seven, eight, nine, ten,
+  eleven, twelve, thirteen, fourteen, fifteen, sixteen`;
+
 /** The statutory headings of section 1, which often wrap onto a second line. */
 export const FULL_IDENTIFICATION_HEADINGS = `
   identification of the substance/mixture and of the company/undertaking,
