@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { foldText, type OrganizationMatch } from '@reagentry/domain';
 import { Database } from '../database/database';
 import type { Actor } from '../database/scope';
+import { findByWords } from '../products/product-candidates';
 import { buildSearchPatterns } from '../products/product-search';
 import { MATCH_COLUMNS } from './organization-matches';
 
@@ -9,13 +10,14 @@ const SUGGESTION_LIMIT = 5;
 
 // These are not prepared statements: `^@` uses an index only when planned with its value.
 
-// The outer limit skips the unindexed second branch when enough names have the prefix.
+// The outer limit skips the second branch when enough names have the prefix.
 const PRODUCTS_SQL = `
   SELECT ${MATCH_COLUMNS}, 'text' AS "matchedBy"
   FROM (
     (SELECT * FROM products WHERE org_id = $1 AND folded_name ^@ $2 ORDER BY folded_name, id)
     UNION ALL
-    (SELECT * FROM products WHERE org_id = $1 AND search_text LIKE ALL ($3) AND NOT folded_name ^@ $2)
+    (SELECT * FROM products WHERE org_id = $1 AND search_text LIKE ALL ($3) AND NOT folded_name ^@ $2
+      AND ($4::uuid[] IS NULL OR id = ANY($4)))
     LIMIT ${SUGGESTION_LIMIT}
   ) product
   ORDER BY product.approval = 'rejected', product.folded_name ^@ $2 DESC, "containerCount" DESC,
@@ -35,9 +37,15 @@ export class SuggestionsService {
 
   /** Lists products whose name starts with `text`, then others that contain all of its words. */
   suggestProducts(actor: Actor, text: string): Promise<OrganizationMatch[]> {
-    return this.database.runTransaction(actor, (manager) =>
-      manager.query(PRODUCTS_SQL, [actor.orgId, foldText(text), buildSearchPatterns(text)]),
-    );
+    return this.database.runTransaction(actor, async (manager) => {
+      const candidates = await findByWords(manager, actor.orgId, text);
+      return manager.query(PRODUCTS_SQL, [
+        actor.orgId,
+        foldText(text),
+        buildSearchPatterns(text),
+        candidates,
+      ]);
+    });
   }
 
   /** Lists manufacturers that start with `text`, in their most used spelling, most used first. */

@@ -18,6 +18,7 @@ import { requireFound } from '../http/api-error';
 import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../http/paging';
 import { revertAcceptedSds } from '../sds/product-hooks';
 import { linkBarcodes } from './product-barcodes';
+import { findByWords } from './product-candidates';
 import { buildSearchPatterns } from './product-search';
 import { buildProductColumns, hashBarcode, toProduct } from './product.mapper';
 import { requireUsableProduct } from './resolve-products';
@@ -41,6 +42,8 @@ export class ProductsService {
       if (q) {
         const patterns = buildSearchPatterns(q);
         builder.andWhere('product.searchText LIKE ALL (:patterns)', { patterns });
+        const ids = await findByWords(manager, actor.orgId, q);
+        if (ids) builder.andWhere('product.id = ANY(:ids)', { ids });
       }
       const products = await builder.getMany();
       return buildPage(products, toProduct, ({ foldedName, id }) => ({ foldedName, id }));

@@ -6,7 +6,11 @@ import type { CatalogWorkerMessage } from './catalog-worker';
 import { TOO_MUCH_CONTENT_MESSAGE } from './table';
 
 const TIMEOUT_MS = 120_000;
-const HEAP_LIMIT_ARGUMENTS = ['--max-old-space-size=256', '--max-semi-space-size=8'];
+const HEAP_LIMIT_ARGUMENTS = [
+  '--max-old-space-size=256',
+  '--max-semi-space-size=4',
+  '--heap-growing-percent=20',
+];
 
 /**
  * Runs `parseCatalog` in a child process, so that no file can block or exhaust the server.

@@ -2,7 +2,7 @@ import { buildScan, createSerial, InventoryClient } from '@reagentry/dev/testing
 import { LIMITS } from '@reagentry/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { setUpTestServer } from '../../../test/test-server';
-import { MAX_CANDIDATE_COUNT } from './candidates';
+import { MAX_CANDIDATE_COUNT } from '../../products/product-candidates';
 
 const server = setUpTestServer();
 

@@ -20,7 +20,7 @@ import {
   findDisposed,
   intersectCandidates,
   uniteCandidates,
-} from './candidates';
+} from '../../products/product-candidates';
 
 // Checking this many products costs less than looking up another word.
 const SUFFICIENT_CANDIDATE_COUNT = 150;

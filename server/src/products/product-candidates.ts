@@ -1,5 +1,6 @@
+import { foldText } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
-import { prepareStatement } from '../../database/prepared-statement';
+import { prepareStatement } from '../database/prepared-statement';
 
 /** The ids of the products that can satisfy one filter, or null if too many can to list them. */
 export type Candidates = string[] | null;
@@ -62,6 +63,19 @@ export function findByWord(
   word: string,
 ): Promise<Candidates> {
   return selectByWord(manager, [orgId, word]);
+}
+
+/** Finds the products whose search text contains every word of `searchText`. */
+export async function findByWords(
+  manager: EntityManager,
+  orgId: string,
+  searchText: string,
+): Promise<Candidates> {
+  let candidates: Candidates = null;
+  for (const word of new Set(foldText(searchText).match(/\S+/g))) {
+    candidates = intersectCandidates(candidates, await findByWord(manager, orgId, word));
+  }
+  return candidates;
 }
 
 /** Finds the products that have a container whose serial contains `word`. */
