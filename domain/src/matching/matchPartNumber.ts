@@ -7,6 +7,8 @@ import type { MatchableProduct, SheetFacts } from './sheetFacts';
 const CODE_IN_NAME =
   /(?<=^|[\s,(#])[A-Z\d-]*\d{3}[A-Z\d-]*(?=$|[\s)]|,\D)(?! ?(?:%|(?:pp[mb]|[mkuµ]?[glm]|n)\b))/gi;
 const SERIES_PREFIX = /^[A-Z]{1,4} (?=.*\d{3})/;
+/** A last segment of letters that names neither a pack nor a market. */
+const VARIANT_SUFFIX = /[-._/ ](?!(?:EA|CS|PK|BX|GAL|GL|QT|PT|US|EU)$)[A-Z]{2,}$/i;
 
 function stripLeadingZeros(key: string): string {
   return key.replace(/^0+/, '');
@@ -106,6 +108,16 @@ export function findMatchingPartNumber(
       getPrintedNumberKeys(sheet, printed).some((key) => productKeys.includes(key)),
     )
   );
+}
+
+/** Tests whether `sheet` lists only the base of the product's number, as 4410 for 4410-LV. */
+export function listsOnlyBaseNumber(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const partNumber = product.partNumber ?? '';
+  const exactKey = getPartNumberKey(partNumber);
+  const hasPackSuffix = getArticleKey(product.manufacturer, partNumber) !== exactKey;
+  if (hasPackSuffix || !VARIANT_SUFFIX.test(partNumber)) return false;
+  const sheetKeys = getSheetNumbers(sheet).map(getPartNumberKey);
+  return sheetKeys.includes(getPartNumberStem(partNumber)) && !sheetKeys.includes(exactKey);
 }
 
 function getProductLineCode(partNumber: string): string | undefined {

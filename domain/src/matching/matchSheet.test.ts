@@ -35,8 +35,14 @@ describe('matching by part number', () => {
     },
   );
 
+  it("refuses the base number's sheet for a lettered variant of the same name", () => {
+    const sheet = { productName: 'Brake cleaner', partNumbers: ['4410'] };
+    expect(getMatchKind({ name: 'Brake cleaner', partNumber: '4410-LV' }, sheet)).toBeNull();
+  });
+
   describe.each([
     ['an unknown suffix', '4410-2', { partNumbers: ['4410'] }],
+    ['a pack code of letters', '4410-CS', { partNumbers: ['4410'] }],
     ['a lost leading zero', '5089', { partNumbers: ['05089'] }],
     ['a series prefix', '441-0210', { partNumbers: ['FG 441-0210'] }],
     ['a code in the name', 'BA-210', { productName: 'Boric acid powder, fine, BA210' }],

@@ -5,7 +5,11 @@ import {
   startsWithManufacturer,
 } from './manufacturer';
 import { findMatchingName } from './matchName';
-import { findMatchingPartNumber, listsSameProductLine } from './matchPartNumber';
+import {
+  findMatchingPartNumber,
+  listsOnlyBaseNumber,
+  listsSameProductLine,
+} from './matchPartNumber';
 import { hasNameConflict } from './nameConflict';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
@@ -31,6 +35,8 @@ export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetV
   if (!sheet.isSds) return null;
   const manufacturer = findMatchingManufacturer(product.manufacturer, sheet);
   if (!manufacturer || hasNameConflict(product.name, sheet)) return null;
+
+  if (listsOnlyBaseNumber(product, sheet)) return null;
 
   const partNumber = findMatchingPartNumber(product, sheet);
   if (partNumber) return { matchedBy: 'partNumber', manufacturer, value: partNumber };
