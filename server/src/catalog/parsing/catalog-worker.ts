@@ -1,4 +1,5 @@
 // Entry point of the process that parses one catalog file, which arrives as its only message.
+import { deflateSync } from 'node:zlib';
 import type { SkippedRow } from '@reagentry/domain';
 import type { CatalogEntry } from './catalog-entry';
 import { parseCatalog } from './parse-catalog';
@@ -6,9 +7,12 @@ import { CatalogFileError } from './table';
 
 const BATCH_SIZE = 1000;
 
-/** Entries travel as JSON text, which the server passes to PostgreSQL without parsing it. */
+/**
+ * Entries travel as JSON, which the server passes to PostgreSQL without parsing it. It is deflated
+ * because parsing outpaces merging, so most batches wait in the server's memory.
+ */
 export type CatalogWorkerMessage =
-  | { kind: 'entries'; entriesJson: string }
+  | { kind: 'entries'; deflatedJson: Buffer }
   | { kind: 'done'; skippedRows: SkippedRow[] }
   | { kind: 'refused'; code: CatalogFileError['code']; message: string };
 
@@ -18,8 +22,10 @@ function sendMessage(message: CatalogWorkerMessage): void {
 
 async function parseFile(content: Buffer): Promise<void> {
   const batch: CatalogEntry[] = [];
-  const flushBatch = (): void =>
-    sendMessage({ kind: 'entries', entriesJson: JSON.stringify(batch.splice(0)) });
+  const flushBatch = (): void => {
+    const deflatedJson = deflateSync(JSON.stringify(batch.splice(0)), { level: 1 });
+    sendMessage({ kind: 'entries', deflatedJson });
+  };
   try {
     const skippedRows = await parseCatalog(content, (entry) => {
       batch.push(entry);

@@ -1,4 +1,5 @@
 import { on } from 'node:events';
+import { inflateSync } from 'node:zlib';
 import type { SkippedRow } from '@reagentry/domain';
 import { ApiError } from '../../http/api-error';
 import { forkWorker, isOutOfMemorySignal } from '../../processes/fork-worker';
@@ -34,7 +35,7 @@ export async function parseInWorker(
       const [message] = eventArguments as [CatalogWorkerMessage];
       if (message.kind === 'done') return message.skippedRows;
       if (message.kind === 'refused') throw new ApiError(message.code, message.message);
-      await onEntries(message.entriesJson);
+      await onEntries(inflateSync(message.deflatedJson).toString());
     }
     const { exitCode, signalCode } = worker;
     if (isOutOfMemorySignal(signalCode)) throw new ApiError('too_large', TOO_MUCH_CONTENT_MESSAGE);
