@@ -10,7 +10,7 @@ const SUGGESTION_LIMIT = 5;
 
 // These are not prepared statements: `^@` uses an index only when planned with its value.
 
-// The outer limit skips the second branch when enough names have the prefix.
+// $4 lists the candidates for the second branch; null means any product.
 const PRODUCTS_SQL = `
   SELECT ${MATCH_COLUMNS}, 'text' AS "matchedBy"
   FROM (
@@ -38,13 +38,11 @@ export class SuggestionsService {
   /** Lists products whose name starts with `text`, then others that contain all of its words. */
   suggestProducts(actor: Actor, text: string): Promise<OrganizationMatch[]> {
     return this.database.runTransaction(actor, async (manager) => {
+      const values = [actor.orgId, foldText(text), buildSearchPatterns(text)];
+      const prefixMatches: OrganizationMatch[] = await manager.query(PRODUCTS_SQL, [...values, []]);
+      if (prefixMatches.length === SUGGESTION_LIMIT) return prefixMatches;
       const candidates = await findByWords(manager, actor.orgId, text);
-      return manager.query(PRODUCTS_SQL, [
-        actor.orgId,
-        foldText(text),
-        buildSearchPatterns(text),
-        candidates,
-      ]);
+      return manager.query(PRODUCTS_SQL, [...values, candidates]);
     });
   }
 
