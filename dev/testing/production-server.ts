@@ -6,6 +6,9 @@ import { promisify } from 'node:util';
 
 export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
+// The same as in `npm start`.
+const NODE_ARGUMENTS = ['--max-semi-space-size=8', '--enable-source-maps'];
+
 const DEFAULT_SETTINGS = {
   HOST: '127.0.0.1',
   PORT: '0',
@@ -38,7 +41,7 @@ export async function runNpmScript(
 export async function startProductionServer(
   settings: { DATABASE_URL: string; SMTP_URL: string } & Record<string, string>,
 ): Promise<ProductionServer> {
-  const child = spawn(process.execPath, ['server/dist/main.js'], {
+  const child = spawn(process.execPath, [...NODE_ARGUMENTS, 'server/dist/main.js'], {
     cwd: REPOSITORY_DIRECTORY,
     env: { ...process.env, ...DEFAULT_SETTINGS, ...settings },
   });
