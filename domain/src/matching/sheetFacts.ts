@@ -1,5 +1,7 @@
 /** What the reader found in a PDF. It is plain JSON, and typically under 1 kB. */
 export interface SheetFacts {
+  /** The version of the rules that found these facts. */
+  readerVersion: number;
   /** Null if the PDF has no readable text. */
   isSds: boolean | null;
   manufacturer: string | null;

@@ -41,7 +41,10 @@ export class DecisionsService {
         match && isNamedBy(decision, match)
           ? match.document
           : await this.findNamedDocument(manager, actor.orgId, decision);
-      const rejection = getSheetIdentity(decision.documentUrl, document);
+      const rejection = {
+        ...getSheetIdentity(decision.documentUrl, document),
+        laterFingerprints: [],
+      };
 
       await manager
         .createQueryBuilder()

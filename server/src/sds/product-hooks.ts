@@ -8,8 +8,10 @@ export async function copySdsRejections(
 ): Promise<void> {
   await manager.query(
     `INSERT INTO sds_rejections
-      (org_id, product_id, document_url, content_hash, text_fingerprint, rejected_by, rejected_at)
-    SELECT org_id, $2, document_url, content_hash, text_fingerprint, rejected_by, rejected_at
+      (org_id, product_id, document_url, content_hash, text_fingerprint, later_fingerprints,
+        rejected_by, rejected_at)
+    SELECT org_id, $2, document_url, content_hash, text_fingerprint, later_fingerprints,
+      rejected_by, rejected_at
     FROM sds_rejections WHERE product_id = $1
     ON CONFLICT DO NOTHING`,
     [fromProductId, toProductId],

@@ -9,15 +9,14 @@ export type SheetIdentity = Pick<
   'documentUrl' | 'contentHash' | 'textFingerprint'
 >;
 
-const selectRejections = prepareStatement<SheetIdentity>(`
+export type Rejection = SheetIdentity & Pick<SdsRejectionEntity, 'laterFingerprints'>;
+
+const selectRejections = prepareStatement<Rejection>(`
   SELECT document_url AS "documentUrl", content_hash AS "contentHash",
-    text_fingerprint AS "textFingerprint"
+    text_fingerprint AS "textFingerprint", later_fingerprints AS "laterFingerprints"
   FROM sds_rejections WHERE product_id = $1`);
 
-export function findRejections(
-  manager: EntityManager,
-  productId: string,
-): Promise<SheetIdentity[]> {
+export function findRejections(manager: EntityManager, productId: string): Promise<Rejection[]> {
   return selectRejections(manager, [productId]);
 }
 
@@ -32,11 +31,12 @@ export function getSheetIdentity(
   };
 }
 
-export function isRejected(sheet: SheetIdentity, rejections: SheetIdentity[]): boolean {
+export function isRejected(sheet: SheetIdentity, rejections: Rejection[]): boolean {
   return rejections.some(
-    ({ documentUrl, contentHash, textFingerprint }) =>
+    ({ documentUrl, contentHash, textFingerprint, laterFingerprints }) =>
       documentUrl === sheet.documentUrl ||
       (contentHash !== null && contentHash === sheet.contentHash) ||
-      (textFingerprint !== null && textFingerprint === sheet.textFingerprint),
+      (sheet.textFingerprint !== null &&
+        [textFingerprint, ...laterFingerprints].includes(sheet.textFingerprint)),
   );
 }

@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CoverageService } from './coverage.service';
 import { DecisionsService } from './decisions.service';
 import { DocumentStore } from './document-store';
+import { FactsUpgradeService } from './facts-upgrade.service';
 import { LibraryService } from './library/library.service';
 import { ProductSdsController } from './product-sds.controller';
 import { SheetReader } from './reader';
@@ -19,6 +20,7 @@ import { SourceCache } from './search/source-cache';
     SearchService,
     DecisionsService,
     CoverageService,
+    FactsUpgradeService,
   ],
 })
 export class SdsModule {}

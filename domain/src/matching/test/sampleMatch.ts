@@ -7,6 +7,7 @@ export function buildProduct(fields: Partial<MatchableProduct>): MatchableProduc
 
 export function buildSheet(fields: Partial<SheetFacts>): SheetFacts {
   return {
+    readerVersion: 1,
     isSds: true,
     manufacturer: 'Northfield Inc.',
     productName: 'Boric acid',

@@ -99,6 +99,10 @@ export class SdsRejectionEntity {
   @Column('text', { nullable: true })
   textFingerprint!: string | null;
 
+  /** Further fingerprints that later reader versions computed for the same text. */
+  @Column('text', { array: true })
+  laterFingerprints!: string[];
+
   @Column('text')
   rejectedBy!: string;
 

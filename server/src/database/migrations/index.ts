@@ -6,6 +6,7 @@ import { CreateCatalog1799370000005 } from './1799370000005-create-catalog';
 import { CreateSds1799370000006 } from './1799370000006-create-sds';
 import { CreateExports1799370000007 } from './1799370000007-create-exports';
 import { CreateContainerSearch1799370000008 } from './1799370000008-create-container-search';
+import { AddReaderVersion1799380000001 } from './1799380000001-add-reader-version';
 
 export const MIGRATIONS = [
   CreateAccounts1799370000001,
@@ -16,4 +17,5 @@ export const MIGRATIONS = [
   CreateSds1799370000006,
   CreateExports1799370000007,
   CreateContainerSearch1799370000008,
+  AddReaderVersion1799380000001,
 ];

@@ -11,7 +11,7 @@ import {
   LIBRARY_SOURCE,
   type StoredMatch,
 } from '../matches';
-import { findRejections, type SheetIdentity } from '../rejections';
+import { findRejections, type Rejection } from '../rejections';
 import type { SdsLink } from '../sds-source';
 
 interface SearchedProduct extends MatchableProduct {
@@ -41,7 +41,7 @@ interface CachedSearch {
 export interface SearchState {
   product: SearchedProduct;
   storedMatch: StoredMatch | null;
-  rejections: SheetIdentity[];
+  rejections: Rejection[];
   searches: CachedSearch[];
   /** In order of precedence: library, catalog, part-number search, name search. */
   links: ResolvedLink[];

@@ -1,4 +1,5 @@
 import type { SheetFacts } from '@reagentry/domain';
+import { READER_VERSION } from '../reader-version';
 import { joinCells, type TextPage } from '../sheet-text';
 import { classifyDocument, hasText } from './classify-document';
 import { findCompanies } from './companies';
@@ -14,6 +15,7 @@ import { findSignalWord } from './signal-word';
 
 function createEmptyFacts(pageCount: number): SheetFacts {
   return {
+    readerVersion: READER_VERSION,
     isSds: null,
     manufacturer: null,
     productName: null,

@@ -1,0 +1,16 @@
+import type { MigrationInterface, QueryRunner } from 'typeorm';
+
+export class AddReaderVersion1799380000001 implements MigrationInterface {
+  async up(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query(`
+      UPDATE sds_documents SET facts = '{"readerVersion": 1}' || facts;
+
+      -- Further fingerprints that later reader versions computed for the rejected text.
+      ALTER TABLE sds_rejections ADD later_fingerprints text[] NOT NULL DEFAULT '{}';
+    `);
+  }
+
+  async down(queryRunner: QueryRunner): Promise<void> {
+    await queryRunner.query('ALTER TABLE sds_rejections DROP later_fingerprints');
+  }
+}
