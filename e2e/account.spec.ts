@@ -4,9 +4,15 @@ import { expect, test, waitForMail } from './support/fixtures';
 import type { Phone } from './support/phone';
 import { scanSerial, startScanning } from './support/scanner-steps';
 
-async function revokeAccessToken({ page }: Phone) {
+/** Returns a caller that sends the access token now stored on the phone. */
+async function createPhoneCaller({ page }: Phone) {
   const { accessToken } = JSON.parse(await page.evaluate(() => localStorage.credentials));
-  await new ApiCaller(new URL(page.url()).origin, accessToken).post('/auth/logout');
+  return new ApiCaller(new URL(page.url()).origin, accessToken);
+}
+
+async function confirmSignOut(phone: Phone) {
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await expect(phone.getButton('Sign in')).toBeVisible();
 }
 
 test('Acceptance check 1: there is no sign-up, and an issued account signs in', async ({
@@ -82,12 +88,25 @@ test('signing out lasts across a restart', async ({ org, phone }) => {
   await phone.auditScreen('account');
   await phone.tapButton('Sign out');
   await phone.auditScreen('account-sign-out');
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await expect(phone.getButton('Sign in')).toBeVisible();
+  await confirmSignOut(phone);
 
   await phone.page.reload();
 
   await expect(phone.getButton('Sign in')).toBeVisible();
+});
+
+test('signing out offline revokes the token on reconnecting', async ({ org, phone }) => {
+  await phone.signIn(org.member);
+  const phoneCaller = await createPhoneCaller(phone);
+  await phone.openTab('Account');
+  await phone.setOffline(true);
+  await phone.tapButton('Sign out');
+  await confirmSignOut(phone);
+  expect(await phoneCaller.request('GET', '/auth/me')).toMatchObject({ status: 200 });
+
+  await phone.setOffline(false);
+
+  await expect.poll(() => phoneCaller.request('GET', '/auth/me')).toMatchObject({ status: 401 });
 });
 
 test('an expired sign-in returns to Sign In and keeps the queued scans', async ({ org, phone }) => {
@@ -98,7 +117,8 @@ test('an expired sign-in returns to Sign In and keeps the queued scans', async (
   await phone.setOffline(true);
   await scanSerial(phone, container.serial);
 
-  await revokeAccessToken(phone);
+  const phoneCaller = await createPhoneCaller(phone);
+  await phoneCaller.post('/auth/logout');
   await phone.setOffline(false);
 
   await expect(phone.getText(/^Your sign-in has expired/)).toBeVisible();

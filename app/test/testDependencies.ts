@@ -2,17 +2,17 @@ import type { InMemoryApi } from '@reagentry/dev/stand-ins/app/inMemoryApi';
 import { noopCrashLogger } from '@reagentry/dev/stand-ins/app/noopCrashLogger';
 import type { User } from '@reagentry/domain';
 import type { AppDependencies } from '../src/config/appDependencies';
-import type { TokenStore } from '../src/services/tokenStore';
+import type { TokenStore, TokenStoreKey } from '../src/services/tokenStore';
 
-function createMemoryTokenStore(initialValue: string | null = null): TokenStore {
-  let storedValue = initialValue;
+function createMemoryTokenStore(credentialsJson?: string): TokenStore {
+  const values = new Map<TokenStoreKey, string | undefined>([['credentials', credentialsJson]]);
   return {
-    readValue: async () => storedValue,
-    writeValue: async (value) => {
-      storedValue = value;
+    readValue: async (key) => values.get(key) ?? null,
+    writeValue: async (key, value) => {
+      values.set(key, value);
     },
-    deleteValue: async () => {
-      storedValue = null;
+    deleteValue: async (key) => {
+      values.delete(key);
     },
   };
 }

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { restoreCredentials } from '../services/authState';
 import { startConnectivityMonitor } from '../services/connectivityMonitor';
+import { startTokenRevocation } from '../services/tokenRevocation';
 import { useThemeReady } from '../theme';
 
 /** Starts the app-wide listeners, and returns true once the first screen can be rendered. */
@@ -15,6 +16,8 @@ export function useAppStartup(): boolean {
   }, []);
 
   useEffect(() => startConnectivityMonitor(), []);
+
+  useEffect(() => startTokenRevocation(), []);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) =>

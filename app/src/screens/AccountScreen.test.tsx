@@ -75,13 +75,13 @@ describe('signing out', () => {
     expect(await api.sendRequest({ path: '/auth/me', headers })).toMatchObject({ status: 401 });
   });
 
-  it('removes the stored token while offline', async () => {
+  it('removes the stored credentials while offline', async () => {
     const { api, tokenStore } = await renderAccount();
     api.isReachable = false;
 
     await confirmSignOut();
 
-    expect(await tokenStore.readValue()).toBeNull();
+    expect(await tokenStore.readValue('credentials')).toBeNull();
   });
 
   it("hides the previous user's cached sessions from the next user", async () => {

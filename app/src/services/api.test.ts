@@ -28,7 +28,7 @@ describe('a 401 response', () => {
     await requestSessions();
 
     expect(getCredentials()).toBeNull();
-    expect(await tokenStore.readValue()).toBeNull();
+    expect(await tokenStore.readValue('credentials')).toBeNull();
   });
 
   it('leaves a newer sign-in in place', async () => {

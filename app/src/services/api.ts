@@ -9,10 +9,13 @@ import { CURRENT_USER_QUERY_KEY, queryClient } from './queryClient';
 /** The schema for a response whose body the caller does not read. */
 export const ignoredBodySchema = z.unknown();
 
+function buildAuthHeaders(accessToken: string | undefined): Record<string, string> {
+  return accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+}
+
 /** Returns the bearer header of the signed-in user, or no headers when signed out. */
 export function getAuthHeaders(): Record<string, string> {
-  const accessToken = getCredentials()?.accessToken;
-  return accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
+  return buildAuthHeaders(getCredentials()?.accessToken);
 }
 
 /** Returns the absolute URL of `path`, for views that download from the API themselves. */
@@ -21,17 +24,18 @@ export function getApiUrl(path: string): string {
 }
 
 /**
- * Sends `request` as the user who is signed in at the time of the call, and never rejects.
- * The result also updates the online state, and a 401 expires the token that was sent.
+ * Sends `request` with `accessToken`, by default that of the user who is signed in at the time of
+ * the call, and never rejects. The result also updates the online state, and a 401 expires the
+ * token that was sent.
  */
 export async function requestApi<Data>(
   request: ApiRequest,
   schema: z.ZodType<Data>,
+  accessToken: string | undefined = getCredentials()?.accessToken,
 ): Promise<ApiResult<Data>> {
-  const accessToken = getCredentials()?.accessToken;
   const transportResult = await getAppDependencies().apiClient.sendRequest({
     ...request,
-    headers: { ...request.headers, ...getAuthHeaders() },
+    headers: { ...request.headers, ...buildAuthHeaders(accessToken) },
   });
   const result = toApiResult(transportResult, schema);
 

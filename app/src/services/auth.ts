@@ -4,10 +4,10 @@ import {
   type ForgotPasswordInput,
   type LoginInput,
 } from '@reagentry/domain';
-import { getAppDependencies } from '../config/appDependencies';
-import { fetchApi, getAuthHeaders, ignoredBodySchema, requestApi } from './api';
+import { fetchApi, ignoredBodySchema, requestApi } from './api';
 import { clearCredentials, getCredentials, saveCredentials } from './authState';
 import { assignCacheOwner } from './queryClient';
+import { enqueueRevocation, revokePendingTokens } from './tokenRevocation';
 
 export async function signIn(input: LoginInput): Promise<void> {
   const credentials = await fetchApi(
@@ -18,15 +18,12 @@ export async function signIn(input: LoginInput): Promise<void> {
   await saveCredentials(credentials);
 }
 
-/** Signs out on the device first, so that it also works offline, then revokes the token. */
+/** Signs out on the device at once. The server revokes the token when it is next reachable. */
 export async function signOut(): Promise<void> {
-  const headers = getAuthHeaders();
+  const credentials = getCredentials();
+  if (credentials) await enqueueRevocation(credentials.accessToken);
   await clearCredentials();
-  void getAppDependencies().apiClient.sendRequest({
-    method: 'POST',
-    path: '/auth/logout',
-    headers,
-  });
+  void revokePendingTokens();
 }
 
 export async function requestPasswordReset(input: ForgotPasswordInput): Promise<void> {

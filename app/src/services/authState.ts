@@ -23,7 +23,7 @@ export async function restoreCredentials(): Promise<void> {
 
 async function readStoredCredentials(): Promise<Credentials | null> {
   try {
-    const value = await getAppDependencies().tokenStore.readValue();
+    const value = await getAppDependencies().tokenStore.readValue('credentials');
     return value === null ? null : loginResponseSchema.parse(JSON.parse(value));
   } catch {
     // The value cannot be decrypted or parsed. Signing in again replaces it.
@@ -32,12 +32,12 @@ async function readStoredCredentials(): Promise<Credentials | null> {
 }
 
 export async function saveCredentials(credentials: Credentials): Promise<void> {
-  await getAppDependencies().tokenStore.writeValue(JSON.stringify(credentials));
+  await getAppDependencies().tokenStore.writeValue('credentials', JSON.stringify(credentials));
   authStore.setState({ credentials, expiredEmail: null });
 }
 
 export async function clearCredentials(): Promise<void> {
-  await getAppDependencies().tokenStore.deleteValue();
+  await getAppDependencies().tokenStore.deleteValue('credentials');
   authStore.setState({ credentials: null, expiredEmail: null });
 }
 
@@ -48,6 +48,6 @@ export async function expireAccessToken(accessToken: string): Promise<void> {
   authStore.setState({ credentials: null, expiredEmail: credentials.user.email });
   // If the deletion fails, the token is rejected again at the next launch.
   await getAppDependencies()
-    .tokenStore.deleteValue()
+    .tokenStore.deleteValue('credentials')
     .catch(() => undefined);
 }

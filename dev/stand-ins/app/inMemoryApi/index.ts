@@ -55,6 +55,10 @@ export class InMemoryApi implements ApiClient {
     return { accessToken, user, organizationName: 'Test Laboratories' };
   }
 
+  isTokenValid(accessToken: string): boolean {
+    return this.userIdsByToken.has(accessToken);
+  }
+
   revokeAllTokens(): void {
     this.userIdsByToken.clear();
   }
@@ -96,6 +100,7 @@ export class InMemoryApi implements ApiClient {
         forgotPasswordInputSchema.parse(body);
         return {};
       case 'POST /auth/logout':
+        this.authenticate(accessToken);
         this.userIdsByToken.delete(accessToken);
         return {};
       default:
