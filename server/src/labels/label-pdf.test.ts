@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { generateSerial } from '@reagentry/domain';
 import { describe, expect, it } from 'vitest';
 import { renderLabelPdf } from './label-pdf';
@@ -41,16 +42,27 @@ describe.each([
     expect(secondPage.codes).toHaveLength(2);
   });
 
-  it.each(['Éther, "sec"', 'Żółć, ığş, ệ', 'β-Αιθανόλη', 'H₂SO₄ ≥98 %'])(
-    'prints %s',
-    async (name) => {
-      const labels = buildLabels(1, name);
+  it.each([
+    'Éther, "sec"',
+    'Żółć, ığş, ệ',
+    'β-Αιθανόλη',
+    'H₂SO₄ ≥98 %',
+    '无水乙醇（AR）',
+    'アセトン 特級',
+    '아세톤 Acetone',
+  ])('prints %s', async (name) => {
+    const labels = buildLabels(1, name);
 
-      const [page] = await renderPages(labels);
+    const [page] = await renderPages(labels);
 
-      expect(page.textLines).toEqual([labels[0].serial, name, '500 g · Acme']);
-    },
-  );
+    expect(page.textLines).toEqual([labels[0].serial, name, '500 g · Acme']);
+  });
+
+  it('prints an ellipsis for words that no font can print', async () => {
+    const [page] = await renderPages(buildLabels(1, 'Acetone शुद्ध एसीटोन 99%'));
+
+    expect(page.textLines).toContain('Acetone … 99%');
+  });
 
   it('prints line breaks and tabs as spaces', async () => {
     const [page] = await renderPages(buildLabels(1, 'Buffer\r\npH\t7'));
@@ -58,9 +70,19 @@ describe.each([
     expect(page.textLines).toContain('Buffer pH 7');
   });
 
-  it('ends a name that does not fit with an ellipsis', async () => {
-    const [page] = await renderPages(buildLabels(1, 'W'.repeat(200)));
+  it.each(['W', '酸'])('ends a run of %s that does not fit with an ellipsis', async (character) => {
+    const [page] = await renderPages(buildLabels(1, character.repeat(200)));
 
-    expect(page.textLines.at(-2)).toMatch(/W…$/);
+    expect(page.textLines.at(-2).slice(-2)).toBe(`${character}…`);
   });
+});
+
+it('yields to the event loop for each label', async () => {
+  const labels = buildLabels(90);
+  const rendering = renderLabelPdf(labels, { template: 'avery5160', startPosition: 1 });
+
+  let iterationCount = 0;
+  while (!(await Promise.race([rendering, setImmediate()]))) iterationCount++;
+
+  expect(iterationCount).toBeGreaterThanOrEqual(labels.length - 1);
 });

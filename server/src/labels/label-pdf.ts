@@ -1,15 +1,15 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { setImmediate } from 'node:timers/promises';
 import { type LabelJobInput, LABELS_PER_SHEET } from '@reagentry/domain';
-import bwipjs from 'bwip-js/node';
+import { correction, generate as generateQrCode } from 'lean-qr';
 import PDFDocument from 'pdfkit';
+import {
+  type PrintableText,
+  SERIAL_FONT_PATH,
+  TEXT_FONT_PATH,
+  toPrintableText,
+} from './label-fonts';
 import { getLabelBounds, type Rectangle, SHEET_LAYOUTS } from './sheet-layouts';
-
-// PDF's built-in fonts lack Greek, subscripts and most of Latin Extended.
-const resolvePath = createRequire(import.meta.url).resolve;
-const TEXT_FONT = resolvePath('dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf');
-const SERIAL_FONT = resolvePath('dejavu-fonts-ttf/ttf/DejaVuSansMono-Bold.ttf');
 
 // Lengths are in points. At 1/30 in, a module is a whole number of dots at 150, 300 and 600 dpi.
 const MODULE_SIZE = 2.4;
@@ -26,9 +26,7 @@ export interface LabelContent {
   details: string;
 }
 
-interface TextBlock {
-  text: string;
-  font: string;
+interface TextBlock extends PrintableText {
   fontSize: number;
   /** Defaults to one line. */
   maxHeight?: number;
@@ -37,18 +35,18 @@ interface TextBlock {
 /** Draws the symbol at the left of `bounds`, and returns the width taken with its quiet zone. */
 function drawQrCode(document: PDFKit.PDFDocument, text: string, bounds: Rectangle): number {
   // Level Q restores a quarter of a stained symbol, and still fits a serial in 21 modules.
-  const [symbol] = bwipjs.raw('qrcode', text, 'eclevel=Q');
-  if (!symbol || !('pixs' in symbol)) throw new Error(`No QR matrix for text=${text}`);
-  const { pixs: modules, pixx: moduleCount } = symbol;
-  const symbolSize = moduleCount * MODULE_SIZE;
+  const symbol = generateQrCode(text, { minCorrectionLevel: correction.Q });
+  const symbolSize = symbol.size * MODULE_SIZE;
 
   document
     .save()
     .translate(bounds.x + QUIET_ZONE, bounds.y + (bounds.height - symbolSize) / 2)
     .scale(MODULE_SIZE);
-  modules.forEach((isDark, index) => {
-    if (isDark) document.rect(index % moduleCount, Math.floor(index / moduleCount), 1, 1);
-  });
+  for (let y = 0; y < symbol.size; y++) {
+    for (let x = 0; x < symbol.size; x++) {
+      if (symbol.get(x, y)) document.rect(x, y, 1, 1);
+    }
+  }
   document.fill().restore();
   return symbolSize + 2 * QUIET_ZONE;
 }
@@ -61,7 +59,7 @@ function drawTextBlocks(
 ): void {
   const { x, width } = bounds;
   const measuredBlocks = blocks.map((block) => {
-    document.font(block.font).fontSize(block.fontSize);
+    document.font(block.fontPath).fontSize(block.fontSize);
     const lineHeight = document.currentLineHeight(true);
     const maxLineCount = Math.floor((block.maxHeight ?? lineHeight) / lineHeight);
     const fullHeight = document.heightOfString(block.text, { width });
@@ -70,29 +68,19 @@ function drawTextBlocks(
   const totalHeight = measuredBlocks.reduce((sum, { height }) => sum + height, -LINE_GAP);
 
   let y = bounds.y + (bounds.height - totalHeight) / 2;
-  for (const { text, font, fontSize, height } of measuredBlocks) {
-    document.font(font).fontSize(fontSize).text(text, x, y, { width, height, ellipsis: true });
+  for (const { text, fontPath, fontSize, height } of measuredBlocks) {
+    document.font(fontPath).fontSize(fontSize).text(text, x, y, { width, height, ellipsis: true });
     y += height;
   }
-}
-
-/** A name imported from a spreadsheet cell can hold line breaks and tabs. */
-function collapseWhitespace(text: string): string {
-  return text.replace(/\s+/g, ' ');
 }
 
 function drawLabel(document: PDFKit.PDFDocument, label: LabelContent, bounds: Rectangle): void {
   const codeWidth = drawQrCode(document, label.serial, bounds);
   const maxNameHeight = bounds.height * MAX_NAME_HEIGHT_RATIO;
   const blocks: TextBlock[] = [
-    { text: label.serial, font: SERIAL_FONT, fontSize: FONT_SIZES.serial },
-    {
-      text: collapseWhitespace(label.name ?? ''),
-      font: TEXT_FONT,
-      fontSize: FONT_SIZES.name,
-      maxHeight: maxNameHeight,
-    },
-    { text: collapseWhitespace(label.details), font: TEXT_FONT, fontSize: FONT_SIZES.details },
+    { text: label.serial, fontPath: SERIAL_FONT_PATH, fontSize: FONT_SIZES.serial },
+    { ...toPrintableText(label.name ?? ''), fontSize: FONT_SIZES.name, maxHeight: maxNameHeight },
+    { ...toPrintableText(label.details), fontSize: FONT_SIZES.details },
   ];
   drawTextBlocks(
     document,
@@ -108,14 +96,14 @@ export async function renderLabelPdf(
   const document = new PDFDocument({
     size: SHEET_LAYOUTS[template].paperSize,
     margin: 0,
-    font: TEXT_FONT,
+    font: TEXT_FONT_PATH,
     info: { Title: 'Reagentry labels' },
   });
   for (const [index, label] of labels.entries()) {
     const labelIndex = startPosition - 1 + index;
     if (index > 0 && labelIndex % LABELS_PER_SHEET[template] === 0) document.addPage();
     drawLabel(document, label, getLabelBounds(template, labelIndex));
-    // A large job takes seconds, during which the server must keep answering scans.
+    // Yields to the event loop, so that the server keeps answering scans during a large job.
     await setImmediate();
   }
   document.end();
