@@ -1,13 +1,18 @@
 import type { EntityManager } from 'typeorm';
 import type { AuthAction } from '../database/entities';
+import { toClientNetwork } from './client-network';
 
 export const MAX_ATTEMPTS: Record<AuthAction, number> = { login: 10, forgot: 3 };
 const ATTEMPT_WINDOW = '15 minutes';
 
-export interface AttemptKey {
+interface AttemptKey {
   email: string;
   ipAddress: string;
   action: AuthAction;
+}
+
+export function buildAttemptKey(action: AuthAction, email: string, ipAddress: string): AttemptKey {
+  return { email, ipAddress: toClientNetwork(ipAddress), action };
 }
 
 /**

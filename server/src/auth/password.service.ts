@@ -11,7 +11,7 @@ import {
 } from '../database/entities';
 import { ApiError } from '../http/api-error';
 import { AccountMailService } from './account-mail.service';
-import { recordAttempt } from './attempts';
+import { buildAttemptKey, recordAttempt } from './attempts';
 import { hashToken, lockAccount } from './tokens';
 
 @Injectable()
@@ -24,7 +24,7 @@ export class PasswordService {
   /** Resolves alike whether the address is known, unknown or over its limit. */
   async requestReset(email: string, ipAddress: string): Promise<void> {
     await this.database.runTransaction({ loginEmail: email }, async (manager) => {
-      if (!(await recordAttempt(manager, { email, ipAddress, action: 'forgot' }))) return;
+      if (!(await recordAttempt(manager, buildAttemptKey('forgot', email, ipAddress)))) return;
       const user = await manager.findOneBy(UserEntity, { email });
       if (user) await this.accountMail.enqueueMail(manager, user, 'password_reset');
     });

@@ -7,7 +7,7 @@ import { MAX_ATTEMPTS } from './attempts';
 
 const NEW_PASSWORD = 'a new pässword & more';
 
-const server = setUpTestServer();
+const server = setUpTestServer(() => ({ trustProxy: 1 }));
 let org;
 let email;
 
@@ -16,8 +16,12 @@ beforeEach(async () => {
   email = org.member.user.email;
 });
 
-function requestReset(recipient = email) {
-  return server.anonymous.request('POST', '/auth/forgot', { email: recipient });
+function requestReset(recipient = email, headers = {}) {
+  return server.anonymous.request('POST', '/auth/forgot', { email: recipient }, headers);
+}
+
+function findMailJobs() {
+  return server.query(`SELECT FROM pgboss.job WHERE data->>'orgId' = $1`, [org.id]);
 }
 
 async function receiveResetToken(mailIndex = 0) {
@@ -43,8 +47,14 @@ describe('POST /auth/forgot', () => {
 
   it('queues no mail past the limit', async () => {
     for (let attempt = 0; attempt <= MAX_ATTEMPTS.forgot; attempt++) await requestReset();
-    const jobs = await server.query(`SELECT FROM pgboss.job WHERE data->>'orgId' = $1`, [org.id]);
-    expect(jobs).toHaveLength(MAX_ATTEMPTS.forgot);
+    expect(await findMailJobs()).toHaveLength(MAX_ATTEMPTS.forgot);
+  });
+
+  it('shares the limit among the addresses of an IPv6 /64', async () => {
+    for (let host = 0; host <= MAX_ATTEMPTS.forgot; host++) {
+      await requestReset(email, { 'x-forwarded-for': `2001:db8:0:1::${host}` });
+    }
+    expect(await findMailJobs()).toHaveLength(MAX_ATTEMPTS.forgot);
   });
 });
 

@@ -12,7 +12,7 @@ import {
 import type { Actor } from '../database/scope';
 import { ApiError } from '../http/api-error';
 import { toUser } from '../users/user.mapper';
-import { type AttemptKey, recordAttempt } from './attempts';
+import { buildAttemptKey, recordAttempt } from './attempts';
 import { hashToken, issueToken, lockAccount } from './tokens';
 
 @Injectable()
@@ -20,7 +20,7 @@ export class SignInService {
   constructor(private readonly database: Database) {}
 
   async signIn({ email, password }: LoginInput, ipAddress: string): Promise<LoginResponse> {
-    const attemptKey: AttemptKey = { email, ipAddress, action: 'login' };
+    const attemptKey = buildAttemptKey('login', email, ipAddress);
     const user = await this.database.runTransaction({ loginEmail: email }, async (manager) => {
       if (!(await recordAttempt(manager, attemptKey))) throw new ApiError('too_many_attempts');
       return manager.findOneBy(UserEntity, { email });

@@ -57,6 +57,13 @@ describe('the attempt limit', () => {
     expect((await requestSignIn({ email: 'locked@unknown.test' })).status).toBe(429);
   });
 
+  it('is shared by the addresses of an IPv6 /64', async () => {
+    for (let host = 1; host <= MAX_ATTEMPTS.login; host++) {
+      await requestSignIn({ password: 'wrong' }, `2001:db8:0:1::${host}`);
+    }
+    expect((await requestSignIn({}, '2001:db8:0:1:ffff::1')).status).toBe(429);
+  });
+
   it('is reset by a successful sign-in', async () => {
     await failSignIns(MAX_ATTEMPTS.login - 1);
     await requestSignIn();
