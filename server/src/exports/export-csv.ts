@@ -20,6 +20,16 @@ const SQL_BY_COLUMN = {
     'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
 };
 
+// Ranks the tree depth first, with siblings in the order of `GET /locations`.
+const SELECT_RANKED_LOCATIONS_SQL = `
+  WITH RECURSIVE tree AS (
+    SELECT id, path, sort_key FROM locations WHERE parent_id IS NULL
+    UNION ALL
+    SELECT child.id, child.path, child.sort_key
+    FROM tree JOIN locations child ON child.parent_id = tree.id
+  ) SEARCH DEPTH FIRST BY sort_key, id SET tree_order
+  SELECT id, path, row_number() OVER (ORDER BY tree_order) AS rank FROM tree`;
+
 const LINE_ENDING = '\r\n';
 const FORMULA_START_PATTERN = /^[=+\-@\t\r＝＋－＠]/;
 // Where one of these is the list separator, it would start a new cell unless quoted.
@@ -49,8 +59,7 @@ export async function buildExportCsv(
     SELECT ${Object.values(SQL_BY_COLUMN).join(', ')}
     FROM containers container
     JOIN products product ON product.id = container.product_id
-    JOIN (SELECT id, path, row_number() OVER (ORDER BY path COLLATE "C") AS rank FROM locations)
-      location ON location.id = container.location_id
+    JOIN (${SELECT_RANKED_LOCATIONS_SQL}) location ON location.id = container.location_id
     WHERE ${condition}
     ORDER BY location.rank, lower(product.name COLLATE "C"), container.serial
     LIMIT ${LIMITS.exportRows + 1}`;

@@ -91,6 +91,27 @@ describe("an export's file", () => {
 
     expect(rows.map((row) => row.Product)).toEqual(['phenol', 'phenol', 'Xylene', 'Acetone']);
   });
+
+  it('orders the locations of every level by the value of their numbers, without case', async () => {
+    const { admin, member, counter, building } = await setUpInventory();
+    for (const roomName of ['Lab 10', 'lab 9']) {
+      const room = await createLocation(admin, building, roomName);
+      await counter.seedContainers(await createLocation(admin, room, 'Shelf 10'));
+      await counter.seedContainers(await createLocation(admin, room, 'Shelf 2'));
+      await counter.seedContainers(room);
+    }
+
+    const { rows } = await receiveExport(member, building);
+
+    expect(rows.map((row) => [row.Room, row.Shelf])).toEqual([
+      ['lab 9', ''],
+      ['lab 9', 'Shelf 2'],
+      ['lab 9', 'Shelf 10'],
+      ['Lab 10', ''],
+      ['Lab 10', 'Shelf 2'],
+      ['Lab 10', 'Shelf 10'],
+    ]);
+  });
 });
 
 describe("an export's scope", () => {

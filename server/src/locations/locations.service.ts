@@ -8,6 +8,7 @@ import {
   type LocationUpdate,
   type Page,
   toComparisonKey,
+  toSortKey,
 } from '@reagentry/domain';
 import { type EntityManager, IsNull } from 'typeorm';
 import { z } from 'zod';
@@ -105,9 +106,7 @@ export class LocationsService {
 export function buildNameColumns(
   name: string,
 ): Pick<LocationEntity, 'name' | 'nameKey' | 'sortKey'> {
-  const nameKey = toComparisonKey(name);
-  const sortKey = nameKey.normalize('NFD').replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-  return { name, nameKey, sortKey };
+  return { name, nameKey: toComparisonKey(name), sortKey: toSortKey(name) };
 }
 
 /** Describes what prevents deleting the location, or returns null. */

@@ -4,6 +4,7 @@ import {
   locationInputSchema,
   locationUpdateSchema,
   toComparisonKey,
+  toSortKey,
   userInputSchema,
   userUpdateSchema,
   type ManagedUser,
@@ -62,7 +63,9 @@ function assertNameUnused(tables: Tables, { id, parentId, name }: LocationRow): 
 
 export const locationRoutes: Routes = {
   'GET /locations': ({ tables, query }) => {
-    const rows = filterByQuery(tables.locations, query, ['parentId', 'level']);
+    const rows = filterByQuery(tables.locations, query, ['parentId', 'level']).sort(
+      (first, second) => (toSortKey(first.name) < toSortKey(second.name) ? -1 : 1),
+    );
     return toPage(
       rows.map(({ id }) => getLocation(tables, id)),
       query,
