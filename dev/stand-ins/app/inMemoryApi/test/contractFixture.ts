@@ -1,51 +1,34 @@
 import { randomUUID } from 'node:crypto';
 import { createAxiosApiClient } from '@reagentry/app/src/adapters/axiosApiClient';
-import type { ApiClient, HttpMethod, QueryParameters } from '@reagentry/app/src/services/apiClient';
-import { loginResponseSchema, type User } from '@reagentry/domain';
+import type { ApiClient } from '@reagentry/app/src/services/apiClient';
+import type { User } from '@reagentry/domain';
 import { IN_MEMORY_PASSWORD, InMemoryApi } from '..';
 import { TEST_PASSWORD } from '../../../../testing/accounts';
 import {
   createTestOrganization,
   type ServerAddresses,
 } from '../../../../testing/test-organization';
+import { ContractCaller } from './contractCaller';
 
-export type ContractFixture = Awaited<ReturnType<typeof createFixture>>;
-
-function createCaller(client: ApiClient, headers: Record<string, string>) {
-  return (requestLine: string, body?: unknown, query?: QueryParameters) => {
-    const [method, path] = requestLine.split(' ') as [HttpMethod, string];
-    return client.sendRequest({ method, path, query, headers, body });
-  };
-}
-
-async function signInUser(client: ApiClient, { email }: User, password: string) {
-  const reply = await createCaller(client, {})('POST /auth/login', { email, password });
-  const { user, accessToken } = loginResponseSchema.parse(reply.body);
-  return { user, sendRequest: createCaller(client, { Authorization: `Bearer ${accessToken}` }) };
-}
-
-/** Signs both users in and creates two rooms, using nothing but `client`. */
+/** Signs both users in, creates two rooms and starts a session in `room`, all through `client`. */
 async function createFixture(
   client: ApiClient,
   adminUser: User,
   memberUser: User,
   password: string,
 ) {
-  const admin = await signInUser(client, adminUser, password);
-  const member = await signInUser(client, memberUser, password);
+  const admin = await ContractCaller.signIn(client, adminUser, password);
+  const member = await ContractCaller.signIn(client, memberUser, password);
 
-  async function createLocation(level: string, name: string, parentId?: string) {
-    return (await admin.sendRequest('POST /locations', { level, name, parentId })).body;
-  }
-
-  const site = await createLocation('site', 'North Campus');
-  const building = await createLocation('building', 'Chemistry', site.id);
-  const room = await createLocation('room', 'Room 101', building.id);
-  const otherRoom = await createLocation('room', 'Room 102', building.id);
-  return { admin, member, room, otherRoom };
+  const site = await admin.createLocation('site', 'North Campus');
+  const building = await admin.createLocation('building', 'Chemistry', site.id);
+  const room = await admin.createLocation('room', 'Room 101', building.id);
+  const otherRoom = await admin.createLocation('room', 'Room 102', building.id);
+  const sessionId = await member.startSession(room.id);
+  return { admin, member, room, otherRoom, sessionId };
 }
 
-export function createInMemoryFixture() {
+function createInMemoryFixture() {
   const api = new InMemoryApi();
   const admin = api.addUser({ name: 'Test Admin', email: 'admin@lab.test', role: 'admin' });
   const member = api.addUser({ name: 'Test Counter', email: 'member@lab.test', role: 'member' });
@@ -56,7 +39,15 @@ export function createInMemoryFixture() {
   return createFixture(api, admin, member, IN_MEMORY_PASSWORD);
 }
 
-export async function createServerFixture(server: ServerAddresses) {
+async function createServerFixture(server: ServerAddresses) {
   const { admin, member } = await createTestOrganization(server);
   return createFixture(createAxiosApiClient(server.url), admin.user, member.user, TEST_PASSWORD);
+}
+
+/** Returns the `describe.each` table that runs a test against the fake and against `server`. */
+export function listImplementations(server: ServerAddresses) {
+  return [
+    ['the in-memory API', createInMemoryFixture],
+    ['the server', () => createServerFixture(server)],
+  ] as const;
 }
