@@ -32,6 +32,7 @@ export async function populateDatabase(org: TestOrganization): Promise<void> {
   await new InventoryClient(admin).syncScans(openSession, [buildScan(container.serial)]);
   await inventory.completeSession(await inventory.startSession(org.shelf));
 
+  await admin.get('/products/without-sds');
   await admin.post(`/products/${productId}/approve`);
   await admin.post('/catalog', buildUploadForm('catalog.csv', CATALOG_CSV));
   await decideOnSheet(member, productId, 'reject');

@@ -94,6 +94,24 @@ it.each([
   expect(matches).toMatchObject([expectedMatch]);
 });
 
+it('finds a stored product by a part of its name', async () => {
+  expect((await admin.get('/products?q=ceton')).items).toMatchObject([{ name: 'Acetone' }]);
+});
+
+it("suggests a stored product's manufacturer", async () => {
+  const { manufacturer } = container.product;
+
+  const { items } = await admin.get(`/products/manufacturers?q=${manufacturer.slice(0, 3)}`);
+
+  expect(items).toEqual([manufacturer]);
+});
+
+it("summarizes a stored product's active containers and accepted sheet", async () => {
+  expect(await server.query('SELECT negated_container_count, needs_sds FROM sds_coverage')).toEqual(
+    [{ negated_container_count: -2, needs_sds: false }],
+  );
+});
+
 it('serves the accepted sheet byte for byte', async () => {
   const match = await findSdsMatch(admin, container.productId);
   const sheet = await admin.get(`/sds-documents/${match.documentId}/file`);

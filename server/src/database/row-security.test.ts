@@ -19,6 +19,7 @@ async function fillRemainingTables() {
   await inventory.syncScans({ id: org.ids.session }, [buildScan(org.ids.serial)]);
   await inventory.seedContainers(org.otherRoom);
   await inventory.completeSession(await inventory.startSession(org.otherRoom));
+  await org.admin.get('/products/without-sds');
   await decideOnSheet(org.member, org.ids.product, 'accept');
   await org.admin.post('/catalog', buildUploadForm('catalog.csv', CATALOG_CSV));
   await server.anonymous.post('/auth/forgot', { email: org.member.user.email });

@@ -2,33 +2,37 @@ import { Injectable } from '@nestjs/common';
 import { foldText, type OrganizationMatch } from '@reagentry/domain';
 import { Database } from '../database/database';
 import type { Actor } from '../database/scope';
-import { findByWords } from '../products/product-candidates';
-import { buildSearchPatterns } from '../products/product-search';
+import { findTermSources } from '../products/search/product-sources';
+import { FIRST_SORT_KEY, scanProducts } from '../products/search/scan-products';
+import { splitSearchTerms } from '../products/search/search-terms';
 import { MATCH_COLUMNS } from './organization-matches';
 
 const SUGGESTION_LIMIT = 5;
 
 // These are not prepared statements: `^@` uses an index only when planned with its value.
 
-// $4 lists the candidates for the second branch; null means any product.
+// $3 lists the products that may follow those whose name has the prefix.
 const PRODUCTS_SQL = `
   SELECT ${MATCH_COLUMNS}, 'text' AS "matchedBy"
   FROM (
     (SELECT * FROM products WHERE org_id = $1 AND folded_name ^@ $2 ORDER BY folded_name, id)
     UNION ALL
-    (SELECT * FROM products WHERE org_id = $1 AND search_text LIKE ALL ($3) AND NOT folded_name ^@ $2
-      AND ($4::uuid[] IS NULL OR id = ANY($4)))
+    (SELECT * FROM products WHERE id = ANY($3) AND NOT folded_name ^@ $2 ORDER BY folded_name, id)
     LIMIT ${SUGGESTION_LIMIT}
   ) product
   ORDER BY product.approval = 'rejected', product.folded_name ^@ $2 DESC, "containerCount" DESC,
     product.folded_name`;
 
 const MANUFACTURERS_SQL = `
-  SELECT mode() WITHIN GROUP (ORDER BY manufacturer COLLATE "C") AS manufacturer
-  FROM products
-  WHERE org_id = $1 AND folded_manufacturer ^@ $2 AND approval <> 'rejected'
+  SELECT (array_agg(manufacturer ORDER BY product_count DESC, manufacturer))[1] AS manufacturer
+  FROM (
+    SELECT folded_manufacturer, manufacturer, sum(product_count) AS product_count
+    FROM manufacturer_counts WHERE org_id = $1 AND folded_manufacturer ^@ $2
+    GROUP BY folded_manufacturer, manufacturer
+  ) spelling
+  WHERE product_count > 0
   GROUP BY folded_manufacturer
-  ORDER BY count(*) DESC, folded_manufacturer
+  ORDER BY sum(product_count) DESC, folded_manufacturer
   LIMIT ${SUGGESTION_LIMIT}`;
 
 @Injectable()
@@ -38,11 +42,16 @@ export class SuggestionsService {
   /** Lists products whose name starts with `text`, then others that contain all of its words. */
   suggestProducts(actor: Actor, text: string): Promise<OrganizationMatch[]> {
     return this.database.runTransaction(actor, async (manager) => {
-      const values = [actor.orgId, foldText(text), buildSearchPatterns(text)];
-      const prefixMatches: OrganizationMatch[] = await manager.query(PRODUCTS_SQL, [...values, []]);
+      const { orgId } = actor;
+      const findSuggestions = (otherIds: string[]): Promise<OrganizationMatch[]> =>
+        manager.query(PRODUCTS_SQL, [orgId, foldText(text), otherIds]);
+      const prefixMatches = await findSuggestions([]);
       if (prefixMatches.length === SUGGESTION_LIMIT) return prefixMatches;
-      const candidates = await findByWords(manager, actor.orgId, text);
-      return manager.query(PRODUCTS_SQL, [...values, candidates]);
+
+      const terms = splitSearchTerms(text);
+      const sources = await findTermSources(manager, orgId, terms);
+      const scan = { orgId, sources, terms, startKey: FIRST_SORT_KEY, rowLimit: SUGGESTION_LIMIT };
+      return findSuggestions(await scanProducts(manager, scan, (ids) => Promise.resolve(ids)));
     });
   }
 

@@ -10,7 +10,6 @@ import {
   toComparisonKey,
 } from '@reagentry/domain';
 import { type EntityManager, MoreThan } from 'typeorm';
-import { z } from 'zod';
 import { Database } from '../database/database';
 import { ProductBarcodeEntity, ProductEntity } from '../database/entities';
 import type { Actor } from '../database/scope';
@@ -18,36 +17,18 @@ import { requireFound } from '../http/api-error';
 import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../http/paging';
 import { revertAcceptedSds } from '../sds/product-hooks';
 import { linkBarcodes } from './product-barcodes';
-import { findByWords } from './product-candidates';
-import { buildSearchPatterns } from './product-search';
 import { buildProductColumns, hashBarcode, toProduct } from './product.mapper';
 import { requireUsableProduct } from './resolve-products';
-
-const cursorSchema = z.object({ foldedName: z.string(), id: idSchema });
+import { searchProducts } from './search/search-products';
 
 @Injectable()
 export class ProductsService {
   constructor(private readonly database: Database) {}
 
-  listProducts(actor: Actor, { cursor, approval, q }: ProductQuery): Promise<Page<Product>> {
-    const after = decodeCursor(cursor, cursorSchema);
-    return this.database.runTransaction(actor, async (manager) => {
-      const builder = manager
-        .createQueryBuilder(ProductEntity, 'product')
-        .where({ orgId: actor.orgId })
-        .orderBy({ 'product.foldedName': 'ASC', 'product.id': 'ASC' })
-        .limit(PAGE_FETCH_LIMIT);
-      if (approval) builder.andWhere({ approval });
-      if (after) builder.andWhere('(product.foldedName, product.id) > (:foldedName, :id)', after);
-      if (q) {
-        const patterns = buildSearchPatterns(q);
-        builder.andWhere('product.searchText LIKE ALL (:patterns)', { patterns });
-        const ids = await findByWords(manager, actor.orgId, q);
-        if (ids) builder.andWhere('product.id = ANY(:ids)', { ids });
-      }
-      const products = await builder.getMany();
-      return buildPage(products, toProduct, ({ foldedName, id }) => ({ foldedName, id }));
-    });
+  listProducts(actor: Actor, query: ProductQuery): Promise<Page<Product>> {
+    return this.database.runTransaction(actor, (manager) =>
+      searchProducts(manager, actor.orgId, query),
+    );
   }
 
   getProduct(actor: Actor, id: string): Promise<Product> {

@@ -1,7 +1,10 @@
-import { InventoryClient } from '@reagentry/dev/testing/inventory-client';
+import { buildScan, createSerial, InventoryClient } from '@reagentry/dev/testing/inventory-client';
 import { ACETONE, renderAcetoneSheet } from '@reagentry/dev/testing/sample-documents';
 import { uploadSheet } from '@reagentry/dev/testing/sds-api';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { holdScanTransaction } from '../../test/held-transaction';
+import { listAllPages } from '../../test/list-all-pages';
+import { CoverageService } from './coverage.service';
 import { setUpSdsTestServer } from './test/sds-test-server';
 
 const { server, createAcetoneOrganization } = setUpSdsTestServer();
@@ -44,7 +47,90 @@ test('pages with no gap or repeat', async () => {
   const { admin } = await server.createOrganization();
   const names = Array.from({ length: 110 }, (_, index) => `Buffer ${100 + index}`);
   await Promise.all(names.map((name) => admin.post('/products', { name, manufacturer })));
-  const firstPage = await admin.get(PATH);
-  const secondPage = await admin.get(`${PATH}?cursor=${firstPage.nextCursor}`);
-  expect([...firstPage.items, ...secondPage.items].map(({ name }) => name)).toEqual(names);
+  expect((await listAllPages(admin, PATH)).map(({ name }) => name)).toEqual(names);
+});
+
+describe('after the list was read', () => {
+  let org;
+  let inventory;
+  let session;
+  let container;
+
+  async function listContainerCounts() {
+    return (await org.admin.get(PATH)).items.map(({ containerCount }) => containerCount);
+  }
+
+  function buildCreationScan() {
+    return buildScan(createSerial(), { productId: org.productId });
+  }
+
+  beforeEach(async () => {
+    org = await createAcetoneOrganization();
+    inventory = new InventoryClient(org.member);
+    session = await inventory.startSession(org.shelf);
+    container = await inventory.createContainer(session, { productId: org.productId });
+    await org.admin.get(PATH);
+  });
+
+  test('a sync raises the count by its new containers', async () => {
+    const scans = [buildCreationScan(), buildScan(container.serial), buildCreationScan()];
+    await inventory.syncScans(await inventory.startSession(org.otherRoom), scans);
+    expect(await listContainerCounts()).toEqual([3]);
+  });
+
+  test('undoing a creation lowers the count', async () => {
+    await inventory.undoScan(session, container);
+    expect(await listContainerCounts()).toEqual([0]);
+  });
+
+  test('disposal lowers the count until the container is restored', async () => {
+    await inventory.disposeContainer(container);
+    expect(await listContainerCounts()).toEqual([0]);
+    await org.member.post(`/containers/${container.id}/restore`);
+    expect(await listContainerCounts()).toEqual([1]);
+  });
+
+  test('a correction changes the name', async () => {
+    await org.admin.patch(`/products/${org.productId}`, { ...ACETONE, name: 'Propanone' });
+    expect((await org.admin.get(PATH)).items).toMatchObject([{ name: 'Propanone' }]);
+  });
+
+  test('a sheet removes the product for as long as it is accepted', async () => {
+    await uploadSheet(org.admin, await renderAcetoneSheet(), { productId: org.productId });
+    expect(await listContainerCounts()).toEqual([]);
+    await org.admin.patch(`/products/${org.productId}`, { ...ACETONE, partNumber: null });
+    expect(await listContainerCounts()).toEqual([1]);
+  });
+
+  test('an uncommitted sync blocks neither another sync nor the list', async () => {
+    await holdScanTransaction(server, org.member, session, [buildCreationScan()]);
+    await inventory.syncScans(session, [buildCreationScan()]);
+    expect(await listContainerCounts()).toEqual([2]);
+  });
+
+  test('a sync that commits after a later one was listed is counted', async () => {
+    const transaction = await holdScanTransaction(server, org.member, session, [
+      buildCreationScan(),
+    ]);
+    await inventory.syncScans(session, [buildCreationScan()]);
+    await org.admin.get(PATH);
+    await transaction.commit();
+    expect(await listContainerCounts()).toEqual([3]);
+  });
+
+  test('concurrent syncs and reads leave the exact count', async () => {
+    const syncAndRead = async () => {
+      await inventory.syncScans(session, [buildCreationScan()]);
+      await org.admin.get(PATH);
+    };
+    await Promise.all(Array.from({ length: 30 }, syncAndRead));
+    expect(await listContainerCounts()).toEqual([31]);
+  });
+
+  test('the periodic refresh applies the logged changes', async () => {
+    await inventory.syncScans(session, [buildCreationScan()]);
+    await server.app.get(CoverageService).refreshOrganizations();
+    expect(await server.query('SELECT FROM sds_coverage_changes')).toEqual([]);
+    expect(await listContainerCounts()).toEqual([2]);
+  });
 });

@@ -1,25 +1,15 @@
 import { buildScan, createSerial, InventoryClient } from '@reagentry/dev/testing/inventory-client';
 import { LIMITS } from '@reagentry/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { listAllPages } from '../../../test/list-all-pages';
 import { setUpTestServer } from '../../../test/test-server';
-import { MAX_CANDIDATE_COUNT } from '../../products/product-candidates';
+import { MAX_SOURCE_ID_COUNT } from '../../products/search/product-sources';
 
 const server = setUpTestServer();
 
 async function searchSerials(api, query) {
   const page = await api.get(`/containers?${new URLSearchParams(query)}`);
   return page.items.map((container) => container.serial);
-}
-
-async function searchAllPages(api, query) {
-  const containers = [];
-  let cursor = '';
-  while (cursor !== null) {
-    const page = await api.get(`/containers?${new URLSearchParams({ ...query, cursor })}`);
-    containers.push(...page.items);
-    cursor = page.nextCursor;
-  }
-  return containers;
 }
 
 describe('GET /containers', () => {
@@ -98,26 +88,61 @@ describe('GET /containers', () => {
     expect(await searchSerials(admin, { q: 'acetone' })).toEqual([]);
   });
 
+  it('sorts a corrected product by its new name', async () => {
+    const { admin, room } = await server.createOrganization();
+    const client = new InventoryClient(admin);
+    const session = await client.startSession(room);
+    const { serial, product } = await client.createContainer(session);
+    const methanol = await client.createContainer(session, {
+      product: { name: 'Methanol', manufacturer: product.manufacturer },
+    });
+    await admin.patch(`/products/${product.id}`, { ...product, name: 'Propanone' });
+
+    expect(await searchSerials(admin, { q: 'norvale' })).toEqual([methanol.serial, serial]);
+  });
+
+  it('finds a product whose text is too long for an index entry', async () => {
+    const { admin, room } = await server.createOrganization();
+    const client = new InventoryClient(admin);
+    // Folding turns a Hangul syllable into as many as nine bytes.
+    const codePoints = Array.from({ length: 200 }, (_, index) => 0xac00 + index * 53);
+    const name = String.fromCodePoint(...codePoints);
+    const manufacturer = String.fromCodePoint(...codePoints.toReversed());
+    const { serial } = await client.createContainer(await client.startSession(room), {
+      product: { name, manufacturer },
+    });
+
+    expect(await searchSerials(admin, { q: name.slice(150, 170) })).toEqual([serial]);
+  });
+
+  it('returns a container as GET /containers/{id} does', async () => {
+    const [container] = (await org.member.get(`/containers?q=${SALT}`)).items;
+    expect(container).toEqual(await org.member.get(`/containers/${container.id}`));
+  });
+
   it('pages through the containers of one product with no gap or repeat', async () => {
     const { admin, room } = await server.createOrganization();
     const seeded = await new InventoryClient(admin).seedContainers(room, 230);
-    const containers = await searchAllPages(admin, { q: 'acetone' });
+    const containers = await listAllPages(admin, '/containers', { q: 'acetone' });
     expect(containers.map(({ serial }) => serial)).toEqual(
       seeded.map(({ serial }) => serial).sort(),
     );
   });
 
-  it('pages in name order when more products match than can be candidates', async () => {
+  it('pages in name order through a location with too many containers to be a source', async () => {
     const { admin, room } = await server.createOrganization();
     const client = new InventoryClient(admin);
     const session = await client.startSession(room);
-    const names = Array.from({ length: MAX_CANDIDATE_COUNT + 1 }, (_, index) => `Buffer ${index}`);
+    const names = Array.from({ length: MAX_SOURCE_ID_COUNT + 1 }, (_, index) => `Buffer ${index}`);
     const scans = ['Acetone', ...names].map((name) =>
       buildScan(createSerial(), { product: { name, manufacturer: 'Halden' } }),
     );
     while (scans.length > 0) await client.syncScans(session, scans.splice(0, LIMITS.scansPerSync));
 
-    const containers = await searchAllPages(admin, { q: 'buffer', locationId: room.id });
+    const containers = await listAllPages(admin, '/containers', {
+      q: 'buffer',
+      locationId: room.id,
+    });
 
     expect(containers.map(({ product }) => product.name)).toEqual(names.sort());
   });

@@ -7,6 +7,9 @@ import { CreateSds1799370000006 } from './1799370000006-create-sds';
 import { CreateExports1799370000007 } from './1799370000007-create-exports';
 import { CreateContainerSearch1799370000008 } from './1799370000008-create-container-search';
 import { AddReaderVersion1799380000001 } from './1799380000001-add-reader-version';
+import { OrderProductWords1799380000002 } from './1799380000002-order-product-words';
+import { CreateSdsCoverage1799380000004 } from './1799380000004-create-sds-coverage';
+import { CreateManufacturerCounts1799380000005 } from './1799380000005-create-manufacturer-counts';
 
 export const MIGRATIONS = [
   CreateAccounts1799370000001,
@@ -18,4 +21,7 @@ export const MIGRATIONS = [
   CreateExports1799370000007,
   CreateContainerSearch1799370000008,
   AddReaderVersion1799380000001,
+  OrderProductWords1799380000002,
+  CreateSdsCoverage1799380000004,
+  CreateManufacturerCounts1799380000005,
 ];

@@ -1,0 +1,81 @@
+import type { EntityManager } from 'typeorm';
+import { prepareStatement } from '../../database/prepared-statement';
+import { buildStartsWithSql } from './search-terms';
+
+/**
+ * The products that can satisfy one filter of a search: those indexed under one of `words`, and
+ * those in `productIds`. A filter that is not selective has no source.
+ */
+export interface ProductSource {
+  words: string[];
+  productIds: string[];
+  estimatedCount: number;
+}
+
+type SourceQuery = (manager: EntityManager, values: unknown[]) => Promise<ProductSource | null>;
+
+export const MAX_SOURCE_ID_COUNT = 4000;
+export const MAX_SOURCE_WORD_COUNT = 1000;
+
+// Product ids are random, so one product in 64 has an id below this one.
+const SAMPLE_END_ID = '04000000-0000-0000-0000-000000000000';
+const PRODUCTS_PER_SAMPLE = 64;
+
+const selectTermWords = prepareStatement<{ words: string[] | null; sampleCount: number }>(`
+  SELECT to_json(words) AS words, (
+    SELECT coalesce(sum(sample.count), 0)::int FROM unnest(words) AS term_word, LATERAL (
+      SELECT count(*) FROM product_words
+      WHERE org_id = $1 AND word = term_word AND product_id < '${SAMPLE_END_ID}') AS sample
+  ) AS "sampleCount"
+  FROM unnest($2::text[]) WITH ORDINALITY AS terms (term, index), LATERAL (
+    SELECT CASE WHEN count(*) <= ${MAX_SOURCE_WORD_COUNT}
+      THEN coalesce(array_agg(DISTINCT word), '{}') END AS words
+    FROM (
+      SELECT word FROM word_suffixes
+      WHERE org_id = $1 AND ${buildStartsWithSql('suffix', 'truncate_suffix(term)')}
+      ORDER BY suffix LIMIT ${MAX_SOURCE_WORD_COUNT + 1}) AS suffixes) AS term_words
+  ORDER BY index`);
+
+/** Finds, for each of `terms`, the source of the products whose search text contains it. */
+export async function findTermSources(
+  manager: EntityManager,
+  orgId: string,
+  terms: string[],
+): Promise<(ProductSource | null)[]> {
+  if (terms.length === 0) return [];
+  const rows = await selectTermWords(manager, [orgId, terms]);
+  return rows.map(({ words, sampleCount }) => {
+    if (!words) return null;
+    const estimatedCount = Math.max(words.length, sampleCount * PRODUCTS_PER_SAMPLE);
+    return { words, productIds: [], estimatedCount };
+  });
+}
+
+/** `sql` selects `product_id`. It is read no further than needed to exceed the maximum. */
+export function prepareSourceQuery(sql: string): SourceQuery {
+  const selectIds = prepareStatement<{ productIds: string[] }>(`
+    SELECT to_json(coalesce(array_agg(product_id), '{}')) AS "productIds"
+    FROM (${sql} LIMIT ${MAX_SOURCE_ID_COUNT + 1}) AS source
+    HAVING count(*) <= ${MAX_SOURCE_ID_COUNT}`);
+  return async (manager, values) => {
+    const [row] = await selectIds(manager, values);
+    if (!row) return null;
+    const productIds = [...new Set(row.productIds)];
+    return { words: [], productIds, estimatedCount: productIds.length };
+  };
+}
+
+export function uniteSources(first: ProductSource, second: ProductSource): ProductSource {
+  return {
+    words: [...first.words, ...second.words],
+    productIds: [...first.productIds, ...second.productIds],
+    estimatedCount: first.estimatedCount + second.estimatedCount,
+  };
+}
+
+export function selectSmallestSource(sources: (ProductSource | null)[]): ProductSource | null {
+  const [smallestSource] = sources
+    .filter((source) => source !== null)
+    .sort((first, second) => first.estimatedCount - second.estimatedCount);
+  return smallestSource ?? null;
+}

@@ -1,0 +1,78 @@
+import type { EntityManager } from 'typeorm';
+import { prepareStatement } from '../../database/prepared-statement';
+import { type ProductSource, selectSmallestSource } from './product-sources';
+import { buildLikePattern } from './search-terms';
+
+export interface ProductSortKey {
+  foldedName: string;
+  id: string;
+}
+
+export interface ProductScan {
+  orgId: string;
+  /** Each source holds every matching product, so only the smallest is read. */
+  sources: (ProductSource | null)[];
+  /** The terms that a product's search text must contain. */
+  terms: string[];
+  /** Inclusive. */
+  startKey: ProductSortKey;
+  rowLimit: number;
+}
+
+export const FIRST_SORT_KEY: ProductSortKey = {
+  foldedName: '',
+  id: '00000000-0000-0000-0000-000000000000',
+};
+
+const BATCH_GROWTH_FACTOR = 4;
+
+const selectAllProducts = prepareStatement<ProductSortKey>(`
+  SELECT folded_name AS "foldedName", id FROM products
+  WHERE org_id = $1 AND (folded_name, id) >= ($2, $3) AND search_text LIKE ALL ($4)
+  ORDER BY folded_name, id LIMIT $5`);
+
+const selectSourceProducts = prepareStatement<ProductSortKey>(`
+  SELECT folded_name AS "foldedName", id FROM unnest($6::text[]) AS source_word, LATERAL (
+    SELECT folded_name, product_id AS id FROM product_words
+    WHERE org_id = $1 AND word = source_word AND (folded_name, product_id) >= ($2, $3)
+      AND coalesce(search_text, (SELECT search_text FROM products WHERE id = product_id))
+        LIKE ALL ($4)
+    ORDER BY folded_name, product_id LIMIT $5) AS product
+  UNION
+  SELECT folded_name, id FROM unnest($7::uuid[]) AS source_id, LATERAL (
+    SELECT folded_name, id, search_text FROM products WHERE id = source_id LIMIT 1) AS product
+  WHERE (folded_name, id) >= ($2, $3) AND search_text LIKE ALL ($4)
+  ORDER BY "foldedName", id LIMIT $5`);
+
+/**
+ * Reads the matching products in name order, in batches of growing size, until `findRows` has
+ * returned `rowLimit` rows for them. The work depends on the rows needed, not on how many match.
+ */
+export async function scanProducts<Row>(
+  manager: EntityManager,
+  { orgId, sources, terms, startKey, rowLimit }: ProductScan,
+  findRows: (productIds: string[], remainingRowCount: number) => Promise<Row[]>,
+): Promise<Row[]> {
+  const source = selectSmallestSource(sources);
+  if (source?.estimatedCount === 0) return [];
+
+  function selectProducts(start: ProductSortKey, limit: number): Promise<ProductSortKey[]> {
+    const values = [orgId, start.foldedName, start.id, terms.map(buildLikePattern), limit];
+    return source
+      ? selectSourceProducts(manager, [...values, source.words, source.productIds])
+      : selectAllProducts(manager, values);
+  }
+
+  const rows: Row[] = [];
+  let batchStart: ProductSortKey | undefined = startKey;
+  let batchSize = rowLimit;
+  while (batchStart && rows.length < rowLimit) {
+    // The extra product starts the next batch.
+    const products = await selectProducts(batchStart, batchSize + 1);
+    const productIds = products.slice(0, batchSize).map((product) => product.id);
+    if (productIds.length > 0) rows.push(...(await findRows(productIds, rowLimit - rows.length)));
+    batchStart = products[batchSize];
+    batchSize *= BATCH_GROWTH_FACTOR;
+  }
+  return rows;
+}
