@@ -1,5 +1,6 @@
+import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
-import { openSync } from 'fontkit';
+import { create as parseFont } from 'fontkit';
 
 const resolvePath = createRequire(import.meta.url).resolve;
 
@@ -20,7 +21,7 @@ export interface PrintableText {
 }
 
 function createGlyphCheck(fontPath: string): (character: string) => boolean {
-  const font = openSync(fontPath);
+  const font = parseFont(readFileSync(fontPath));
   if ('fonts' in font) throw new Error(`Expected one font at fontPath=${fontPath}`);
   return (character) => font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
 }
