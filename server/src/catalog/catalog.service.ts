@@ -22,7 +22,10 @@ export class CatalogService {
     }));
   }
 
-  /** Imports a CSV or .xlsx file in one transaction, so that a failure changes nothing. */
+  /**
+   * Imports a CSV or .xlsx file in one transaction, so that a failure changes nothing. Merging
+   * overlaps parsing because each takes seconds. Only other imports wait for its locks.
+   */
   importFile(actor: Actor, content: Buffer): Promise<CatalogImportResult> {
     return this.limitConcurrency(() =>
       this.database.runTransaction(actor, async (manager) => {
