@@ -1,12 +1,8 @@
 export { foldText } from './foldText';
-export {
-  findKnownManufacturer,
-  getManufacturerKey,
-  isSameManufacturer,
-  mayBeUnrelatedCompanies,
-} from './manufacturer';
+export { findKnownManufacturer, getManufacturerKey } from './manufacturer';
 export { getArticleKey, getPartNumberKey } from './partNumber';
 export { getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
 export { matchSheet, type SheetVerdict } from './matchSheet';
+export { removeDoubtfulMatches } from './removeDoubtfulMatches';
 export { rankSheets, type RankableSheet } from './rankSheets';
 export type { MatchableProduct, SheetFacts } from './sheetFacts';

@@ -1,15 +1,20 @@
-import { stripItemCode } from './itemCode';
-import { getProductNameVariants, getSheetNames } from './matchName';
-import { getPrintedNumberKeys, getProductNumberKeys, getSheetNumbers } from './matchPartNumber';
-import { getNameKeys, parseName, type ParsedName } from './productName';
+import { getProductNameVariants } from './matchName';
+import {
+  getPrintedNumberKeys,
+  getPrintedStemKey,
+  getProductNumberKeys,
+  getSheetNumbers,
+} from './matchPartNumber';
+import { getNameKeys, type ParsedName } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
+import { getSheetNames } from './sheetNames';
 
 const MAX_KEY_LENGTH = 120;
 
-function buildKeys(numberKeys: string[], names: ParsedName[]): string[] {
+function buildKeys(numberKeys: string[], names: { parsed: ParsedName }[]): string[] {
   const keys = [
     ...numberKeys.map((key) => `number:${key}`),
-    ...names.flatMap(getNameKeys).map((key) => `name:${key}`),
+    ...names.flatMap(({ parsed }) => getNameKeys(parsed)).map((key) => `name:${key}`),
   ];
   return [...new Set(keys.map((key) => [...key].slice(0, MAX_KEY_LENGTH).join('')))];
 }
@@ -20,8 +25,10 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
   const numberKeys = getSheetNumbers(sheet).flatMap((printed) =>
     getPrintedNumberKeys(sheet, printed),
   );
-  const names = new Set(getSheetNames(sheet).flatMap((name) => [name, stripItemCode(name)]));
-  return buildKeys(numberKeys, [...names].map(parseName));
+  return buildKeys(
+    [...numberKeys, ...sheet.partNumbers.map(getPrintedStemKey)],
+    getSheetNames(sheet),
+  );
 }
 
 /** Returns the keys that select candidate sheets for `product`. `matchSheet` then decides. */

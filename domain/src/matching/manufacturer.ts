@@ -8,7 +8,11 @@ import {
   TRADE_WORDS,
 } from './companyWords';
 import { foldText, foldUmlautDigraphs } from './foldText';
-import { AMBIGUOUS_ALIASES, MANUFACTURER_FAMILIES } from './manufacturerFamilies';
+import {
+  ALIASES_WITH_TRADE,
+  AMBIGUOUS_ALIASES,
+  MANUFACTURER_FAMILIES,
+} from './manufacturerFamilies';
 import { memoize } from './memoize';
 
 export interface KnownManufacturer {
@@ -41,7 +45,7 @@ const connectingWords = new Set(splitWords(CONNECTING_WORDS));
 const commonLeadingWords = new Set([...splitWords(COMMON_LEADING_WORDS), ...descriptiveWords]);
 
 /** Returns the words of `name` up to its legal form, without parenthesized remarks. */
-function getCompanyWords(name: string): string[] {
+export function getCompanyWords(name: string): string[] {
   const words = splitWords(name.replace(/(\S)\s*\([^)]*\)/g, '$1 ')).filter(
     (word) => !connectingWords.has(word),
   );
@@ -110,9 +114,35 @@ export function startsWithManufacturer(text: string, manufacturer: string): bool
   return words.some((_, index) => words.slice(0, index + 1).join('') === prefix);
 }
 
+/** Tests whether `shortName` is only the first word of `name`, and no known company's alias. */
+export function isFirstWordOf(shortName: string, name: string): boolean {
+  return (
+    !findKnownManufacturer(shortName) &&
+    getCompanyWords(shortName).join(' ') === getCompanyWords(name)[0]
+  );
+}
+
 function isAcronymOf(acronym: string, name: string): boolean {
-  const initials = getCompanyWords(name).map((word) => word.charAt(0));
-  return initials.length >= 3 && initials.join('') === getCompanyWords(acronym).join('');
+  // The initials may include the legal form's, and the capitals inside a word: GlaxoSmithKline.
+  const wordLists = [
+    getCompanyWords(name),
+    splitWords(name),
+    getCompanyWords(name.replace(/(?<=\p{Ll})\p{Lu}/gu, ' $&')),
+  ];
+  return wordLists.some(
+    (words) =>
+      words.length >= 3 &&
+      words.map((word) => word.charAt(0)).join('') === getCompanyWords(acronym).join(''),
+  );
+}
+
+/** Tests whether `shortName` is `name` with its last word cut short, as "Meyer Lab". */
+function isTruncationOf(shortName: string, name: string): boolean {
+  const words = getCompanyWords(shortName);
+  return (
+    words.length > 1 &&
+    getCompanyWords(name).join(' ').startsWith(words.join(' ').replace(/s$/, ''))
+  );
 }
 
 /** Tests whether two names denote one manufacturer: one family, a short form or an acronym. */
@@ -121,6 +151,8 @@ export function isSameManufacturer(first: string, second: string): boolean {
     getManufacturerKey(first) === getManufacturerKey(second) ||
     startsWithManufacturer(first, second) ||
     startsWithManufacturer(second, first) ||
+    isTruncationOf(first, second) ||
+    isTruncationOf(second, first) ||
     isAcronymOf(first, second) ||
     isAcronymOf(second, first)
   );
@@ -139,12 +171,28 @@ function getTradeStems(name: string): string[] {
     .map((word) => word.slice(0, TRADE_STEM_LENGTH));
 }
 
+function getAliasAndTrade(name: string): string {
+  return `${getIdentifyingWords(name).join('')} ${getTradeStems(name)[0]}`;
+}
+
+const aliasesWithTrade = new Set(ALIASES_WITH_TRADE.split(',').map(getAliasAndTrade));
+
+/** Tests whether `name` joins an ambiguous alias to a trade that its family is not known by. */
+function hasUnknownTrade(name: string): boolean {
+  return (
+    ambiguousAliases.has(getIdentifyingWords(name).join('')) &&
+    getTradeStems(name).length > 0 &&
+    !aliasesWithTrade.has(getAliasAndTrade(name))
+  );
+}
+
 /**
- * Tests whether two companies outside the known families may share only their name: they differ in
- * jurisdiction (Inc. and Pty Ltd) or in trade (Scientific and Adhesives).
+ * Tests whether two companies may share only their name: they differ in jurisdiction (Inc. and Pty
+ * Ltd) or in trade (Scientific and Adhesives), and the table of families does not join them.
  */
 export function mayBeUnrelatedCompanies(first: string, second: string): boolean {
-  if (!isSameManufacturer(first, second) || findKnownManufacturer(first)) return false;
+  if (!isSameManufacturer(first, second)) return false;
+  if (findKnownManufacturer(first)) return hasUnknownTrade(first) !== hasUnknownTrade(second);
   return (
     areDisjoint(getJurisdictions(first), getJurisdictions(second)) ||
     areDisjoint(getTradeStems(first), getTradeStems(second))

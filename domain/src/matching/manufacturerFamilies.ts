@@ -67,3 +67,9 @@ export const MANUFACTURER_FAMILIES: Record<string, Record<string, string>> = {
 export const AMBIGUOUS_ALIASES =
   'Sigma, Alfa, Baker, Fisher, Thermo, Pierce, Roth, Spectrum, Macron, Scotch, Santa Cruz, ' +
   'EMD, BD, P&G, CST, CIL, TCI, NEB, mmm';
+
+/** The names that join such an alias to a trade and still denote the family. Alfa Chemicals does not. */
+export const ALIASES_WITH_TRADE =
+  'Sigma Chemical, Sigma Life Science, Baker Chemical, Fisher Chemical, Fisher Scientific, ' +
+  'Thermo Scientific, Pierce Chemical, Roth Chemie, Spectrum Chemical, Spectrum Laboratory Products, ' +
+  'EMD Chemicals, EMD Performance Materials, BD Life Sciences, P&G Professional, P&G Chemicals, TCI Chemicals';

@@ -131,3 +131,28 @@ describe('matching by name', () => {
     );
   });
 });
+
+describe('a description that only the pack prints', () => {
+  it.each([
+    ['Velox refrigerant', { productName: 'Velox', uses: ['Refrigerant'] }],
+    ['Velox blanket wash', { productName: 'Velox', uses: ['For use as a blanket wash'] }],
+    ['Velox floor finish', { productName: 'Velox' }],
+    ['Velox 220 slideway oil', { productName: 'Velox 220', uses: ['Lubricant'] }],
+    ['Velox tablets', { productName: 'Velox', appearance: 'White tablet' }],
+    ['Original Velox Glue', { productName: 'Velox Glue' }],
+  ])('is ignored in %s for a sheet with %j', (name, sheet) => {
+    expect(getMatchKind({ name }, sheet)).toBe('name');
+  });
+
+  it.each([
+    ['Velox oven cleaner', { productName: 'Velox', uses: ['Lubricant'] }],
+    ['Velox developer', { productName: 'Velox', uses: ['Photoresist'] }],
+    ['Velox hardener', { productName: 'Velox', uses: ['Resin for use with hardener'] }],
+    ['Velox Marine cutting fluid', { productName: 'Velox', uses: ['Cutting fluid'] }],
+    ['Velox aerosol', { productName: 'Velox', appearance: 'Liquid' }],
+    ['Northfield degreaser', { productName: 'Northfield' }],
+    ['Ethylene oxide', { productName: 'Ethylene', uses: ['Ethylene oxide production'] }],
+  ])('is significant in %s for a sheet with %j', (name, sheet) => {
+    expect(getMatchKind({ name }, sheet)).toBeNull();
+  });
+});

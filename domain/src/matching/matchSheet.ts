@@ -1,9 +1,5 @@
-import { stripItemCode } from './itemCode';
-import {
-  isSameManufacturer,
-  mayBeUnrelatedCompanies,
-  startsWithManufacturer,
-} from './manufacturer';
+import { mayBeUnrelatedCompanies } from './manufacturer';
+import { findMatchingManufacturer } from './matchManufacturer';
 import { findMatchingName } from './matchName';
 import {
   findMatchingPartNumber,
@@ -11,6 +7,7 @@ import {
   listsSameProductLine,
 } from './matchPartNumber';
 import { hasNameConflict } from './nameConflict';
+import { hasWordOfKind } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 
 export interface SheetVerdict {
@@ -19,15 +16,10 @@ export interface SheetVerdict {
   manufacturer: string;
   /** The part number or name that matched, as the sheet prints it. */
   value: string;
-}
-
-function findMatchingManufacturer(manufacturer: string, sheet: SheetFacts): string | undefined {
-  const printedName = [sheet.manufacturer, sheet.brand, ...sheet.otherManufacturers].find(
-    (name) => name && isSameManufacturer(name, manufacturer),
-  );
-  if (printedName) return printedName;
-  const productName = stripItemCode(sheet.productName ?? '');
-  return startsWithManufacturer(productName, manufacturer) ? manufacturer : undefined;
+  /** True if the names match only after descriptive words are left out of one. */
+  isPartialName: boolean;
+  /** True if the product is a formulation under its own name, which no other company sells. */
+  isProprietary: boolean;
 }
 
 /** Returns why `sheet` is the SDS of `product`, or null if it is not or there is doubt. */
@@ -38,11 +30,27 @@ export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetV
 
   if (listsOnlyBaseNumber(product, sheet)) return null;
 
+  const isProprietary = sheet.isMixture && hasWordOfKind(sheet.productName ?? '', 'other');
   const partNumber = findMatchingPartNumber(product, sheet);
-  if (partNumber) return { matchedBy: 'partNumber', manufacturer, value: partNumber };
+  if (partNumber)
+    return {
+      matchedBy: 'partNumber',
+      manufacturer,
+      value: partNumber,
+      isPartialName: false,
+      isProprietary,
+    };
   if (listsSameProductLine(product, sheet)) return null;
   if (mayBeUnrelatedCompanies(product.manufacturer, manufacturer)) return null;
 
   const name = findMatchingName(product, sheet);
-  return name ? { matchedBy: 'name', manufacturer, value: name } : null;
+  return name
+    ? {
+        matchedBy: 'name',
+        manufacturer,
+        value: name.printed,
+        isPartialName: name.isPartial,
+        isProprietary,
+      }
+    : null;
 }

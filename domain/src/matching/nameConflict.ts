@@ -1,4 +1,5 @@
 import { areDisjoint } from './areDisjoint';
+import { findChemicalTerms } from './chemicalTerms';
 import { CONTRASTING_TERMS, PAIRED_PRODUCT_MARKERS, USE_DILUTION } from './nameVocabulary';
 import { isNumber, normalizeName, parseName } from './productName';
 import type { SheetFacts } from './sheetFacts';
@@ -40,7 +41,7 @@ function negatesWordOf(first: string, second: string): boolean {
 
 function differOnlyInNumbers(first: string, second: string): boolean {
   const [firstTokens = [], secondTokens = []] = [first, second].map((name) =>
-    parseName(name).tokens.sort(),
+    [...parseName(name).tokens].sort(),
   );
   const maskNumbers = (tokens: string[]): string =>
     tokens.map((token) => (isNumber(token) ? '#' : token)).join(' ');
@@ -50,9 +51,24 @@ function differOnlyInNumbers(first: string, second: string): boolean {
   );
 }
 
+/** Tests whether each side names a chemical that the other lacks, as potassium and sodium do. */
+function namesAnotherChemical(name: string, sheet: SheetFacts): boolean {
+  const terms = findChemicalTerms(name);
+  const sheetTexts = [
+    sheet.productName ?? '',
+    ...sheet.otherNames,
+    ...sheet.synonyms,
+    sheet.keywords,
+  ];
+  const sheetTerms = sheetTexts.flatMap(findChemicalTerms);
+  return (
+    terms.some((term) => !sheetTerms.includes(term)) &&
+    findChemicalTerms(sheet.productName ?? '').some((term) => !terms.includes(term))
+  );
+}
+
 /**
  * Tests whether `sheet` is for a near product of `name`, such as 10% for 1%, or Part B for Part A.
- * An unrelated name is no conflict, because it may be a translation or a formula.
  */
 export function hasNameConflict(name: string, sheet: SheetFacts): boolean {
   const sheetName = sheet.productName ?? '';
@@ -61,6 +77,7 @@ export function hasNameConflict(name: string, sheet: SheetFacts): boolean {
   return (
     haveContrastingTerms(name, sheetName) ||
     haveContrastingTerms(name, allSheetNames) ||
+    namesAnotherChemical(name, sheet) ||
     negatesWordOf(name, sheetName) ||
     negatesWordOf(sheetName, name) ||
     differOnlyInNumbers(name, sheetName) ||

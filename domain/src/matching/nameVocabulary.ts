@@ -6,7 +6,7 @@ export const GRADE_PHRASES = `
   analytical reagent, reagentplus,
   laboratory reagent, laboratory grade, lab grade, technical grade, analytical grade, grade,
   for hplc, hplc, lc-ms, lc/ms, for analysis, for synthesis, for molecular biology,
-  molecular biology, for spectroscopy, extra pure, puriss, purum, p.a, usp, fcc, ph. eur, ph eur,
+  molecular biology, for spectroscopy, extra pure, pure, pur, puriss, purum, p.a, usp, fcc, ph. eur, ph eur,
   reag, bioxtra, bioultra, bioreagent, emsure, emplura, emparta, lichrosolv, uvasol, suprapur,
   chromasolv, analar, normapur, rectapur, rotipuran, rotisolv, cellpure, baker analyzed,
   zur analyse, zur synthese, reinst, fur die molekularbiologie, fur die biochemie,
@@ -21,8 +21,6 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/(col|flav|od|vap)our/g, '$1or'],
   [/\b(?:solutions|soln)\b/g, 'solution'],
   [/\bready[ -]to[ -]use\b/g, 'rtu'],
-  // Only product forms lose their plural: hexanes is not hexane.
-  [/\b(wipe|tablet|pellet|flake|crystal|granule|bead|pad)s\b/g, '$1'],
   [/\bper ?cent\b/g, '%'],
   [/(\d ?)(?:(m)olar|(n)ormal)\b/g, '$1$2$3'],
   [/(\d ?)gallons?\b/g, '$1gal'],
@@ -42,11 +40,18 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
 export const NAME_ANNOTATIONS = [
   // The regulation, region and language of the sheet: (US GHS 2012 - EN).
   /\((?:[a-z]{2,3}[ -]+)?(?:ghs|clp|whmis|osha|hazcom)(?:[ -]+(?:[a-z]{2}|\d{4}))*\)/g,
+  // The market that the sheet is for.
+  /[(-] ?(?:usa?|canada|eu|uk|na)\)?$/g,
+  // Packaging: 5 gal pail, 6/12 oz, 12PK.
+  /\b(?:\d+(?:\.\d+)? ?(?:gal|gl|g|l|kg|lbs?) (?:pail|drum|tote|bottle|can|jug|bag)|\d+ ?[/x] ?\d+(?:[.,]\d+)? ?(?:oz|qt|gal|ml|l|g)|\d+ ?(?:pk|pack|ct|count))\b/g,
   // A registration or document number.
-  /\b(?:epa(?: reg(?:istration)?)?|m?sds)\b[ .]*(?:no|number)?[ .:#]*\d{3}[\d-]*/g,
-  /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b/g,
+  /\b(?:epa(?: reg(?:istration)?)?|m?sds|din(?= ?#))\b[ .]*(?:no|number)?[ .:#]*\d[\d-]*/g,
+  /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b|\bgrades$/g,
+  /\b(?:and|et|und|the)\b|\bn[or]\.? ?(?=\d)/g,
+  // The usual state of a gas in its cylinder. "Refrigerated liquid" is significant.
+  /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|gas|verdichtet|comprime|comprimido)\)?$/gu,
   // The standard of a lubricant's viscosity grade. The grade itself is significant.
-  /\biso(?: vg)?(?= \d{2,3}$)/g,
+  /\b(?:iso(?: vg)?|sae)(?= \d)/g,
   // "Lemon Scent" is "Lemon". In "Scent Free" or "Scent Booster" the word is significant.
   /(?<=\p{L} )scent(?=$| ?[(),]| -)/gu,
 ];
@@ -74,7 +79,10 @@ export const PAIRED_PRODUCT_MARKERS: [RegExp, RegExp][] = [
     /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*a\b/,
     /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*b\b/,
   ],
-  [/\b(?:resin[ae]?|harz)\b/, /\b(?:hardener|harter|durcisseur|endurecedor)\b/],
+  [
+    /\b(?:resin[ae]?|harz)\b|\bbase\)?$/,
+    /\b(?:hardener|harter|durcisseur|endurecedor|solidifier|activator|catalyst|converter|curing agent)\b/,
+  ],
   [/\b(?:concentrate|konzentrat)\b/, /\b(?:rtu|gebrauchsfertig)\b/],
 ];
 
@@ -84,11 +92,13 @@ export const CONTRASTING_TERMS = [
   /\b(?:mono|di|tri)basi/g,
   /\((?:i{1,3}|iv|vi{0,2})\)/g,
   /\b(?:ferr|cupr|stann|mercur)(?:ous|ic)\b/g,
-  /\b(?:base|curing agent)$/g,
+  /\b(?:black|white|gray|red|green|blue|yellow|brown|cyan|magenta)\b/g,
+  /\b(?:semi.?gloss|gloss|satin|flat|eggshell)\b/g,
 ];
 
 /** Marks the sheet of a concentrate's dilution, which prints the concentrate's part number. */
-export const USE_DILUTION = /\buse[ -](?:sol|dil)ution\b|\d:\d+ dilution\b|\bdiluted \d+:\d/;
+export const USE_DILUTION =
+  /\buse[ -](?:sol|dil)ution\b|\d:\d+ dilution\b|\b(?:diluted|rtu) \(?\d+[:-]\d/;
 
 /** Substances usually sold diluted, for which "99%" is a concentration and not a purity. */
 export const USUALLY_DILUTED =

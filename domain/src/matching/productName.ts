@@ -1,4 +1,5 @@
 import { foldText, foldUmlautDigraphs } from './foldText';
+import { memoize } from './memoize';
 import {
   GRADE_PHRASES,
   HYDRATION_WORDS,
@@ -9,6 +10,7 @@ import {
   SPELLING_VARIANTS,
   USUALLY_DILUTED,
 } from './nameVocabulary';
+import { classifyWord, toSingular, type WordKind } from './productWords';
 
 export interface ParsedName {
   /** The words, numbers and signs that identify the product. */
@@ -25,12 +27,15 @@ const GRADE = new RegExp(`\\b(?:${GRADE_PATTERNS.join('|')})\\b`, 'g');
 
 const PURITY = /(?:^|[\s(≥>=]|,\s)(?:min\.? ?)?(9[5-9](?:[.,]\d+)?) ?\+? ?%/;
 const CONCENTRATION_BASIS = /\b([wvm]\/[wvm])\b/;
-const PACK_SIZE = /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)| [gl]))\.?\)?$/;
+const PACK_SIZE =
+  /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)| [gl]|(?<=[ .,]\d|0)[gl]))\.?\)?$/;
 /** Details that one name may omit, but on which two names must not disagree. */
 const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
 const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
 const ABBREVIATION = /^(.+?) \(([A-Z]{2,6})\)/;
+/** A ™ that is drawn as two raised letters is extracted as text. */
+const SUPERSCRIPT_TRADEMARK = /(?<=\p{Ll} ?|\p{Lu}{4})TM\b/gu;
 const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|(?<=\d)'|\(-\)/gu;
 
 /** Removes a parenthesized abbreviation of the words before it, as in "Tetrahydrofuran (THF)". */
@@ -47,7 +52,9 @@ function stripAbbreviation(name: string): string {
 export function normalizeName(name: string): string {
   return SPELLING_VARIANTS.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    foldText(stripAbbreviation(name)).replace(/\s+/g, ' ').trim(),
+    foldText(stripAbbreviation(name).replace(SUPERSCRIPT_TRADEMARK, ''))
+      .replace(/\s+/g, ' ')
+      .trim(),
   );
 }
 
@@ -55,7 +62,7 @@ function stripAnnotations(text: string): string {
   return NAME_ANNOTATIONS.reduce((result, pattern) => result.replace(pattern, ''), text).trim();
 }
 
-export function parseName(name: string): ParsedName {
+export const parseName = memoize((name): ParsedName => {
   let text = stripAnnotations(normalizeName(name));
   const details: string[] = [];
   for (const pattern of OPTIONAL_DETAILS) {
@@ -65,10 +72,18 @@ export function parseName(name: string): ParsedName {
   if (CONCENTRATION.test(text)) text = text.replace(SOLUTION_WORDS, ' ');
   const tokens = foldUmlautDigraphs(text.replace(GRADE, ' ')).match(TOKEN) ?? [];
   return {
-    tokens: tokens.map((token) => token.replace(/,/g, '.')),
+    tokens: tokens.map((token) => toSingular(token.replace(/,/g, '.'))),
     details,
     grades: text.match(GRADE) ?? [],
   };
+});
+
+export function getTokens(name: string): string[] {
+  return parseName(name).tokens;
+}
+
+export function hasWordOfKind(name: string, kind: WordKind): boolean {
+  return getTokens(name).some((token) => classifyWord(token) === kind);
 }
 
 export function isNumber(token: string | undefined): boolean {

@@ -1,4 +1,4 @@
-/** What the reader found in a PDF. It is plain JSON, and typically under 1 kB. */
+/** What the reader found in a PDF. It is plain JSON, and typically under 3 kB. */
 export interface SheetFacts {
   /** The version of the rules that found these facts. */
   readerVersion: number;
@@ -19,12 +19,29 @@ export interface SheetFacts {
   brand: string | null;
   /** Further companies and web domains in the identification section. */
   otherManufacturers: string[];
+  /** The texts of section 1 and the page margins in which a brand or a division may be named. */
+  mentions: string[];
   /** Further trade names of the product. */
   otherNames: string[];
   /** Chemical synonyms, which may name the solute and not the product. */
   synonyms: string[];
-  /** The sheet's own numbers, which some manufacturers also use as part numbers. */
-  documentNumbers: string[];
+  /** Further codes in the identification section and the page margins. Some are part numbers. */
+  otherNumbers: string[];
+  /** What the sheet says that the product is, or is for. */
+  uses: string[];
+  /** The product's physical form and color. */
+  appearance: string;
+  /** The distinct words of the identification and composition sections, separated by spaces. */
+  keywords: string;
+  /** True if the composition lists several substances, or one that is diluted. */
+  isMixture: boolean;
+}
+
+/** Returns every company, brand and web domain that `sheet` names as its supplier. */
+export function getSheetCompanies(sheet: SheetFacts): string[] {
+  return [sheet.manufacturer, sheet.brand, ...sheet.otherManufacturers].flatMap(
+    (name) => name ?? [],
+  );
 }
 
 /** The fields of a product that decide which sheets fit it. */

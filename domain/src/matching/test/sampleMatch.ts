@@ -2,7 +2,7 @@ import { matchSheet, type SheetVerdict } from '../matchSheet';
 import type { MatchableProduct, SheetFacts } from '../sheetFacts';
 
 export function buildProduct(fields: Partial<MatchableProduct>): MatchableProduct {
-  return { manufacturer: 'Northfield', name: 'Unrelated', partNumber: null, ...fields };
+  return { manufacturer: 'Northfield', name: 'H3BO3', partNumber: null, ...fields };
 }
 
 export function buildSheet(fields: Partial<SheetFacts>): SheetFacts {
@@ -19,9 +19,14 @@ export function buildSheet(fields: Partial<SheetFacts>): SheetFacts {
     textFingerprint: null,
     brand: null,
     otherManufacturers: [],
+    mentions: [],
     otherNames: [],
     synonyms: [],
-    documentNumbers: [],
+    otherNumbers: [],
+    uses: [],
+    appearance: '',
+    keywords: '',
+    isMixture: false,
     ...fields,
   };
 }

@@ -1,15 +1,16 @@
 import {
   type MatchableProduct,
   matchSheet,
-  mayBeUnrelatedCompanies,
   type RankableSheet,
   rankSheets,
+  removeDoubtfulMatches,
+  type SheetVerdict,
 } from '@reagentry/domain';
 import type { MatchedSheet } from '../matches';
 import { getSheetIdentity, isRejected } from '../rejections';
 import type { SearchState } from './search-state';
 
-export type Candidate = MatchedSheet & RankableSheet;
+export type Candidate = MatchedSheet & RankableSheet & { verdict: SheetVerdict | null };
 
 interface AvailableSheet extends Omit<MatchedSheet, 'matchedBy' | 'matchedValue'> {
   /** True if a source or a person named the sheet for this very product. */
@@ -18,7 +19,7 @@ interface AvailableSheet extends Omit<MatchedSheet, 'matchedBy' | 'matchedValue'
 
 /** Returns the sheets that fit the product, rejected ones included, in the sources' order. */
 export function listCandidates(state: SearchState): Candidate[] {
-  return removeUnrelatedCompanies(
+  return removeDoubtfulMatches(
     listAvailableSheets(state).flatMap((sheet) => evaluateSheet(state.product, sheet) ?? []),
   );
 }
@@ -28,18 +29,6 @@ export function findBestCandidate(state: SearchState, language: string): Candida
   return rankSheets(listCandidates(state), language).find(
     ({ documentUrl, document }) =>
       !isRejected(getSheetIdentity(documentUrl, document), state.rejections),
-  );
-}
-
-/** A part-number match shows which of two companies with one name makes the product. */
-function removeUnrelatedCompanies(candidates: Candidate[]): Candidate[] {
-  const getCompany = ({ document }: Candidate): string => document.facts.manufacturer ?? '';
-  const confirmedCompanies = candidates
-    .filter(({ matchedBy }) => matchedBy === 'partNumber')
-    .map(getCompany);
-  if (confirmedCompanies.length === 0) return candidates;
-  return candidates.filter((candidate) =>
-    confirmedCompanies.some((company) => !mayBeUnrelatedCompanies(company, getCompany(candidate))),
   );
 }
 
@@ -63,5 +52,6 @@ function evaluateSheet(product: MatchableProduct, sheet: AvailableSheet): Candid
     language: document.facts.language,
     matchedBy: verdict?.matchedBy ?? 'unchecked',
     matchedValue: verdict?.value ?? null,
+    verdict,
   };
 }

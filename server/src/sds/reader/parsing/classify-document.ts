@@ -24,7 +24,11 @@ const MAX_VOWELLESS_SHARE = 0.2;
 const MIN_TOPIC_COUNTS = { titledAndNumbered: 3, titled: 6, numbered: 8, untitled: 12 };
 
 const SDS_TITLE = compilePrefixPattern(SDS_TITLES);
+const SDS_TITLE_AFTER_NAME = compileSearchPattern(SDS_TITLES);
 const LOOK_ALIKE_TITLE = compileSearchPattern(LOOK_ALIKE_TITLES);
+/** A value that only a filled-in sheet has: a measured property, a CAS number or a stated absence. */
+const FIELD_VALUE =
+  /(?:flash ?point|boiling point|specific gravity|density)[^\n]{0,30}\d{2}|\b\d{2,7}-\d{2}-\d\b|(?:^|: )not (?:applicable|available)$/im;
 const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
 
 /** A font without a character map yields symbols, or letters that form no words. */
@@ -53,6 +57,10 @@ function classifyTitle(lines: TextLine[]): 'sds' | 'lookAlike' | null {
     if (titles.some((title) => title.length <= MAX_TITLE_LETTERS && LOOK_ALIKE_TITLE.test(title))) {
       return 'lookAlike';
     }
+    if (
+      titles.some((title) => title.length <= MAX_TITLE_LETTERS && SDS_TITLE_AFTER_NAME.test(title))
+    )
+      return 'sds';
   }
   return null;
 }
@@ -68,16 +76,23 @@ function hasSupplierContact(identification: TextLine[]): boolean {
   return sectionCells.some(({ text }) => isContactDetail(text) || isCompanyName(stripLabel(text)));
 }
 
+function hasLetterhead(identification: TextLine[]): boolean {
+  return identification.flat().some(({ text }) => isContactDetail(text));
+}
+
 /** Decides by structure. Some sheets have no title, and some other documents use it. */
 function hasSdsStructure(evidence: DocumentEvidence): boolean {
   const { text, outline, hasLabelledProduct, hasManufacturer } = evidence;
-  const title = classifyTitle(outline.identification);
+  const title = classifyTitle(outline.identification) ?? classifyTitle(outline.runningLines);
   const guidePhraseCount = compactText(text).match(GUIDE_PHRASE)?.length ?? 0;
   if (title === 'lookAlike' || guidePhraseCount > MAX_GUIDE_PHRASE_COUNT) return false;
 
   const topicCount = countTopics(outline.headings);
   const numberedTopicCount = countTopics(outline.headings.filter(({ isNumbered }) => isNumbered));
-  const isIdentified = hasLabelledProduct || hasSupplierContact(outline.identification);
+  const isIdentified =
+    hasLabelledProduct ||
+    hasSupplierContact(outline.identification) ||
+    (title === 'sds' && hasLetterhead(outline.identification) && FIELD_VALUE.test(text));
   if (title === null) {
     return (
       isIdentified &&

@@ -23,7 +23,7 @@ const LEGAL_FORM =
   'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|SE|PLC|plc|ULC|BVBA|SARL|' +
   'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S)(?![\\p{L}\\d/-])\\.?';
 const NAME_WITH_LEGAL_FORM = new RegExp(
-  `^[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
+  `^(?!(?:[Tt]he|THE) (?:Company|COMPANY))[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
   'u',
 );
 const COMPANY_SEPARATOR = /(?<=\b(?:Inc|LLC|Ltd|Corp|GmbH)\.?) ?\/ ?/i;
@@ -34,9 +34,9 @@ const ADDRESS =
 const PHONE_OR_LINK = /\d{3}[ .)-]+\d{3}[ .-]\d{4}|\+ ?\d{2}|^(?:tel|fax|ph)\b|@|www\.|https?:/i;
 const WEB_DOMAIN = /(?:@|www\.|https?:\/\/(?:www\.)?)((?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,6})\b/gi;
 const SENTENCE = /(?: \p{Ll}+){4}/u;
-const SUBSECTION_NUMBER = /^1\.\d/;
+const SUBSECTION_NUMBER = /^\d\.[\d ]/;
 const EMERGENCY_SERVICE =
-  /chemtrec|chem-?tel|canutec|infotrac|carechem|verisk|\b3E\b|poison|giftinfo|giftnotruf|emergenc|urgence/i;
+  /chemtrec|chem-?tel|canutec|infotrac|carechem|verisk|\b3E\b|echa\.europa|poison|giftinfo|giftnotruf|emergenc|urgence/i;
 
 export function isContactDetail(text: string): boolean {
   return ADDRESS.test(text) || PHONE_OR_LINK.test(text);

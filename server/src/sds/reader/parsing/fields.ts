@@ -36,6 +36,8 @@ function takeRowsBelow(label: TextCell, columnEndX: number, linesBelow: TextLine
     if (parseHeading(line)?.isNumbered) break;
     const cells = line.filter(({ x, endX }) => endX > label.x && x < columnEndX);
     if (cells.length === 0) continue;
+    const isValueOfAnotherLabel = line.findLast(({ endX }) => endX <= label.x)?.text.endsWith(':');
+    if (isValueOfAnotherLabel) break;
     const row = takeValueCells(cells);
     if (row.length === 0) break;
     rows.push(row);
@@ -90,6 +92,17 @@ export function findFields(section: TextLine[]): Field[] {
     parseHeading(line)?.isNumbered
       ? []
       : line.flatMap((cell) => readField(line, cell, lines.slice(lineIndex + 1)) ?? []),
+  );
+}
+
+/** Returns the fields of section 1, then those of the page header, whose layout is less regular. */
+export function findIdentificationFields(identification: TextLine[]): Field[] {
+  const headingIndex = Math.max(
+    identification.findIndex((line) => parseHeading(line)?.isNumbered),
+    0,
+  );
+  return [identification.slice(headingIndex), identification.slice(0, headingIndex)].flatMap(
+    findFields,
   );
 }
 

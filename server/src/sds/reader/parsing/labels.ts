@@ -1,5 +1,11 @@
+import { foldText } from '@reagentry/domain';
 import type { TextCell, TextLine } from '../sheet-text';
-import { FIELD_LABELS, OTHER_LABELS, type FieldKind } from '../vocabulary/field-labels';
+import {
+  FIELD_LABELS,
+  LABEL_PATTERNS,
+  OTHER_LABELS,
+  type FieldKind,
+} from '../vocabulary/field-labels';
 import {
   compactText,
   compilePrefixPattern,
@@ -20,14 +26,18 @@ const MIN_UNDELIMITED_LETTERS: Partial<Record<FieldKind, number>> = {
   partNumber: 3,
   manufacturer: 10,
   supplierHeading: Infinity,
+  use: 12,
 };
 
 const LIST_MARKER =
   /^[^\p{L}\d#]*(?:\d{1,2}(?: ?\. ?\d{1,2})*[.)]?\s*(?=\p{L}{2})|[a-e]\)\s*|I )?/u;
+/** A symbol font's bullet is extracted as the letter l. */
+const BULLET = /^(?:[:·•\ua78f\s]+|l |\*$)/;
 const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 /** A remark or an alternative label, as in "Name (as on label):" or "Manufacturer/Supplier:". */
 const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d]*)\s*(?=:|$)/;
 const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
+const TRAILING_CONJUNCTION = / (?:and|of|the|et|de|du)$/i;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
 const otherLabels = new Set(parsePhrases(OTHER_LABELS));
@@ -52,15 +62,14 @@ function findKind(labelText: string): FieldKind | undefined {
   return isPartNumberLabel ? 'partNumber' : undefined;
 }
 
-/** Returns the longest known label that `cellText` starts with. */
-export function parseLabel(cellText: string): Label | null {
-  const text = cellText.replace(LIST_MARKER, '');
+/** Returns the longest of `FIELD_LABELS` that `text` starts with. */
+function parseKnownLabel(text: string): Label | null {
   const [labelText = ''] = text.slice(0, MAX_LABEL_LENGTH).split(/[:\d]| \((?!s\))/);
   for (const wordEnd of [...labelText.matchAll(WORD_END)].reverse()) {
     const endIndex = wordEnd.index + wordEnd[0].length;
     const phrase = compactText(text.slice(0, endIndex));
     const kind = findKind(text.slice(0, endIndex));
-    if (!kind) continue;
+    if (!kind || TRAILING_CONJUNCTION.test(text.slice(0, endIndex))) continue;
 
     const remainder = text.slice(endIndex).replace(LABEL_QUALIFIER, '');
     const delimiter = /^[\s.…_]*(?::|$)(?:[\s:…_]|\.{2,})*|^\s*[.…_]{2,}\s*/.exec(remainder);
@@ -72,6 +81,18 @@ export function parseLabel(cellText: string): Label | null {
     return inlineValue && isDistinct ? { kind, inlineValue } : null;
   }
   return null;
+}
+
+function parseLabelByPattern(text: string): Label | null {
+  const [, labelText = '', inlineValue = ''] = /^([^:.\d]{4,50})\.*:[\s.]*(.*)/.exec(text) ?? [];
+  const foldedLabel = foldText(labelText).trim();
+  const kind = LABEL_PATTERNS.find(([pattern]) => pattern.test(foldedLabel))?.[1];
+  return kind ? { kind, inlineValue } : null;
+}
+
+export function parseLabel(cellText: string): Label | null {
+  const text = cellText.replace(LIST_MARKER, '');
+  return parseKnownLabel(text) ?? parseLabelByPattern(text);
 }
 
 /** Tests whether the two texts are the two halves of one known label. */
@@ -120,7 +141,7 @@ export function stripLabel(cellText: string): string {
 export function attachColons(line: TextLine): TextLine {
   return line
     .map((cell, index) => {
-      const text = cell.text.replace(/^[:·•\s]+|^\*$/, '');
+      const text = cell.text.replace(BULLET, '');
       const isLabel = text !== '' && line[index + 1]?.text.startsWith(':');
       return { ...cell, text: isLabel ? `${text}:` : text };
     })

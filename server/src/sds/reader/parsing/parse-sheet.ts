@@ -2,16 +2,21 @@ import type { SheetFacts } from '@reagentry/domain';
 import { READER_VERSION } from '../reader-version';
 import { joinCells, type TextPage } from '../sheet-text';
 import { classifyDocument, hasText } from './classify-document';
+import { orderColumns } from './columns';
 import { findCompanies } from './companies';
+import { describesMixture } from './composition';
 import { findSheetDates } from './date-roles';
-import { findFields } from './fields';
+import { findFields, findIdentificationFields } from './fields';
 import { computeFingerprint } from './fingerprint';
+import { findKeywords } from './keywords';
 import { detectLanguage } from './language';
-import { findDocumentNumbers, findPartNumbers } from './part-numbers';
-import { findProductNames, findUnlabelledName } from './product-names';
+import { findMentions } from './mentions';
+import { findOtherNumbers, findPartNumbers } from './part-numbers';
+import { addTitles, findProductNames, readValues } from './product-names';
 import { findRevisionDate } from './revision-date';
 import { buildOutline } from './sections';
 import { findSignalWord } from './signal-word';
+import { findTitles } from './titles';
 
 function createEmptyFacts(pageCount: number): SheetFacts {
   return {
@@ -27,21 +32,27 @@ function createEmptyFacts(pageCount: number): SheetFacts {
     textFingerprint: null,
     brand: null,
     otherManufacturers: [],
+    mentions: [],
     otherNames: [],
     synonyms: [],
-    documentNumbers: [],
+    otherNumbers: [],
+    uses: [],
+    appearance: '',
+    keywords: '',
+    isMixture: false,
   };
 }
 
 /** Derives the facts of a document from its positioned text. */
-export function parseSheet(pages: TextPage[]): SheetFacts {
+export function parseSheet(printedPages: TextPage[]): SheetFacts {
+  const pages = printedPages.map(orderColumns);
   const text = pages.flat().map(joinCells).join('\n');
   const emptyFacts = createEmptyFacts(pages.length);
   if (!hasText(text, pages.length)) return emptyFacts;
 
   const outline = buildOutline(pages);
   const { identification } = outline;
-  const fields = findFields(identification);
+  const fields = findIdentificationFields(identification);
   const names = findProductNames(fields);
   const partNumbers = findPartNumbers(identification, fields, names.productName);
   const companies = findCompanies(identification, pages, fields, names.productName);
@@ -62,10 +73,16 @@ export function parseSheet(pages: TextPage[]): SheetFacts {
   return {
     ...documentFacts,
     ...companies,
-    ...names,
-    productName: names.productName ?? findUnlabelledName(identification, companies.manufacturer),
+    mentions: findMentions(outline, fields),
+    ...addTitles(names, findTitles(outline, companies.manufacturer)),
     partNumbers,
-    documentNumbers: findDocumentNumbers(fields),
+    otherNumbers: findOtherNumbers([...identification, ...outline.runningLines], partNumbers),
+    uses: readValues(fields, ['use', 'description']),
+    appearance: readValues([...fields, ...findFields(outline.properties)], ['appearance']).join(
+      '; ',
+    ),
+    keywords: findKeywords(outline),
+    isMixture: describesMixture(outline.composition),
     revisionDate: findRevisionDate(dates, outline, language),
     signalWord: findSignalWord(outline.summary),
   };

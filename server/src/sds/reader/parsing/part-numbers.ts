@@ -1,9 +1,10 @@
 import type { TextLine } from '../sheet-text';
+import { isContactDetail } from './companies';
 import { isEmptyValue, selectFields, type Field } from './fields';
 
 const MAX_NUMBER_COUNT = 500;
 const MIN_MODEL_LIST_LENGTH = 3;
-const LIST_SEPARATOR = /[,;|•()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
+const LIST_SEPARATOR = /[,;|•*()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
 const QUANTITY =
   /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
 const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
@@ -14,7 +15,13 @@ const PHONE_NUMBER = /\(\d{3}\) ?\d{3}-\d{4}/g;
 const SECTION_REFERENCE = /\b(?:section|rubrique|Abschnitt|sección) \d{1,2}\b/gi;
 const TYPOGRAPHIC_HYPHEN = / ?[\u2010\u2011\u2212](?=\w)|[\u2010\u2011]|\b[\u00ad\u2013]\b/g;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
+const WORD_CODE = /^[A-Z][A-Za-z]*[A-Z-][A-Za-z-]+$/;
 const LETTER_CODE = /^[A-Z]{1,4}(?:-[A-Za-z]{1,4})?$/;
+/** Marks a cell whose numbers, and those of the next cell, are dates, laws or telephone numbers. */
+const UNRELATED_NUMBER_LABEL =
+  /\b(?:date|datum|fecha|CFR|HazCom|OSHA|WHMIS|REACH|CAS|box|suite)\b|revis|regulat|verordnung|règlement|reglamento|phone|emergency|chemtrec|\d\/20\d\d\b/i;
+const DISTINCT_CODE = /\d{3}|^(?=.{3})(?=.*[a-z])/i;
+const CAS_NUMBER_OR_DATE = /^\d+-\d{2}-(?:\d|\d{2}|20\d{2})$/;
 const DATE = /^\d{1,2}([./])\d{1,2}\1\d{2,4}$/;
 
 function normalizeHyphens(text: string): string {
@@ -61,6 +68,8 @@ function readNumbers({ rows }: Field): string[] {
     .flat()
     .map(({ text }) => normalizeHyphens(text))
     .filter((text, index) => index === 0 || isNumberList(text));
+  if (rows.length === 1 && WORD_CODE.test(texts.join()) && !isEmptyValue(texts.join()))
+    return texts;
   // A number may wrap at one of its hyphens.
   const numbers = texts.join('\n').replace(/\b-\n/g, '-').split('\n').flatMap(parseNumberList);
   return numbers.some((number) => number.length > 1 && /\d/.test(number)) ? numbers : [];
@@ -102,6 +111,36 @@ export function findPartNumbers(
   return [...new Set(numbers)].slice(0, MAX_NUMBER_COUNT);
 }
 
-export function findDocumentNumbers(fields: Field[]): string[] {
-  return selectFields(fields, ['documentNumber']).flatMap(readNumbers).slice(0, 1);
+/** Returns the codes among the words of `text`, alone and with adjacent letters, as in "HI 7007". */
+function findCodes(text: string): string[] {
+  const words = text.split(' ').map((word) => word.replace(/\.$/, ''));
+  return words.flatMap((word, index) => {
+    if (!isCode(word) || !DISTINCT_CODE.test(word) || CAS_NUMBER_OR_DATE.test(word)) return [];
+    const [previousWord = '', nextWord = ''] = [words[index - 1], words[index + 1]];
+    return [
+      word,
+      ...(LETTER_CODE.test(previousWord) ? [`${previousWord} ${word}`] : []),
+      ...(LETTER_CODE.test(nextWord) ? [`${word} ${nextWord}`] : []),
+    ];
+  });
+}
+
+/** Returns the codes in `lines` that are not `partNumbers`, or evidently something else. */
+export function findOtherNumbers(lines: TextLine[], partNumbers: string[]): string[] {
+  const codes = lines
+    .flatMap((line) =>
+      line.filter((_, index) => !UNRELATED_NUMBER_LABEL.test(line[index - 1]?.text ?? '')),
+    )
+    .map(({ text }) => normalizeHyphens(text))
+    .filter((text) => !isContactDetail(text) && !UNRELATED_NUMBER_LABEL.test(text))
+    .flatMap((text) =>
+      text
+        .replace(FOREIGN_IDENTIFIER, ',')
+        .replace(QUANTITY, ',')
+        .split(/[,;:#*|()]|\/(?=[\p{L}\d]{3})/u),
+    )
+    .flatMap(findCodes);
+  return [...new Set(codes)]
+    .filter((code) => !partNumbers.includes(code))
+    .slice(0, MAX_NUMBER_COUNT);
 }

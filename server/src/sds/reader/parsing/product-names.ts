@@ -1,25 +1,23 @@
-import { LIMITS, type SheetFacts } from '@reagentry/domain';
+import { foldText, LIMITS, type SheetFacts } from '@reagentry/domain';
 import { joinCells, type TextLine } from '../sheet-text';
 import { SDS_TITLES } from '../vocabulary/document-kinds';
+import type { FieldKind } from '../vocabulary/field-labels';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
-import { isCompanyName, isContactDetail } from './companies';
+import { isCompanyName } from './companies';
 import { ALIGNMENT_TOLERANCE, isEmptyValue, selectFields, type Field } from './fields';
-import { startsWithLabel } from './labels';
 import { isNumberList } from './part-numbers';
-import { parseHeading } from './sections';
 
 export type ProductNames = Pick<SheetFacts, 'productName' | 'otherNames' | 'synonyms'>;
 
 /** In points. Text beyond a wider gap belongs to another column. */
 const MAX_GAP_IN_NAME = 30;
 const MAX_NAME_ROWS = 3;
-const MAX_ALIAS_COUNT = 12;
+const MAX_ALIAS_COUNT = 30;
 const FULL_ROW_LENGTH = 70;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
-const HEADER_BOILERPLATE =
-  /^(?:according|in accordance|conform|complies|prepared|per |gemäß|selon|según|de acuerdo|page|seite|página|copyright|©)/i;
 /** A short row that cannot start anything: a concentration, a component or a lower-case word. */
 const NAME_ENDING = /^(?:\(?[\d.,]+ ?(?:%|[MN]\b).{0,20}|\(?Part [AB]\)?|\p{Ll}+)$/u;
+const REFRIGERANT = /^R-?\d{2,4}[a-z]{0,2}$/i;
 const ALIAS_SEPARATOR =
   /;| (?:also )?known as | ?\((?:formerly|previously|anciennement|ehemals|früher|antes):? ([^)]*)\)/i;
 // Never a comma: "Acetic acid, sodium salt" is one name.
@@ -42,6 +40,7 @@ function appendRow(name: string, rowText: string): string {
 function readName({ label, rows }: Field): string {
   const [firstRow = [], ...otherRows] = rows.slice(0, MAX_NAME_ROWS);
   let name = readRow(firstRow);
+  if (isEmptyValue(name)) return name;
   for (const row of otherRows) {
     const rowX = row[0]?.x ?? 0;
     const text = readRow(row);
@@ -49,30 +48,18 @@ function readName({ label, rows }: Field): string {
     const isUnfinished = name.length > FULL_ROW_LENGTH || /[,-]$|\([^)]*$/.test(name);
     const isContinuation = isUnderValue || isUnfinished || NAME_ENDING.test(text);
     if (!isContinuation || text === name || isCompanyName(text)) break;
+    if (SDS_TITLE.test(compactText(text))) break;
     name = appendRow(name, text);
   }
   return name;
 }
 
-function isPlausibleName(text: string): boolean {
-  return (
-    /\p{L}{3}/u.test(text) &&
-    text.length <= FULL_ROW_LENGTH &&
-    !HEADER_BOILERPLATE.test(text) &&
-    !SDS_TITLE.test(compactText(text)) &&
-    ![startsWithLabel, isCompanyName, isContactDetail].some((predicate) => predicate(text))
-  );
-}
-
-/** Returns the first free-standing text under the section's heading, or else in the page header. */
-export function findUnlabelledName(lines: TextLine[], manufacturer: string | null): string | null {
-  const headingIndex = lines.findIndex((line) => parseHeading(line));
-  const linesBelow = lines.slice(headingIndex + 1, headingIndex + 4);
-  const name = [...linesBelow, ...lines.slice(0, headingIndex + 1)]
-    .filter((line) => !parseHeading(line))
-    .map((line) => line[0]?.text ?? '')
-    .find((text) => text !== manufacturer && isPlausibleName(text));
-  return name ?? null;
+/** Returns the rows of a field that lists one product in each, as their common first word shows. */
+function readListRows({ rows }: Field): string[] {
+  const texts = rows.map(readRow);
+  const firstWord = texts[0]?.split(' ')[0] ?? '';
+  const items = texts.filter((text) => text.startsWith(`${firstWord} `));
+  return items.length > 1 && items.length === texts.length ? items : [];
 }
 
 function cleanNames(names: string[]): string[] {
@@ -82,27 +69,80 @@ function cleanNames(names: string[]): string[] {
 
 /** Returns the labelled names of the product. */
 export function findProductNames(fields: Field[]): ProductNames {
-  const tradeNames = cleanNames(selectFields(fields, ['productName', 'tradeName']).map(readName));
-  const fallbackNames = cleanNames(
-    selectFields(fields, ['identifier', 'genericName', 'material', 'chemicalName', 'brand']).map(
-      readName,
-    ),
-  );
-  const productName =
-    tradeNames[0] ??
-    fallbackNames.find((name) => !isNumberList(name) && !isCompanyName(name)) ??
-    fallbackNames[0] ??
-    null;
+  const readNames = (kinds: FieldKind[]): string[] =>
+    cleanNames(selectFields(fields, kinds).map(readName));
+  const isName = (text: string): boolean =>
+    !isCompanyName(text) && (!isNumberList(text) || REFRIGERANT.test(text));
+  const tradeNames = readNames(['productName', 'tradeName']);
+  const identifiers = readNames(['identifier', 'genericName', 'material']);
+  const chemicalNames = readNames(['chemicalName']);
+  const fallbackNames = [
+    ...identifiers,
+    ...readNames(['description']),
+    ...chemicalNames,
+    ...readNames(['brand']),
+  ];
+  const productName = tradeNames[0] ?? fallbackNames.find(isName) ?? fallbackNames[0] ?? null;
 
   const otherNames = cleanNames(
-    tradeNames.flatMap((name) => name.split(ALIAS_SEPARATOR).filter(Boolean)),
+    [...tradeNames, ...identifiers.filter(isName)].flatMap((name) =>
+      name.split(ALIAS_SEPARATOR).filter(Boolean),
+    ),
   );
-  const synonyms = selectFields(fields, ['synonyms']).flatMap(({ rows }) =>
-    rows.map(readRow).join(' ').split(SYNONYM_SEPARATOR),
+  const listedNames = selectFields(fields, ['productName', 'tradeName', 'identifier']).flatMap(
+    readListRows,
   );
+  const gradeNames = readValues(fields, ['grades'])
+    .flatMap((grades) => grades.split(/[,;] ?/))
+    .map((grade) => `${productName} ${grade}`);
+  const synonyms = selectFields(fields, ['synonyms']).flatMap((field) => [
+    ...field.rows.map(readRow).join(' ').split(SYNONYM_SEPARATOR),
+    ...readListRows(field),
+  ]);
   return {
     productName,
-    otherNames: otherNames.filter((name) => name !== productName).slice(0, MAX_ALIAS_COUNT),
-    synonyms: cleanNames(synonyms).slice(0, MAX_ALIAS_COUNT),
+    otherNames: selectAliases(
+      cleanNames([...otherNames, ...listedNames, ...gradeNames]),
+      productName,
+    ),
+    synonyms: selectAliases(cleanNames([...chemicalNames, ...synonyms]), productName),
   };
+}
+
+function selectAliases(names: string[], productName: string | null): string[] {
+  return names.filter((name) => name !== productName).slice(0, MAX_ALIAS_COUNT);
+}
+
+/** Tests whether `title` is another spelling of `name`. A mere part of it is one wrapped row. */
+function isRespelling(title: string, name: string): boolean {
+  const [titleWords = [], nameWords = []] = [title, name].map(
+    (text): string[] => foldText(text).match(/\w+/g) ?? [],
+  );
+  const sharedWords = nameWords.filter((word) => titleWords.includes(word));
+  return (
+    sharedWords.length * 2 >= nameWords.length &&
+    titleWords.some((word) => !nameWords.includes(word))
+  );
+}
+
+/** Adds the unlabelled `titles`. Beside a labelled name, only its other spellings count. */
+export function addTitles(names: ProductNames, titles: string[]): ProductNames {
+  const productName = names.productName ?? titles[0];
+  if (!productName) return names;
+  const otherTitles = titles.filter(
+    (title) => !names.productName || isRespelling(title, productName),
+  );
+  return {
+    ...names,
+    productName,
+    otherNames: selectAliases(cleanNames([...names.otherNames, ...otherTitles]), productName),
+  };
+}
+
+/** Returns the texts of the fields of the given `kinds`. */
+export function readValues(fields: Field[], kinds: FieldKind[]): string[] {
+  const values = selectFields(fields, kinds).map(({ rows }) =>
+    rows.slice(0, MAX_NAME_ROWS).map(readRow).join(' '),
+  );
+  return cleanNames(values).slice(0, MAX_ALIAS_COUNT);
 }

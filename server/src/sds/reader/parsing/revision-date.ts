@@ -6,6 +6,7 @@ import type { Outline } from './sections';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 const CHRONOLOGICAL_ROLES: DateRole[] = ['creation', 'superseded', 'revision', 'print'];
+const MAX_DATE_FIELD_LENGTH = 50;
 
 const EUROPEAN_REGULATION = /1907\/2006|2020\/878|2015\/830|453\/2010|91\/155/;
 const US_REFERENCE = /\b[A-Z]{2},? +\d{5}\b|\bU\.?S\.?A\b|United States|OSHA|1910\.1200|HazCom/;
@@ -41,19 +42,16 @@ function resolveDate(date: SheetDate, dates: SheetDate[], regionalOrder: DateOrd
   return date.readings[passingOrders.find((orders) => orders.length === 1)?.[0] ?? regionalOrder];
 }
 
-/** Returns the date of this version of the sheet: its revision, else its issue or creation. */
-export function findRevisionDate(
-  allDates: SheetDate[],
+function getAnyReading({ readings }: SheetDate): string | null {
+  return readings.dayFirst ?? readings.monthFirst;
+}
+
+/** Returns the revision date among `dates`, else the issue date, else the creation date. */
+function selectVersionDate(
+  dates: SheetDate[],
   outline: Outline,
-  language: string | null,
+  regionalOrder: DateOrder,
 ): string | null {
-  // Dates in the other sections belong to regulations and studies.
-  const metadataLines = new Set([...outline.identification, ...outline.closing]);
-  const dates = allDates.filter(
-    ({ role, line, isInPageMargin }) =>
-      role !== 'unrelated' && (isInPageMargin || metadataLines.has(line)),
-  );
-  const regionalOrder = getRegionalOrder(outline, language);
   const resolveRole = (role: DateRole): string | null => {
     const candidates = dates.filter((date) => date.role === role);
     const headerDate = candidates.find(({ line }) => outline.identification.includes(line));
@@ -63,6 +61,30 @@ export function findRevisionDate(
     );
     return readings.sort().at(-1) ?? null;
   };
-
   return resolveRole('revision') ?? resolveRole('issue') ?? resolveRole('creation');
+}
+
+/** Returns the date of this version of the sheet. */
+export function findRevisionDate(
+  allDates: SheetDate[],
+  outline: Outline,
+  language: string | null,
+): string | null {
+  const dates = allDates.filter(({ role }) => role !== 'unrelated');
+  const metadataLines = new Set([...outline.identification, ...outline.closing]);
+  const marginReadings = dates.filter(({ isInPageMargin }) => isInPageMargin).map(getAnyReading);
+  const isInRunningLine = (date: SheetDate): boolean =>
+    date.isInPageMargin &&
+    marginReadings.indexOf(getAnyReading(date)) !== marginReadings.lastIndexOf(getAnyReading(date));
+  const metadataDates = dates.filter(
+    (date) => metadataLines.has(date.line) || isInRunningLine(date),
+  );
+  // Elsewhere, a date inside a sentence belongs to a regulation or a study.
+  const fieldDates = dates.filter(({ cell }) => cell.text.length <= MAX_DATE_FIELD_LENGTH);
+
+  const regionalOrder = getRegionalOrder(outline, language);
+  return (
+    selectVersionDate(metadataDates, outline, regionalOrder) ??
+    selectVersionDate(fieldDates, outline, regionalOrder)
+  );
 }

@@ -1,5 +1,12 @@
 import { foldText } from '@reagentry/domain';
-import { joinCells, type TextLine, type TextPage } from '../sheet-text';
+import {
+  FOOTER_LINE_COUNT,
+  HEADER_LINE_COUNT,
+  joinCells,
+  type TextCell,
+  type TextLine,
+  type TextPage,
+} from '../sheet-text';
 import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
 import {
   FULL_IDENTIFICATION_HEADINGS,
@@ -18,6 +25,11 @@ export interface Outline {
   headings: Heading[];
   /** The identification section, with the page header above it. */
   identification: TextLine[];
+  composition: TextLine[];
+  /** The section on physical and chemical properties. */
+  properties: TextLine[];
+  /** The lines in the margins of the first pages that repeat, as a running header or footer does. */
+  runningLines: TextLine[];
   /** Everything before the first-aid section, which is where label elements are printed. */
   summary: TextLine[];
   /** The "other information" section. */
@@ -27,6 +39,7 @@ export interface Outline {
 const MAX_HEADING_LETTERS = 110;
 const MIN_WRAPPED_HEADING_LENGTH = 50;
 const MAX_IDENTIFICATION_LINES = 100;
+const MAX_SECTION_LINES = 40;
 const MAX_SUMMARY_LINES = 250;
 const TOPICS_AFTER_IDENTIFICATION: SectionTopic[] = ['hazards', 'composition', 'firstAid'];
 
@@ -69,6 +82,25 @@ function isWrappedHeading(line: TextLine, headingLine: TextLine): boolean {
   );
 }
 
+function getMarginLines(page: TextPage): TextLine[] {
+  return [...page.slice(0, HEADER_LINE_COUNT), ...page.slice(-FOOTER_LINE_COUNT)];
+}
+
+/** Returns the cells in the margins of the second page that most other pages repeat. */
+function findRunningLines(pages: TextPage[]): TextLine[] {
+  const marginTexts = pages.map((page) =>
+    getMarginLines(page)
+      .flat()
+      .map(({ text }) => text),
+  );
+  const minPageCount = Math.max(2, Math.ceil(pages.length * 0.6));
+  const isRepeated = ({ text }: TextCell): boolean =>
+    marginTexts.filter((texts) => texts.includes(text)).length >= minPageCount;
+  return getMarginLines(pages[1] ?? [])
+    .map((line) => line.filter(isRepeated))
+    .filter((line) => line.length > 0);
+}
+
 /** Finds the section headings, and the parts of the document that fields are read from. */
 export function buildOutline(pages: TextPage[]): Outline {
   const lines = pages.flat();
@@ -92,11 +124,22 @@ export function buildOutline(pages: TextPage[]): Outline {
     (line) =>
       !(opening && line === lines[opening.lineIndex + 1] && isWrappedHeading(line, opening.line)),
   );
+  const sliceSection = (topic: SectionTopic): TextLine[] => {
+    const headingIndex =
+      sections.find((section) => section.topic === topic)?.lineIndex ?? lines.length;
+    const endIndex = sections.find(
+      (section) => section.lineIndex > headingIndex && section.topic !== topic,
+    )?.lineIndex;
+    return lines.slice(headingIndex + 1, endIndex).slice(0, MAX_SECTION_LINES);
+  };
   const closingIndex = sections.findLast(({ topic }) => topic === 'other')?.lineIndex;
 
   return {
     headings: [...headings, ...findSecondColumnHeadings(lines)],
     identification,
+    composition: sliceSection('composition'),
+    properties: sliceSection('properties'),
+    runningLines: findRunningLines(pages.slice(openingPageIndex)),
     summary: sliceUntil(['firstAid'], MAX_SUMMARY_LINES),
     closing: closingIndex === undefined ? (pages.at(-1) ?? []) : lines.slice(closingIndex),
   };

@@ -11,14 +11,16 @@ export const DATE_KEYWORDS = {
     ersten Ausgabe, Erstausgabe, primera, creación`,
   revision: `revis, rev date, review, updat, alteration, modifi, amended, change, mise à jour,
     mis à jour, überarbeit, ueberarbeit, Änderung, geändert, bearbeit, aktualis, actualiz`,
-  issue: `issu, prepar, effective, version, edition, publi, validation, release, approv, émis,
-    parution, date de la fiche, date de sortie, Ausgabe, Ausstellung, erstell, gültig ab, veröffentlich, Fassung, expedición, elabora, edición`,
+  issue: `issu, prep, effective, version, edition, publi, validation, release, approv, émis,
+    parution, date de la fiche, date de sortie, Ausgabe, Ausstellung, erstell, gültig ab, veröffentlich, Fassung, blatt vom, signalétique du,
+    sécurité du, expedición, elabora, edición`,
 };
 
 export type DateRole = keyof typeof DATE_KEYWORDS | 'unlabelled';
 
 /** Labels of an issue date that are too short to search for inside other text. */
-export const SHORT_ISSUE_LABELS = 'date, dated, SDS date, MSDS date, rev, Datum, Stand, vom, fecha';
+export const SHORT_ISSUE_LABELS =
+  'date, dated, SDS date, MSDS date, rev, status, Datum, Stand, vom, fecha';
 
 /** Month names and abbreviations, from January to December. */
 export const MONTH_NAMES = [

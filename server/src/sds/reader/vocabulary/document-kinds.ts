@@ -19,6 +19,6 @@ export const LOOK_ALIKE_TITLES = `standard operating, operating procedure, certi
 export const GUIDE_PHRASES = `this section identifies, this section describes, this section lists,
   this section provides, this section indicates, this section includes, this section tells,
   this section should, this section must, this section shall, this section of the,
-  required information consists, insert product name, enter the name, cette rubrique doit,
+  this guide, required information consists, insert product name, enter the name, cette rubrique doit,
   cette rubrique décrit, cette section décrit, cette rubrique de la fiche, in diesem Abschnitt sind,
   dieser Abschnitt beschreibt, esta sección describe, en esta sección se`;

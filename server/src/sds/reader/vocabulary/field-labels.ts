@@ -11,7 +11,7 @@ export const FIELD_LABELS = {
     Artikelbezeichnung, nombre del producto, nombre de producto, nombre comercial del producto`,
   tradeName: `trade name, trade names, commercial name, trade name/designation, label name,
     trade name or designation, trade name or designation of the mixture,
-    trade name and synonyms, trade/material name, product/trade name, nom commercial, dénomination commerciale, désignation commerciale,
+    trade name and synonyms, product name or number, trade/material name, product/trade name, nom commercial, dénomination commerciale, désignation commerciale,
     nom commercial du produit, marque commerciale, Handelsname, Handelsbezeichnung,
     nom commercial ou désignation du mélange, Handelsname oder Bezeichnung des Gemischs,
     nombre comercial, denominación comercial, nombre comercial o denominación de la mezcla,
@@ -26,16 +26,38 @@ export const FIELD_LABELS = {
     identificador de producto, identificadores del producto, identificador SGA del producto,
     identificación del producto, identificación de producto`,
   /** Taken as the name only if the sheet has no better label. */
-  genericName: `product, name, identity, substance, substance name, product description,
+  genericName: `product, name, identity, substance, substance name,
     identification of the substance, identification of the substance or preparation,
     identification of the preparation, name of substance, name of the substance, item name,
-    produit, nom, nom de la substance, identification de la substance, description du produit,
+    produit, nom, nom de la substance, identification de la substance, dénomination, désignation,
     Produkt, Stoffname, Bezeichnung, Bezeichnung des Stoffs, Bezeichnung des Stoffes,
-    Produktbeschreibung, producto, nombre, nombre de la sustancia, identificación de la sustancia,
-    descripción del producto, denominación`,
-  chemicalName: `chemical name, common name, chemical description, description, nom chimique, chemische Bezeichnung,
+    producto, nombre, nombre de la sustancia, identificación de la sustancia,
+    denominación`,
+  /** The name on some sheets, and the use on others. */
+  description: `product description, description, description du produit, Produktbeschreibung,
+    descripción del producto`,
+  use: `${combinePhrases(
+    `, recommended, identified, relevant identified, intended, product, material, general, specific,
+      main, primary`,
+    'use, uses, application, applications',
+  )}, ${combinePhrases(
+    'use of the, uses of the, application of the, relevant identified uses of the',
+    'substance/mixture, substance or mixture, substance/preparation, substance/the mixture, substance/the preparation, product, preparation',
+  )}, relevant identified uses of the substance or mixture and uses advised against,
+    recommended use of the chemical and restrictions on use, recommended use and restrictions on use,
+    product type, type of product, product class, product category, product form, chemical family,
+    utilisation, utilisation recommandée, usage recommandé, utilisation du produit, utilisations identifiées,
+    utilisations identifiées pertinentes, utilisation de la substance/du mélange,
+    emploi de la substance/de la préparation, type de produit,
+    utilisations identifiées pertinentes de la substance ou du mélange et utilisations déconseillées,
+    Verwendung, Verwendungszweck, identifizierte Verwendungen, relevante identifizierte Verwendungen,
+    ${combinePhrases('relevante identifizierte Verwendungen des Stoffs oder Gemischs', ', und Verwendungen, und Verwendungen von denen abgeraten wird')},
+    Verwendung des Stoffs/des Gemischs, Verwendung des Stoffes/des Gemisches, Produktart, Produkttyp,
+    uso, usos, uso recomendado, usos identificados, usos pertinentes, uso del producto,
+    uso de la sustancia/mezcla, tipo de producto`,
+  chemicalName: `chemical name, common name, chemical description, nom chimique, chemische Bezeichnung,
     chemischer Name, nombre químico`,
-  synonyms: `synonym, synonyms, other names, common names, other means of identification, synonyme,
+  synonyms: `synonym, synonyms, other name, other names, common names, other means of identification, synonyme,
     synonymes, nom alternatif, autres désignations, alternative name, alternativer Name, autres moyens d'identification, andere Bezeichnungen, sinónimo, sinónimos,
     otros medios de identificación`,
   partNumber: `${combinePhrases(
@@ -50,11 +72,14 @@ export const FIELD_LABELS = {
       de catalogue, de pièce, de stock, IDH, d'identification du produit, de producto, del producto,
       producto, de artículo, del artículo, de catálogo, de parte, de pieza,
       de identificación del producto`,
-  )}, SKU, SKUs, P/N, REF, code, codes, código, référence, referencia, product reference`,
+  )}, SKU, SKUs, P/N, REF, number, code, codes, code no, Code-Nr, código, référence, referencia, product reference`,
   /** A number on some sheets, and the name on others. */
-  material: 'material',
+  material: 'material, product ID',
   documentNumber: `${combinePhrases('SDS, MSDS, SDB, FDS, safety data sheet, document', NUMBER_WORDS)},
     ${combinePhrases(ROMANCE_NUMBER_WORDS, 'FDS, de FDS, de la FDS, HDS, de HDS')}`,
+  grades: 'grade, grades, product grade, product grades, viscosity grade, viscosity grades',
+  appearance: `appearance, physical state, physical form, form, color, colour, appearance and odor,
+    aspect, état physique, forme, couleur, Aussehen, Aggregatzustand, Farbe, aspecto, estado físico`,
   brand: 'brand, brand name, marque, Marke, marca',
   manufacturer: `${combinePhrases(
     `manufacturer, manufacturer's, company, supplier, supplier's, distributor, registered company`,
@@ -83,6 +108,16 @@ export const FIELD_LABELS = {
 
 export type FieldKind = keyof typeof FIELD_LABELS;
 
+/** The kind of a label that `FIELD_LABELS` lacks, by its folded text before the colon. */
+export const LABEL_PATTERNS: [RegExp, FieldKind][] = [
+  [/\b(?:product|item|trade|sales|material|label)[a-z /&]*name/, 'genericName'],
+  [/^(?:product|item)[a-z /&]*(?:ntifier|ntity|title|designation)$/, 'genericName'],
+  [
+    /^(?!.*(?:against|restri|limit|abgerat|deconseil|desaconsej|\bno[nt]\b)).*(?:\b(?:uses?|usages?|usos?|applications?|emploi)\b|wendung|utilisation)/,
+    'use',
+  ],
+];
+
 /** How the labels of other fields begin. Such a label ends the value before it. */
 export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no CAS, numéro CAS,
   EC no, EC number, EG-Nr, EG-Nummer, index no, index number, index Nr, REACH, EINECS, UN no,
@@ -91,6 +126,7 @@ export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no 
   product class, product group, recommended, relevant identified, identified use, intended use,
   uses advised, use of the, restriction, other means of, additional identification, emergency,
   telephone, phone, address, e-mail, website, revision, version, date of, issue date, print date,
+  effective date, revision date, date prepared, date issued,
   utilisation, usage recommandé, autres moyens, type de produit, forme du produit, adresse,
   numéro d'appel, numéro de téléphone, date de, relevante identifizierte, Verwendung, Produktform,
   Notruf, Telefon, Anschrift, usos pertinentes, uso recomendado, usos identificados, otros medios,
@@ -98,6 +134,6 @@ export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no 
 
 /** Values that state that there is no value. */
 export const EMPTY_VALUES = `N/A, ND, none, none known, not available, not applicable, not assigned,
-  no data available, no information available, unknown, other, autres, mixture, substance, aucun, aucune, mélange,
+  no data available, no information available, unknown, proprietary, proprietary mixture, preparation, other, autres, mixture, substance, aucun, aucune, mélange,
   sans objet, non disponible, non applicable, keine, entfällt, nicht verfügbar, nicht anwendbar,
   Gemisch, ninguno, ninguna, no disponible, no aplicable, no aplica, mezcla`;

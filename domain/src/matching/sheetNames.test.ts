@@ -1,0 +1,50 @@
+import { describe, expect, it } from 'vitest';
+import { getMatchKind } from './test/sampleMatch';
+
+describe('the names of a sheet', () => {
+  it.each([
+    ['Velox 90', 'Velox 90 Adhesive'],
+    ['Velox 980', 'Velox 980 Insulation Mat'],
+    ['Velox', 'Velox (Export)'],
+    ['Velox', 'NORTHFIELD INC. -- VELOX -- 6520-0049'],
+    ['Velox Wash', 'VELOX WASH 5G PAIL'],
+    ['Gear Oil 220', 'Gear Oil 150, 220, 320'],
+    ['Velox Tape, white', 'Velox Tape (Black, White, Camo)'],
+    ['Solvex', 'Velox®, Solvex®'],
+    ['Blasting beads', 'Glass Beads, Blasting Beads'],
+    ['Copper alloy', 'Copper Alloys'],
+    ['Argon', 'Argon, compressed'],
+  ])('include %s for %s', (name, productName) => {
+    expect(getMatchKind({ name }, { productName })).toBe('name');
+  });
+
+  it.each([
+    ['Velox', 'Velox Thinner'],
+    ['Velox', 'Velox Marine'],
+    ['Velox 980', 'Velox 980 Hardener'],
+    ['Velox Lubricant', 'Velox Conditioner'],
+    ['Northfield', 'Northfield Degreaser'],
+    ['Gear Oil 460', 'Gear Oil 150, 220, 320'],
+    ['Coolant 50', 'Coolant 50/50'],
+    ['Solvent acetone', 'Solvent (acetone, methanol, toluene)'],
+    ['Lead', 'Lead standard'],
+    ['Argon', 'Argon, refrigerated liquid'],
+  ])('exclude %s for %s', (name, productName) => {
+    expect(getMatchKind({ name }, { productName })).toBeNull();
+  });
+
+  it("exclude a mixture's synonym that names an ingredient", () => {
+    const sheet = { productName: 'Formalin', synonyms: ['Formaldehyde'], isMixture: true };
+    expect(getMatchKind({ name: 'Formaldehyde' }, sheet)).toBeNull();
+  });
+
+  it('exclude a synonym that only names the kind of product', () => {
+    const sheet = { productName: 'Velox Tractor Fluid', synonyms: ['Hydraulic oil'] };
+    expect(getMatchKind({ name: 'Hydraulic oil' }, sheet)).toBeNull();
+  });
+
+  it('include a synonym that names one grade of a family', () => {
+    const sheet = { productName: 'Velox Grease', synonyms: ['Velox Grease #1', 'Velox Grease #2'] };
+    expect(getMatchKind({ name: 'Velox Grease No. 2' }, sheet)).toBe('name');
+  });
+});

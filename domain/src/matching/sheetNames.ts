@@ -1,0 +1,128 @@
+import { getCompanyWords } from './manufacturer';
+import { getNameSpellings, stripItemCodes, stripRemarks } from './nameSpellings';
+import {
+  areNamesRelated,
+  getTokens,
+  hasWordOfKind,
+  isPreparationName,
+  parseName,
+  type ParsedName,
+} from './productName';
+import { classifyWord, isSignificantWord } from './productWords';
+import { getSheetCompanies, type SheetFacts } from './sheetFacts';
+
+/** One way in which a person may type the name of a sheet's product. */
+export interface SheetName {
+  /** The name as the sheet prints it. */
+  printed: string;
+  parsed: ParsedName;
+  lacksItemCode: boolean;
+  /** True if a remark or a description was dropped, so that the rest may fit other products. */
+  isShortened: boolean;
+}
+
+/** Tests whether `synonym` only says what kind of product the sheet is for, as "Gear oil". */
+function isDescription(synonym: string, { productName, uses }: SheetFacts): boolean {
+  const knownTokens = [productName ?? '', ...uses].flatMap(getTokens);
+  return getTokens(synonym).every(
+    (token) =>
+      knownTokens.includes(token) || !['other', 'number', 'chemical'].includes(classifyWord(token)),
+  );
+}
+
+/** Tests whether `synonym` drops a word of `name`, or adds one that marks another form of it. */
+function namesBroaderOrVariant(synonym: string, name: string): boolean {
+  const addedTokens = getTokens(synonym).filter((token) => !getTokens(name).includes(token));
+  return (
+    areNamesRelated(synonym, name) &&
+    (addedTokens.length === 0 ||
+      addedTokens.some((token) => /\p{L}{3}/u.test(token) && isSignificantWord(token)))
+  );
+}
+
+/** Returns the printed names that denote the product itself. */
+function getPrintedNames(sheet: SheetFacts): string[] {
+  const { productName, otherNames, synonyms, isMixture } = sheet;
+  if (!productName) return otherNames;
+  // The sheet of "Acetic acid 10%" lists "Ethanoic acid", which is the undiluted product.
+  if (isPreparationName(productName)) return [productName, ...otherNames.filter(isPreparationName)];
+  const ownSynonyms = synonyms
+    .filter((synonym) => !namesBroaderOrVariant(synonym, productName))
+    .filter((synonym) => !isDescription(synonym, sheet))
+    // A mixture's chemical synonym names an ingredient.
+    .filter((synonym) => !(isMixture && hasWordOfKind(synonym, 'chemical')));
+  return [productName, ...otherNames, ...ownSynonyms];
+}
+
+/** Returns `name` without the leading words that belong to the name of a company on `sheet`. */
+function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
+  return getSheetCompanies(sheet).flatMap((company) => {
+    const companyTokens = getTokens(getCompanyWords(company).join(' '));
+    const startIndex = name.tokens.findIndex(
+      (token, index) => token !== companyTokens[index] && !(index > 0 && token === 's'),
+    );
+    const hasOwnMeaning = startIndex === 1 && isSignificantWord(name.tokens[0] ?? '');
+    return startIndex > 0 && !hasOwnMeaning
+      ? { ...name, tokens: name.tokens.slice(startIndex) }
+      : [];
+  });
+}
+
+/** Returns the trade name in `name` without the description after it: "Velox 90 spray adhesive". */
+function dropDescription(name: ParsedName, sheet: SheetFacts): ParsedName[] {
+  const useTokens = sheet.uses.flatMap(getTokens);
+  const isDescriptive = (token: string): boolean =>
+    classifyWord(token) === 'category' || (useTokens.includes(token) && !isSignificantWord(token));
+  // A grade number ends a trade name, unless a variant follows it.
+  const lastSignificantIndex = name.tokens.findLastIndex(isSignificantWord);
+  const endsInGrade =
+    lastSignificantIndex > 0 &&
+    !name.tokens.map(classifyWord).includes('chemical') &&
+    /^\d{3,}$/.test(name.tokens[lastSignificantIndex] ?? '');
+  const endIndex =
+    (endsInGrade
+      ? lastSignificantIndex
+      : name.tokens.findLastIndex((token) => !isDescriptive(token))) + 1;
+  const tokens = name.tokens.slice(0, endIndex);
+  const companyTokens = getSheetCompanies(sheet).flatMap(getTokens);
+  const hasTradeName = tokens.some(
+    (token) => ['other', 'number'].includes(classifyWord(token)) && !companyTokens.includes(token),
+  );
+  const endsInChemical = classifyWord(tokens.at(-1) ?? '') === 'chemical';
+  return endIndex < name.tokens.length && hasTradeName && !endsInChemical
+    ? [{ ...name, tokens }]
+    : [];
+}
+
+function listForms(
+  spelling: string,
+  sheet: SheetFacts,
+): Pick<SheetName, 'parsed' | 'isShortened'>[] {
+  const fullName = parseName(spelling);
+  const plainName = parseName(stripRemarks(spelling));
+  const shortenedNames = [plainName, ...dropDescription(plainName, sheet)].filter(
+    (name) => name.tokens.length < fullName.tokens.length,
+  );
+  return [fullName, ...shortenedNames].flatMap((name) =>
+    [name, ...dropCompanyWords(name, sheet)].map((parsed) => ({
+      parsed,
+      isShortened: name !== fullName,
+    })),
+  );
+}
+
+/** Returns the names that denote the product of `sheet`, complete ones first. */
+export function getSheetNames(sheet: SheetFacts): SheetName[] {
+  const names = getPrintedNames(sheet).flatMap((printed) =>
+    [...new Set(getNameSpellings(printed, sheet))].flatMap((spelling) =>
+      [...new Set([spelling, stripItemCodes(spelling, sheet)])].flatMap((text) =>
+        listForms(text, sheet).map((form) => ({
+          ...form,
+          printed,
+          lacksItemCode: text !== spelling,
+        })),
+      ),
+    ),
+  );
+  return names.sort((first, second) => Number(first.isShortened) - Number(second.isShortened));
+}

@@ -1,0 +1,91 @@
+import { describe, expect, it } from 'vitest';
+import { buildSheetText, IDENTIFICATION, toPage } from '../test/sample-text';
+import { describesMixture } from './composition';
+import { parseSheet } from './parse-sheet';
+
+function parseWithLines(...lines: string[]) {
+  const identification = [IDENTIFICATION, ...lines].join('\n    ');
+  return parseSheet([toPage(buildSheetText({ identification }))]);
+}
+
+describe('other numbers', () => {
+  it.each([
+    ['Also sold as: HX 70007P', ['70007P', 'HX 70007P']],
+    ['Formula ref. 4410/4411', ['4410', '4411']],
+    ['CAS No.: 7664-93-9', []],
+    ['Telephone: 555-010-0100', []],
+    ['Revision date: 2021-03-04', []],
+    ['1200 Mill Road', []],
+  ])('reads %s as %j', (line, expected) => {
+    expect(parseWithLines(line).otherNumbers).toEqual(expected);
+  });
+});
+
+describe('uses', () => {
+  it.each([
+    ['Recommended use: Floor finish', ['Floor finish']],
+    ['Verwendung des Produkts: Fettlöser', ['Fettlöser']],
+    ['Uses advised against: Food contact', []],
+  ])('reads %s as %j', (line, expected) => {
+    expect(parseWithLines(line).uses).toEqual(expected);
+  });
+});
+
+describe('mentions', () => {
+  it('include a division', () => {
+    expect(parseWithLines('Divisions: Brightline').mentions).toContain('Brightline');
+  });
+
+  it.each(['12 Brightline Road', 'Brightline, OH 45400', 'Recommended use: Brightline printers'])(
+    'exclude the name in %s',
+    (line) => {
+      expect(parseWithLines(line).mentions.join()).not.toContain('Brightline');
+    },
+  );
+});
+
+describe('describesMixture', () => {
+  it.each([
+    ['Acetone   67-64-1   <= 100 %', false],
+    ['Acetone   67-64-1   200-662-2', false],
+    ['Formaldehyde   50-00-0   30 - 40', true],
+    ['Acetone   67-64-1   95%\nWater   7732-18-5   5%', true],
+  ])('judges %j as %s', (text, expected) => {
+    expect(describesMixture(toPage(text))).toBe(expected);
+  });
+});
+
+it('reads the appearance from the section on properties', () => {
+  const text = buildSheetText().replace('chemical properties', '$&\n    Appearance: White tablet');
+  expect(parseSheet([toPage(text)]).appearance).toBe('White tablet');
+});
+
+it('names each grade that a family sheet lists', () => {
+  expect(parseWithLines('Product grades: 32, 46').otherNames).toEqual([
+    'Bench Cleaner 32',
+    'Bench Cleaner 46',
+  ]);
+});
+
+it.each([
+  ['Brightline Bench Cleaner', ['Brightline Bench Cleaner']],
+  ['Bench', []],
+  ['Acetone', []],
+])('takes the title %s for the other names %j', (header, expected) => {
+  expect(parseSheet([toPage(buildSheetText({ header }))]).otherNames).toEqual(expected);
+});
+
+it('reads a page whose sections stand in two columns', () => {
+  const lines = buildSheetText()
+    .split('\n')
+    .filter((line) => line.trim());
+  const rightLines = lines.splice(lines.findIndex((line) => line.includes('6. Accidental')));
+  const text = rightLines
+    .map((line, index) => (lines[index] ?? '').padEnd(64) + line.padEnd(60, '.'))
+    .join('\n');
+  expect(parseSheet([toPage(text)])).toMatchObject({
+    productName: 'Bench Cleaner',
+    manufacturer: 'Northfield Inc.',
+    otherNumbers: [],
+  });
+});
