@@ -38,6 +38,14 @@ jest.mock('expo-audio', () => {
 jest.mock('@shopify/flash-list', () => ({
   FlashList: jest.requireActual('react-native').FlatList,
 }));
+// The timer of a throttled write would outlive its test, and keep a Jest worker from exiting.
+jest.mock('@tanstack/query-async-storage-persister', () => {
+  const actual = jest.requireActual('@tanstack/query-async-storage-persister');
+  return {
+    createAsyncStoragePersister: (options: object) =>
+      actual.createAsyncStoragePersister({ ...options, throttleTime: 0 }),
+  };
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 
