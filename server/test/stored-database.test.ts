@@ -98,6 +98,10 @@ it('finds a stored product by a part of its name', async () => {
   expect((await admin.get('/products?q=ceton')).items).toMatchObject([{ name: 'Acetone' }]);
 });
 
+it('finds a stored container by a part of its serial', async () => {
+  expect((await admin.get('/containers?q=A222')).items).toEqual([container]);
+});
+
 it("suggests a stored product's manufacturer", async () => {
   const { manufacturer } = container.product;
 

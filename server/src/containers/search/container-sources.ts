@@ -14,13 +14,19 @@ const selectBySerialStart = prepareSourceQuery(
   `SELECT product_id FROM containers WHERE ${buildStartsWithSql('serial', '$1')}`,
 );
 
+// Of the eight characters, $2 starts at the first, at an indexed suffix (the third or the fifth), or
+// just before one. $3 lists the starts of the suffixes that contain $2.
 const selectBySerialPart = prepareSourceQuery(`
-  SELECT product_id FROM unnest($2::text[]) AS prefix, LATERAL (
-    SELECT product_id FROM containers WHERE ${buildStartsWithSql('serial', `'ORG-' || prefix`)}
-    UNION ALL
+  SELECT product_id FROM containers WHERE ${buildStartsWithSql('serial', `'ORG-' || $2::text`)}
+  UNION ALL
+  SELECT product_id FROM unnest($3::text[]) AS prefix, LATERAL (
     SELECT product_id FROM serial_suffixes
     WHERE org_id = $1 AND ${buildStartsWithSql('suffix', 'prefix')}
-    OFFSET 0) AS container`);
+    OFFSET 0) AS container
+  UNION ALL
+  SELECT product_id FROM serial_suffixes
+  WHERE org_id = $1 AND ${buildStartsWithSql('suffix', 'substr($2, 2)')}
+    AND preceding_character = left($2, 1)::"char"`);
 
 const selectByLocation = prepareSourceQuery(
   'SELECT product_id FROM containers WHERE location_id = ANY($1) ORDER BY location_id',
@@ -41,10 +47,9 @@ export async function findSerialSource(
   if (SERIAL_START.test(part)) return selectBySerialStart(manager, [part]);
   if (!SERIAL_PART.test(part)) return EMPTY_SOURCE;
 
-  // Indexed suffixes start at every second character. To match at the characters between,
-  // `part` is also tried after each possible preceding character.
-  const prefixes = [part, ...SERIAL_CHARACTERS.map((character) => character + part)];
-  return selectBySerialPart(manager, [orgId, prefixes]);
+  // The last three characters of a serial lie inside its shorter suffix, after any character.
+  const lastSuffixes = part.length === 3 ? SERIAL_CHARACTERS.map((first) => first + part) : [];
+  return selectBySerialPart(manager, [orgId, part, [part, ...lastSuffixes]]);
 }
 
 export function findLocationSource(

@@ -53,12 +53,12 @@ describe('GET /containers', () => {
     expect(await searchSerials(org.member, { q })).toEqual(expectedSerials);
   });
 
-  it.each(['k7m', '7m9', 'm9p', '9pq', 'pq2', 'q2x', '7m9pq2x', 'k7m9pq2x'])(
-    'finds the serial that contains %s',
-    async (q) => {
-      expect(await searchSerials(org.member, { q })).toEqual([SALT]);
-    },
-  );
+  it.each([3, 4, 5, 6, 7, 8])('finds a serial by any %i consecutive characters', async (length) => {
+    for (let start = 'ORG-'.length; start + length <= SALT.length; start++) {
+      const q = SALT.slice(start, start + length);
+      expect(await searchSerials(org.member, { q }), q).toEqual([SALT]);
+    }
+  });
 
   it('filters by a location and all under it', async () => {
     expect(await searchSerials(org.member, { q: 'sodium', locationId: org.room.id })).toEqual([

@@ -10,6 +10,7 @@ import { AddReaderVersion1799380000001 } from './1799380000001-add-reader-versio
 import { OrderProductWords1799380000002 } from './1799380000002-order-product-words';
 import { CreateSdsCoverage1799380000004 } from './1799380000004-create-sds-coverage';
 import { CreateManufacturerCounts1799380000005 } from './1799380000005-create-manufacturer-counts';
+import { AddSuffixPrecedingCharacter1799380000006 } from './1799380000006-add-suffix-preceding-character';
 
 export const MIGRATIONS = [
   CreateAccounts1799370000001,
@@ -24,4 +25,5 @@ export const MIGRATIONS = [
   OrderProductWords1799380000002,
   CreateSdsCoverage1799380000004,
   CreateManufacturerCounts1799380000005,
+  AddSuffixPrecedingCharacter1799380000006,
 ];

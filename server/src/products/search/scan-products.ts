@@ -24,7 +24,8 @@ export const FIRST_SORT_KEY: ProductSortKey = {
   id: '00000000-0000-0000-0000-000000000000',
 };
 
-const BATCH_GROWTH_FACTOR = 4;
+const BATCH_SIZE_MARGIN = 1.5;
+const MAX_BATCH_SIZE = 5000;
 
 const selectAllProducts = prepareStatement<ProductSortKey>(`
   SELECT folded_name AS "foldedName", id FROM products
@@ -45,7 +46,7 @@ const selectSourceProducts = prepareStatement<ProductSortKey>(`
   ORDER BY "foldedName", id LIMIT $5`);
 
 /**
- * Reads the matching products in name order, in batches of growing size, until `findRows` has
+ * Reads the matching products in name order, in batches, until `findRows` has
  * returned `rowLimit` rows for them. The work depends on the rows needed, not on how many match.
  */
 export async function scanProducts<Row>(
@@ -66,13 +67,23 @@ export async function scanProducts<Row>(
   const rows: Row[] = [];
   let batchStart: ProductSortKey | undefined = startKey;
   let batchSize = rowLimit;
+  let productCount = 0;
   while (batchStart && rows.length < rowLimit) {
     // The extra product starts the next batch.
     const products = await selectProducts(batchStart, batchSize + 1);
     const productIds = products.slice(0, batchSize).map((product) => product.id);
     if (productIds.length > 0) rows.push(...(await findRows(productIds, rowLimit - rows.length)));
     batchStart = products[batchSize];
-    batchSize *= BATCH_GROWTH_FACTOR;
+    productCount += batchSize;
+    batchSize = estimateBatchSize(productCount, rows.length, rowLimit);
   }
   return rows;
+}
+
+/** Estimates how many more products reach `rowLimit`, given that `productCount` gave `rowCount`. */
+function estimateBatchSize(productCount: number, rowCount: number, rowLimit: number): number {
+  const productsPerRow = productCount / Math.max(rowCount, 1);
+  const estimate = Math.ceil((rowLimit - rowCount) * productsPerRow * BATCH_SIZE_MARGIN);
+  // Reading at least `productCount` again keeps the batches few if matches become rarer.
+  return Math.min(Math.max(estimate, productCount), MAX_BATCH_SIZE);
 }
