@@ -61,30 +61,41 @@ test('twenty different serials are counted with no taps', async ({ org, phone })
   await expect.poll(() => inventory.getTally(session)).toMatchObject({ found: 20, notSeen: 0 });
 });
 
-test('sixty reads of one serial make one scan and one vibration', async ({ org, phone }) => {
-  const [{ serial }] = await inventory.seedContainers(org.shelf);
-  await startScanning(phone, org.member, org.shelf);
-  const sentScans = [];
-  phone.page.on('request', (request) => {
-    if (request.url().endsWith('/sync')) sentScans.push(...request.postDataJSON().scans);
-  });
-  // Ten reads per frame give a phone's rate. expo-camera would drop them if they were identical.
-  await phone.page.evaluate(() => {
-    const { prototype } = window.BarcodeDetector;
-    const { detect } = prototype;
-    prototype.detect = async function (image) {
-      return (await detect.call(this, image)).flatMap((barcode) =>
-        Array.from({ length: 10 }, (_, x) => ({ ...barcode, cornerPoints: [{ x, y: 0 }] })),
-      );
-    };
-  });
+for (const [origin, locationKey] of [
+  ['this shelf', 'shelf'],
+  ['another room', 'otherRoom'],
+] as const) {
+  test(`sixty reads of one serial from ${origin} make one scan and one vibration`, async ({
+    org,
+    phone,
+  }) => {
+    await inventory.seedContainers(org.shelf);
+    const [{ serial }] = await inventory.seedContainers(org[locationKey]);
+    await startScanning(phone, org.member, org.shelf);
+    await expect(phone.getText(/^0 of \d$/)).toBeVisible();
+    const sentScans = [];
+    phone.page.on('request', (request) => {
+      if (request.url().endsWith('/sync')) sentScans.push(...request.postDataJSON().scans);
+    });
+    // Ten reads per frame give a phone's rate. expo-camera would drop them if they were identical.
+    await phone.page.evaluate(() => {
+      const { prototype } = window.BarcodeDetector;
+      const { detect } = prototype;
+      prototype.detect = async function (image) {
+        return (await detect.call(this, image)).flatMap((barcode) =>
+          Array.from({ length: 10 }, (_, x) => ({ ...barcode, cornerPoints: [{ x, y: 0 }] })),
+        );
+      };
+    });
 
-  await scanSerial(phone, serial);
-  await waitForFrames(phone, 6);
+    await scanSerial(phone, serial);
+    await waitForFrames(phone, 6);
 
-  expect(sentScans).toMatchObject([{ serial }]);
-  expect(await getVibrations(phone)).toHaveLength(1);
-});
+    await expect(getScanReport(phone)).toContainText('Acetone');
+    expect(sentScans).toMatchObject([{ serial }]);
+    expect(await getVibrations(phone)).toHaveLength(1);
+  });
+}
 
 test('two product numbers in view are reported, and the one that stays is used', async ({
   org,

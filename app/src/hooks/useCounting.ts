@@ -15,8 +15,6 @@ import { useScanQueue } from './useScanQueue';
 
 /** An unassigned serial opens the form only this soon, while the container is still in hand. */
 const FORM_OPENING_TIMEOUT_MS = 10_000;
-/** How long an unchecked scan's cue waits for the answer: two cues in a row feel like a third. */
-const UNCHECKED_CUE_DELAY_MS = 250;
 
 interface Counting {
   report: ScanReport | null;
@@ -43,14 +41,6 @@ export function useCounting(sessionId: string): Counting {
     reportStore.setState(report, true);
   }
 
-  function showPrediction(report: ScanReport): void {
-    if (report.status !== 'unchecked' || report.wasOffline) return showReport(report);
-    reportStore.setState(report, true);
-    setTimeout(() => {
-      if (reportStore.getState() === report) playCue(STATUS_CUES.unchecked);
-    }, UNCHECKED_CUE_DELAY_MS);
-  }
-
   function updateReport(report: ScanReport): void {
     const current = reportStore.getState();
     if (current?.code !== report.code || current.record !== report.record) return;
@@ -61,7 +51,7 @@ export function useCounting(sessionId: string): Counting {
 
   function handleCode({ kind, code, symbology }: ScannedCode): void {
     if (kind === 'serial') {
-      void countSerial(queue, sessionId, code).then(showPrediction);
+      void countSerial(queue, sessionId, code).then(showReport);
     } else if (isSerialsOnly) {
       showReport({ status: 'not_a_serial', code });
     } else if (code.length > LIMITS.codeLength) {
@@ -77,10 +67,10 @@ export function useCounting(sessionId: string): Counting {
     const report = reportStore.getState();
     const scan = report?.status === 'undone' ? undefined : report?.record?.scan;
     const result = event.results.find(({ id }) => id === scan?.id);
-    if (!report || !scan || !result) {
-      if (event.results.some(toConflictResult)) playCue('attention');
-      return;
-    }
+    // An earlier scan's conflict has no card. A conflict of the reported scan plays the cue below.
+    const isReportedConflict = Boolean(result && toConflictResult(result));
+    if (!isReportedConflict && event.results.some(toConflictResult)) playCue('attention');
+    if (!report || !scan || !result) return;
 
     updateReport(applyResult(report, result));
     const isRecent = Date.now() - Date.parse(scan.scannedAt) < FORM_OPENING_TIMEOUT_MS;
@@ -99,7 +89,8 @@ export function useCounting(sessionId: string): Counting {
     useCallback(() => {
       readFilter.holdCodes(takeCapturedCodes());
       // The screen that covered the Scanner may have settled or replaced the reported scan.
-      if (reportStore.getState()?.record) reportStore.setState(null, true);
+      const report = reportStore.getState();
+      if (report?.record || report?.status === 'already_counted') reportStore.setState(null, true);
     }, [readFilter, reportStore]),
   );
 

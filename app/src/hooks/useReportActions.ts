@@ -2,22 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import type { ButtonAction } from '../components';
-import { fetchApi, ignoredBodySchema } from '../services/api';
-import { invalidateResources } from '../services/invalidateResources';
-import { getRoster } from '../services/roster/rosterCache';
 import type { ScanReport, ScanStatus } from '../services/scanning/scanReport';
 import { showErrorNotice } from '../stores/noticeStore';
 import { useIsOnline } from './useIsOnline';
 import { useScanQueue } from './useScanQueue';
-
-async function moveToSessionLocation(sessionId: string, containerId: string): Promise<void> {
-  const body = { sessionId, locationId: getRoster(sessionId)?.session.locationId };
-  await fetchApi(
-    { method: 'POST', path: `/containers/${containerId}/move`, body },
-    ignoredBodySchema,
-  );
-  void invalidateResources('sessions', 'containers');
-}
 
 /** Returns the buttons of the Scanner's result card. */
 export function useReportActions(
@@ -34,7 +22,7 @@ export function useReportActions(
     onError: showErrorNotice,
   });
   if (!report) return [];
-  const { status, code, symbology, record, entry, conflict } = report;
+  const { status, code, symbology, record, conflict } = report;
 
   const createAction = (
     label: string,
@@ -55,10 +43,6 @@ export function useReportActions(
       navigation.navigate('ProductConfirm', { sessionId, code, symbology });
     return [{ label: t('actions.useAgain'), icon: 'add', onPress }];
   }
-  if (status === 'already_counted' && entry?.isElsewhere && !entry.isDisposed) {
-    const moveBack = (): Promise<void> => moveToSessionLocation(sessionId, entry.containerId);
-    return [createAction(t('actions.moveBack'), moveBack, 'moved_back')];
-  }
   if (!record) return [];
 
   const undoAction: ButtonAction = {
@@ -76,7 +60,9 @@ export function useReportActions(
   };
 
   if (status === 'counted' || status === 'moved_in') return [undoAction];
-  if (status === 'unchecked') return isOnline ? [undoAction] : [undoAction, addAction];
+  if (status === 'moving_in' || status === 'unchecked') {
+    return isOnline ? [undoAction] : [undoAction, addAction];
+  }
   if (status !== 'conflict') return [];
   if (conflict?.outcome === 'unknown_serial') return [undoAction, addAction];
   if (conflict?.outcome === 'disposed') {

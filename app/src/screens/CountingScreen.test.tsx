@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { AccessibilityInfo } from 'react-native';
 import { cameraPermission } from '../../test/fakeCamera';
 import { renderApp } from '../../test/renderApp';
@@ -7,21 +8,35 @@ import { createTestOrganization } from '../../test/testOrganization';
 import { pressButton } from '../../test/userActions';
 
 const SERIAL = 'ORG-AB12CD34';
+const OTHER_ROOM_SERIAL = 'ORG-EF56GH78';
+const UNASSIGNED_SERIAL = 'ORG-JK23LM45';
 
 async function openScanner() {
-  const { api, member, shelf, addContainer, startSession } = createTestOrganization();
+  const { api, member, shelf, otherRoom, addContainer, startSession } = createTestOrganization();
   addContainer(shelf, SERIAL);
+  addContainer(otherRoom, OTHER_ROOM_SERIAL);
   const sessionId = startSession(shelf).id;
   const dependencies = await renderApp({ api, user: member, route: ['Scanner', { sessionId }] });
   await screen.findByText('0 of 1');
   return { api, ...dependencies };
 }
 
-function readSerial() {
+function readSerial(serial = SERIAL) {
   return fireEventAsync(screen.getByTestId('camera'), 'barcodeScanned', {
     type: 'qr',
-    data: SERIAL,
+    data: serial,
   });
+}
+
+/** Unlike the camera, the typed-code field accepts one serial twice in a row. */
+async function typeSerials(...serials: string[]) {
+  await userEvent.press(screen.getByRole('switch', { name: 'Type a code' }));
+  for (const serial of serials) {
+    await fireEventAsync(screen.getByLabelText('Serial or barcode'), 'submitEditing', {
+      nativeEvent: { text: serial },
+    });
+    await screen.findByText(serial);
+  }
 }
 
 it('confirms a scan before the server answers', async () => {
@@ -64,6 +79,38 @@ it('announces the outcome and the product', async () => {
   await readSerial();
   await screen.findByText('Counted');
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Counted. Acetone');
+});
+
+it('shows the toast "Already counted" for a repeated scan', async () => {
+  await openScanner();
+  await typeSerials(SERIAL, SERIAL);
+  expect(await screen.findByText('Already counted')).toBeOnTheScreen();
+  expect(screen.getByText('1 of 1')).toBeOnTheScreen();
+});
+
+it('dismisses "Already counted" when another serial is scanned', async () => {
+  await openScanner();
+  await typeSerials(SERIAL, SERIAL);
+  await screen.findByText('Already counted');
+
+  await readSerial(OTHER_ROOM_SERIAL);
+
+  await screen.findByText('Moved in');
+  expect(screen.queryByText('Already counted')).not.toBeOnTheScreen();
+});
+
+it('signals the conflict of an earlier scan that is answered with the latest one', async () => {
+  const { api } = await openScanner();
+  api.isReachable = false;
+  await readSerial(UNASSIGNED_SERIAL);
+  await readSerial();
+  await screen.findByText('Offline · 2 scans queued');
+  jest.mocked(notificationAsync).mockClear();
+
+  api.isReachable = true;
+
+  await screen.findByText('1 scan needs attention');
+  expect(jest.mocked(notificationAsync).mock.calls).toEqual([[NotificationFeedbackType.Error]]);
 });
 
 it('turns the torch on', async () => {

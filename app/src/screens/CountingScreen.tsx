@@ -6,6 +6,7 @@ import { CameraHeader } from '../components/scanning/CameraHeader';
 import { QueueBanner } from '../components/scanning/QueueBanner';
 import { QueueChips } from '../components/scanning/QueueChips';
 import { ScanReportCard, STATUS_STYLES } from '../components/scanning/ScanReportCard';
+import { useAlreadyCountedNotice } from '../hooks/useAlreadyCountedNotice';
 import { useCounting } from '../hooks/useCounting';
 import { useReportActions } from '../hooks/useReportActions';
 import { useSessionRoster } from '../hooks/useSessionRoster';
@@ -18,6 +19,7 @@ export function CountingScreen({ navigation, route }: ScreenProps<'Scanner'>): R
   const { report, readFilter, isSerialsOnly, setIsSerialsOnly, handleCode, updateReport } =
     useCounting(sessionId);
   const reportActions = useReportActions(sessionId, report, updateReport);
+  useAlreadyCountedNotice(sessionId, report, updateReport);
 
   if (session?.status === 'completed') {
     return (

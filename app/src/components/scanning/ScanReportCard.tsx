@@ -18,6 +18,7 @@ export const STATUS_STYLES: Record<ScanStatus, { tone: Tone; icon: IconName }> =
   counted: { tone: 'success', icon: 'checkmark-circle' },
   moved_in: { tone: 'primary', icon: 'enter' },
   moved_back: { tone: 'primary', icon: 'enter' },
+  moving_in: { tone: 'primary', icon: 'time' },
   unchecked: { tone: 'neutral', icon: 'time' },
   already_counted: { tone: 'neutral', icon: 'checkmark-done' },
   conflict: { tone: 'attention', icon: 'warning' },
@@ -32,7 +33,7 @@ function getMessage({ status, entry }: ScanReport, isOnline: boolean): string | 
   if (status === 'not_saved' || status === 'not_a_serial' || status === 'too_long') {
     return i18n.t(`scanning:report.messages.${status}`);
   }
-  if (status === 'unchecked') {
+  if (status === 'moving_in' || status === 'unchecked') {
     return i18n.t(`scanning:report.messages.${isOnline ? 'checking' : 'checkedLater'}`);
   }
   if (status === 'moved_in' && entry?.movedFromName) {

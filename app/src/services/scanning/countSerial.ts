@@ -5,8 +5,7 @@ import { createsContainer, isConflicted, isPending } from '../scanQueue/queuedSc
 import type { ScanQueue } from '../scanQueue/scanQueue';
 import type { ScanReport, ScanStatus } from './scanReport';
 
-function predictStatus(entry: RosterViewEntry | undefined): ScanStatus {
-  if (!entry) return 'unchecked';
+function predictListedStatus(entry: RosterViewEntry): ScanStatus {
   return entry.category === 'not_seen' ? 'counted' : 'already_counted';
 }
 
@@ -24,11 +23,12 @@ export async function countSerial(
     (record) => record.scan.serial === serial && record.sessionId === sessionId && !record.isUndone,
   );
   const wasOffline = !isOnline();
+  const unlistedStatus = roster && !wasOffline ? 'moving_in' : 'unchecked';
   const pendingRecord = earlierScans.find(isPending);
   if (pendingRecord) {
     return entry
       ? { status: 'already_counted', code: serial, entry }
-      : { status: 'unchecked', code: serial, record: pendingRecord, wasOffline };
+      : { status: unlistedStatus, code: serial, record: pendingRecord, wasOffline };
   }
 
   // A serial that the roster lists as counted is queued too: someone may have undone that scan.
@@ -41,5 +41,6 @@ export async function countSerial(
     .map(({ scan }) => scan.id);
   queue.discardConflicts(supersededIds).catch(() => undefined);
 
-  return { status: predictStatus(entry), code: serial, record, entry, wasOffline };
+  const status = entry ? predictListedStatus(entry) : unlistedStatus;
+  return { status, code: serial, record, entry, wasOffline };
 }

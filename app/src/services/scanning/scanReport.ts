@@ -18,7 +18,9 @@ export const STATUS_CUES = {
   counted: 'counted',
   moved_in: 'moved_in',
   moved_back: 'moved_in',
-  // Stored, but not on the roster. Only the server can tell whether such a serial is assigned.
+  // Not on the roster, and sent. It shares the cue, so the server's confirmation plays no other.
+  moving_in: 'moved_in',
+  // Stored with no prediction: there is no roster, or no connection over which to correct one.
   unchecked: 'saved',
   already_counted: 'already_counted',
   conflict: 'attention',
