@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import { add, type Duration } from 'date-fns';
 import { type EntityManager, LessThan } from 'typeorm';
 import { AuthTokenEntity, type TokenPurpose } from '../database/entities';
@@ -14,7 +14,7 @@ export const TOKEN_LIFETIMES: Record<TokenPurpose, Duration> = {
 };
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('hex');
+  return hash('sha256', token);
 }
 
 /** Serializes a user's sign-ins, password changes and deletion, which would otherwise deadlock. */

@@ -1,7 +1,7 @@
 import { canHoldContainers } from '@reagentry/domain';
 import { type EntityManager, In, IsNull } from 'typeorm';
 import { LocationEntity } from '../database/entities';
-import { prepareStatement } from '../database/prepared-statement';
+import { prepareJsonQuery, prepareStatement } from '../database/prepared-statement';
 import { ApiError, requireFound } from '../http/api-error';
 import { requireLocation } from '../locations/location-tree';
 import type { ContainerState, LockedContainer } from './container-changes';
@@ -16,8 +16,9 @@ const SELECT_STATE = `
 
 const lockById = prepareStatement<ContainerState>(`${SELECT_STATE} WHERE id = $1 FOR UPDATE`);
 
-const lockBySerials = prepareStatement<ContainerState>(
-  `${SELECT_STATE} WHERE serial = ANY($1) ORDER BY serial FOR UPDATE`,
+// The subquery hides the array's length, for which PostgreSQL would plan on every call.
+const lockBySerials = prepareJsonQuery<ContainerState>(
+  `${SELECT_STATE} WHERE serial = ANY(ARRAY(SELECT unnest($1::text[]))) ORDER BY serial FOR UPDATE`,
 );
 
 const selectClock = prepareStatement<{ time: Date }>(
@@ -30,11 +31,16 @@ export async function lockContainer(manager: EntityManager, id: string): Promise
   return { container: requireFound(container, 'Container'), lockedAt: clock.time };
 }
 
-export function lockContainersBySerial(
+export async function lockContainersBySerial(
   manager: EntityManager,
   serials: string[],
 ): Promise<ContainerState[]> {
-  return lockBySerials(manager, [serials]);
+  const rows = await lockBySerials(manager, [serials]);
+  return rows.map((row) => ({
+    ...row,
+    lastCountedAt: row.lastCountedAt === null ? null : new Date(row.lastCountedAt),
+    sightedAt: new Date(row.sightedAt),
+  }));
 }
 
 /** Blocks the location's deletion until the commit. Throws unless it can hold containers. */

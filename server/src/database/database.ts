@@ -4,16 +4,16 @@ import { DataSource, type EntityManager } from 'typeorm';
 import { prepareConnection } from './connection';
 import * as entities from './entities';
 import { migrateDatabase } from './migrate';
-import { prepareStatement } from './prepared-statement';
+import { prepareStatement, waitForPipeline } from './prepared-statement';
 import type { Actor, Scope } from './scope';
 import { SnakeCaseNamingStrategy } from './snake-case-naming-strategy';
 
 const POOL_SIZE = 16;
 
 const applyScope = prepareStatement(`
-  SELECT set_config('app.org_id', $1, true), set_config('app.user_id', $2, true),
+  SELECT concat(set_config('app.org_id', $1, true), set_config('app.user_id', $2, true),
     set_config('app.role', $3, true), set_config('app.login_email', $4, true),
-    set_config('app.token_hash', $5, true)`);
+    set_config('app.token_hash', $5, true))`);
 
 // Named, so that each connection parses it once. `prepareStatement` would need a transaction.
 const FIND_ACTOR = {
@@ -39,7 +39,7 @@ export class Database implements OnApplicationShutdown {
       namingStrategy: new SnakeCaseNamingStrategy(),
       poolSize: POOL_SIZE,
       // Idle connections stay open because they hold the prepared statements' plans.
-      extra: { ...config, idleTimeoutMillis: 0, keepAlive: true },
+      extra: { ...config, idleTimeoutMillis: 0, keepAlive: true, pipeline: true },
     });
     return new Database(await dataSource.initialize(), config);
   }
@@ -51,11 +51,9 @@ export class Database implements OnApplicationShutdown {
   ): Promise<Result> {
     return this.dataSource.transaction(async (manager) => {
       const values = [scope.orgId, scope.userId, scope.role, scope.loginEmail, scope.tokenHash];
-      await applyScope(
-        manager,
-        values.map((value) => value ?? ''),
-      );
-      return work(manager);
+      const settings = values.map((value) => value ?? '');
+      const [, result] = await waitForPipeline([applyScope(manager, settings), work(manager)]);
+      return result;
     });
   }
 

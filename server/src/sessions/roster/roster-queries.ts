@@ -1,6 +1,6 @@
 import type { RosterEntry } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
-import { prepareStatement } from '../../database/prepared-statement';
+import { prepareJsonQuery, prepareStatement } from '../../database/prepared-statement';
 import { NOT_SEEN_CONTAINERS } from '../session-sql';
 
 // In every statement here, $1 is the session's id and $2 its location's id.
@@ -47,12 +47,12 @@ function buildEntriesSql(relation: string): string {
 }
 
 // The subquery hides the array's length, for which PostgreSQL would plan the joins on every call.
-const selectEntriesById = prepareStatement<RosterEntry>(
-  buildEntriesSql(`(
-    SELECT ${CONTAINER_COLUMNS}, ${ITEM_COLUMNS} FROM containers container
-    LEFT JOIN session_items item ON item.container_id = container.id AND item.session_id = $1
-    WHERE container.id = ANY(ARRAY(SELECT unnest($3::uuid[]))))`),
-);
+const MEMBERS_BY_ID = `(
+  SELECT ${CONTAINER_COLUMNS}, ${ITEM_COLUMNS} FROM containers container
+  LEFT JOIN session_items item ON item.container_id = container.id AND item.session_id = $1
+  WHERE container.id = ANY(ARRAY(SELECT unnest($3::uuid[]))))`;
+
+const selectEntriesById = prepareJsonQuery<RosterEntry>(buildEntriesSql(MEMBERS_BY_ID));
 
 const selectChangedEntries = prepareStatement<RosterEntry>(`
   ${buildEntriesSql(ROSTER_MEMBERS)}

@@ -1,20 +1,12 @@
-import type { RosterEntry, Scan, ScanResult } from '@reagentry/domain';
+import type { RosterEntry, ScanResult } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
 import { saveContainerChanges } from '../../containers/container-changes';
-import { prepareStatement } from '../../database/prepared-statement';
+import { prepareStatement, waitForPipeline } from '../../database/prepared-statement';
 import type { Actor } from '../../database/scope';
 import { findEntriesById } from '../roster/roster-queries';
-import { lockSession } from '../session-lock';
-import { loadBatchState } from './load-batch-state';
+import { loadBatchState, type ScanBatch } from './load-batch-state';
 import { planBatch } from './plan-batch';
 import { saveRepeatScans } from './repeat-scans';
-import { correctScanTime } from './scan-time';
-
-export interface ScanBatch {
-  sessionId: string;
-  sentAt: string;
-  scans: Scan[];
-}
 
 const insertAppliedScans = prepareStatement(`
   INSERT INTO applied_scans (org_id, id, outcome, container_id)
@@ -30,19 +22,16 @@ export async function countScans(
   actor: Actor,
   batch: ScanBatch,
 ): Promise<ScanResult[]> {
-  const session = await lockSession(manager, batch.sessionId);
-  const scans = batch.scans.map((scan) => ({
-    ...scan,
-    scannedAt: correctScanTime(scan.scannedAt, batch.sentAt, session),
-  }));
-
-  const plan = planBatch(scans, await loadBatchState(manager, actor, session, scans));
-  await insertAppliedScans(manager, [actor.orgId, JSON.stringify(plan.newlyAppliedScans)]);
-  await saveContainerChanges(manager, actor, plan.changes);
-  await saveRepeatScans(manager, actor, plan.repeatScans);
-
+  const state = await loadBatchState(manager, actor, batch);
+  const plan = planBatch(state);
   const containerIds = plan.results.flatMap((result) => result.containerId ?? []);
-  const entries = await findEntriesById(manager, session, containerIds);
+  const [, , , entries] = await waitForPipeline([
+    insertAppliedScans(manager, [actor.orgId, JSON.stringify(plan.newlyAppliedScans)]),
+    saveContainerChanges(manager, actor, plan.changes),
+    saveRepeatScans(manager, actor, plan.repeatScans),
+    findEntriesById(manager, state.session, containerIds),
+  ]);
+
   const entryById = new Map(entries.map((entry) => [entry.containerId, entry]));
   return plan.results.map((result) => {
     const entry = result.containerId && entryById.get(result.containerId);

@@ -1,42 +1,54 @@
+import type { Scan } from '@reagentry/domain';
 import { Any, type EntityManager } from 'typeorm';
 import type { ContainerState } from '../../containers/container-changes';
 import { lockContainersBySerial, lockExistingLocations } from '../../containers/container-locks';
 import { ContainerEventEntity } from '../../database/entities';
-import { prepareStatement } from '../../database/prepared-statement';
+import { prepareJsonQuery, waitForPipeline } from '../../database/prepared-statement';
 import type { Actor } from '../../database/scope';
 import { resolveProducts } from '../../products/resolve-products';
-import type { LockedSession } from '../session-lock';
+import { lockSession } from '../session-lock';
 import { isCreatingScan, type PastMove, type TimedScan } from './decide-scan';
 import type { BatchState } from './plan-batch';
+import { correctScanTime } from './scan-time';
+
+export interface ScanBatch {
+  sessionId: string;
+  sentAt: string;
+  scans: Scan[];
+}
 
 type PriorCounts = Pick<BatchState, 'countedContainerIds' | 'appliedScans'>;
 
 // Not joined into the locking read: after waiting for a row lock, a statement still reads other
 // tables from its original snapshot, and would miss what the lock's holder wrote.
-const selectPriorCounts = prepareStatement<PriorCounts>(`
+const selectPriorCounts = prepareJsonQuery<PriorCounts>(`
   SELECT
-    to_json(ARRAY(
-      SELECT container_id FROM session_items WHERE session_id = $1 AND container_id = ANY($2)
-    )) AS "countedContainerIds",
-    to_json(ARRAY(
+    ARRAY(
+      SELECT container_id FROM session_items WHERE session_id = $1 AND container_id = ANY(ARRAY(
+        SELECT id FROM containers WHERE serial = ANY(ARRAY(SELECT unnest($2::text[])))))
+    ) AS "countedContainerIds",
+    ARRAY(
       SELECT json_build_object('id', id, 'outcome', outcome, 'containerId', container_id)
-      FROM applied_scans WHERE id = ANY($3)
-    )) AS "appliedScans"`);
+      FROM applied_scans WHERE id = ANY(ARRAY(SELECT unnest($3::uuid[])))
+    ) AS "appliedScans"`);
 
 /** Locks and reads all that `planBatch` needs, and creates the products of new containers. */
 export async function loadBatchState(
   manager: EntityManager,
   actor: Actor,
-  session: LockedSession,
-  scans: TimedScan[],
+  batch: ScanBatch,
 ): Promise<BatchState> {
-  const serials = scans.map((scan) => scan.serial);
-  const containers = await lockContainersBySerial(manager, serials);
-  const [priorCounts] = (await selectPriorCounts(manager, [
-    session.id,
-    containers.map((container) => container.id),
-    scans.map((scan) => scan.id),
-  ])) as [PriorCounts];
+  const serials = batch.scans.map((scan) => scan.serial);
+  const [session, containers, priorCountRows] = await waitForPipeline([
+    lockSession(manager, batch.sessionId),
+    lockContainersBySerial(manager, serials),
+    selectPriorCounts(manager, [batch.sessionId, serials, batch.scans.map((scan) => scan.id)]),
+  ]);
+  const [priorCounts] = priorCountRows as [PriorCounts];
+  const scans = batch.scans.map((scan) => ({
+    ...scan,
+    scannedAt: correctScanTime(scan.scannedAt, batch.sentAt, session),
+  }));
 
   // A shelf that holds only disposed containers could be deleted while one is being restored.
   const locationIds = scans.some((scan) => scan.restore)
@@ -49,7 +61,9 @@ export async function loadBatchState(
     creatingScans.length > 0 ? await resolveProducts(manager, actor, creatingScans) : [];
 
   return {
-    ...priorCounts,
+    countedContainerIds: priorCounts.countedContainerIds,
+    appliedScans: priorCounts.appliedScans,
+    scans,
     session: { ...session, locationIds },
     containers,
     movesByContainerId: await findMovesForLateScans(manager, scans, containers),

@@ -6,8 +6,9 @@ import type { RepeatScanDraft } from './repeat-scans';
 
 export type AppliedScan = Pick<ScanResult, 'id' | 'outcome' | 'containerId'>;
 
-/** What the database holds for one batch of scans, read under lock. */
+/** One batch of scans and what the database holds for it, read under lock. */
 export interface BatchState {
+  scans: TimedScan[];
   session: ScanContext['session'];
   containers: ContainerState[];
   countedContainerIds: string[];
@@ -25,13 +26,13 @@ export interface BatchPlan {
 }
 
 /** Decides the scans in order, each one seeing the effects of those before it. Pure. */
-export function planBatch(scans: TimedScan[], state: BatchState): BatchPlan {
+export function planBatch(state: BatchState): BatchPlan {
   const containerBySerial = new Map(state.containers.map((row) => [row.serial, row]));
   const appliedScanById = new Map(state.appliedScans.map((row) => [row.id, row]));
   const countedIds = new Set(state.countedContainerIds);
   const plan: BatchPlan = { results: [], changes: [], newlyAppliedScans: [], repeatScans: [] };
 
-  for (const scan of scans) {
+  for (const scan of state.scans) {
     const previousResult = appliedScanById.get(scan.id);
     if (previousResult) {
       plan.results.push(previousResult);

@@ -11,7 +11,8 @@ import pg from 'pg';
 import { Database } from '../../database/database';
 import type { Actor } from '../../database/scope';
 import { ApiError } from '../../http/api-error';
-import { countScans, type ScanBatch } from './count-scans';
+import { countScans } from './count-scans';
+import type { ScanBatch } from './load-batch-state';
 import { parseScan } from './parse-scan';
 import { undoScan, type UndoTarget } from './undo-scan';
 
