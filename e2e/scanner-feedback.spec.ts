@@ -141,6 +141,8 @@ test('Move back here returns a container that left after it was counted', async 
   await expect(getScanReport(phone)).toContainText('Since moved to Room 102');
   await expect(phone.page.getByRole('alert')).toContainText(/Already counted.*Move back here/);
   await phone.auditScreen('scanner-move-back');
+  // The audit can outlast the toast.
+  await typeCode(phone, container.serial);
 
   await phone.tapButton('Move back here');
 
