@@ -8,6 +8,7 @@ import { CreateExports1799370000007 } from './1799370000007-create-exports';
 import { CreateContainerSearch1799370000008 } from './1799370000008-create-container-search';
 import { AddReaderVersion1799380000001 } from './1799380000001-add-reader-version';
 import { OrderProductWords1799380000002 } from './1799380000002-order-product-words';
+import { TuneCountingWrites1799380000003 } from './1799380000003-tune-counting-writes';
 import { CreateSdsCoverage1799380000004 } from './1799380000004-create-sds-coverage';
 import { CreateManufacturerCounts1799380000005 } from './1799380000005-create-manufacturer-counts';
 import { AddSuffixPrecedingCharacter1799380000006 } from './1799380000006-add-suffix-preceding-character';
@@ -23,6 +24,7 @@ export const MIGRATIONS = [
   CreateContainerSearch1799370000008,
   AddReaderVersion1799380000001,
   OrderProductWords1799380000002,
+  TuneCountingWrites1799380000003,
   CreateSdsCoverage1799380000004,
   CreateManufacturerCounts1799380000005,
   AddSuffixPrecedingCharacter1799380000006,
