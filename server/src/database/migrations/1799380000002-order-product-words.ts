@@ -1,10 +1,14 @@
 import type { MigrationInterface, QueryRunner } from 'typeorm';
 import { ANY_ROLE, buildRowSecuritySql, IS_ADMIN } from './row-security';
 
-// The index of `product_words` lists each word's products in name order, with their search text. A
+// The key of `product_words` lists each word's products in name order, with their search text. A
 // search reads only as many entries as its page needs, and checks its other words in the index.
 // To fit a B-tree entry, a word is truncated, and a long text is null and read from `products`.
 const MAX_INDEXED_TEXT_BYTES = 1000;
+
+// A sample gives each word's approximate frequency. Product ids are random, so this is 1 in 64.
+export const IS_SAMPLED_SQL = `product_id < '04000000-0000-0000-0000-000000000000'`;
+export const PRODUCTS_PER_SAMPLE = 64;
 
 function buildIndexingSql(productTable: string): string {
   return `
@@ -12,6 +16,7 @@ function buildIndexingSql(productTable: string): string {
     SELECT org_id, truncate_suffix(word), id, folded_name,
       CASE WHEN octet_length(search_text) <= ${MAX_INDEXED_TEXT_BYTES} THEN search_text END
     FROM ${productTable}, string_to_table(search_text, ' ') AS word
+    ORDER BY word COLLATE "C", folded_name, id
     ON CONFLICT DO NOTHING;
 
     -- Every transaction inserts in the same order, so concurrent batches cannot deadlock.
@@ -37,11 +42,10 @@ export class OrderProductWords1799380000002 implements MigrationInterface {
         product_id uuid NOT NULL,
         folded_name text COLLATE "C" NOT NULL,
         search_text text,
-        PRIMARY KEY (org_id, word, product_id)
+        PRIMARY KEY (org_id, word, folded_name, product_id) INCLUDE (search_text)
       );
       ${buildIndexingSql('products')}
-      CREATE INDEX product_words_name_order_idx
-        ON product_words (org_id, word, folded_name, product_id) INCLUDE (search_text);
+      CREATE INDEX product_words_sample_idx ON product_words (org_id, word) WHERE ${IS_SAMPLED_SQL};
       ${buildRowSecuritySql('product_words', { select: ANY_ROLE, insert: ANY_ROLE, delete: IS_ADMIN })}
       ANALYZE product_words, word_suffixes;
 
@@ -54,7 +58,7 @@ export class OrderProductWords1799380000002 implements MigrationInterface {
       CREATE FUNCTION delete_product_words() RETURNS trigger LANGUAGE plpgsql AS $$
       BEGIN
         DELETE FROM product_words
-        WHERE org_id = OLD.org_id AND product_id = OLD.id
+        WHERE org_id = OLD.org_id AND folded_name = OLD.folded_name AND product_id = OLD.id
           AND word = ANY(ARRAY(SELECT truncate_suffix(string_to_table(OLD.search_text, ' '))));
         RETURN NULL;
       END $$;

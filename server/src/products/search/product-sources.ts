@@ -1,4 +1,8 @@
 import type { EntityManager } from 'typeorm';
+import {
+  IS_SAMPLED_SQL,
+  PRODUCTS_PER_SAMPLE,
+} from '../../database/migrations/1799380000002-order-product-words';
 import { prepareStatement } from '../../database/prepared-statement';
 import { buildStartsWithSql } from './search-terms';
 
@@ -17,15 +21,11 @@ type SourceQuery = (manager: EntityManager, values: unknown[]) => Promise<Produc
 export const MAX_SOURCE_ID_COUNT = 4000;
 export const MAX_SOURCE_WORD_COUNT = 1000;
 
-// Product ids are random, so one product in 64 has an id below this one.
-const SAMPLE_END_ID = '04000000-0000-0000-0000-000000000000';
-const PRODUCTS_PER_SAMPLE = 64;
-
 const selectTermWords = prepareStatement<{ words: string[] | null; sampleCount: number }>(`
   SELECT to_json(words) AS words, (
     SELECT coalesce(sum(sample.count), 0)::int FROM unnest(words) AS term_word, LATERAL (
       SELECT count(*) FROM product_words
-      WHERE org_id = $1 AND word = term_word AND product_id < '${SAMPLE_END_ID}') AS sample
+      WHERE org_id = $1 AND word = term_word AND ${IS_SAMPLED_SQL}) AS sample
   ) AS "sampleCount"
   FROM unnest($2::text[]) WITH ORDINALITY AS terms (term, index), LATERAL (
     SELECT CASE WHEN count(*) <= ${MAX_SOURCE_WORD_COUNT}
