@@ -37,7 +37,7 @@ const CHEMICAL_TERMS: Record<string, RegExp> = {
   ammonium: /amm?oni/,
   nitrogen: /nitr(?!il)|salpeter|stickstoff|\bazote/,
   fluorine: /fluor(?!esc)|flusssa/,
-  chlorine: /chlor|\bclor|(?:hipo|per|di|tri)clor|salzsa|muriat/,
+  chlorine: /chlor|\bclor|(?:hipo|per|di|tri)clor|salzsa|muriat|\b(?:h|na|k)cl\b/,
   bromine: /brom/,
   iodine: /(?<!b|per|rad)iod|\b[jy]od/,
   sulfur: /sul(?:f|ph)|schwefel|soufre|azufre|thio/,

@@ -1,10 +1,10 @@
-import { getProductNameVariants } from './matchName';
+import { getProductNameVariants } from './productNameVariants';
 import {
   getPrintedNumberKeys,
   getPrintedStemKey,
   getProductNumberKeys,
   getSheetNumbers,
-} from './matchPartNumber';
+} from './numberKeys';
 import { getNameKeys, type ParsedName } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 import { getSheetNames } from './sheetNames';

@@ -136,12 +136,16 @@ function isAcronymOf(acronym: string, name: string): boolean {
   );
 }
 
-/** Tests whether `shortName` is `name` with its last word cut short, as "Meyer Lab". */
+/** Tests whether `shortName` is `name` with its words cut short, as "NorthTech Labs". */
 function isTruncationOf(shortName: string, name: string): boolean {
-  const words = getCompanyWords(shortName);
+  const [shortWords = [], words = []] = [shortName, name].map(getCompanyWords);
   return (
-    words.length > 1 &&
-    getCompanyWords(name).join(' ').startsWith(words.join(' ').replace(/s$/, ''))
+    shortWords.length > 1 &&
+    shortWords.every(
+      (word, index) =>
+        word === words[index] ||
+        (word.length > 2 && words[index]?.startsWith(word.replace(/s$/, ''))),
+    )
   );
 }
 

@@ -21,7 +21,12 @@ export function findMatchingManufacturer(
     (name) => isSameManufacturer(name, manufacturer) || isFirstWordOf(manufacturer, name),
   );
   if (company) return company;
-  const texts = [sheet.productName ?? '', ...sheet.otherNames, ...sheet.mentions];
+  const texts = [
+    sheet.productName ?? '',
+    ...sheet.otherNames,
+    ...sheet.mentions,
+    ...getSheetCompanies(sheet),
+  ];
   const isForeignBrand = texts.some((text) =>
     hasBrand(FOREIGN_BRAND_INTRODUCTION.exec(text)?.[0] ?? '', manufacturer),
   );

@@ -150,6 +150,8 @@ describe('a description that only the pack prints', () => {
     ['Velox hardener', { productName: 'Velox', uses: ['Resin for use with hardener'] }],
     ['Velox Marine cutting fluid', { productName: 'Velox', uses: ['Cutting fluid'] }],
     ['Velox aerosol', { productName: 'Velox', appearance: 'Liquid' }],
+    ['Lacquer thinner', { productName: 'Thinner', uses: ['Paint thinner'] }],
+    ['Tin silver', { productName: 'Tin', appearance: 'Silver solid' }],
     ['Northfield degreaser', { productName: 'Northfield' }],
     ['Ethylene oxide', { productName: 'Ethylene', uses: ['Ethylene oxide production'] }],
   ])('is significant in %s for a sheet with %j', (name, sheet) => {

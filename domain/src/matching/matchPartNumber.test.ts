@@ -152,6 +152,7 @@ describe('a suffix that may be a variant', () => {
   it.each([
     ['Brake cleaner, non-flammable', 'Brake cleaner'],
     ['Brake cleaner', 'Brake cleaner aerosol'],
+    ['Sodium acetate', 'Sodium'],
     ['Deck paint thinner', 'Deck paint'],
   ])('is refused if the product is %s and the sheet is for %s', (name, productName) => {
     expect(

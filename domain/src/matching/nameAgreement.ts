@@ -1,7 +1,12 @@
 import { findChemicalTerms } from './chemicalTerms';
 import { getTokens } from './productName';
 import { classifyWord, getCategory } from './productWords';
-import { getSheetCompanies, type MatchableProduct, type SheetFacts } from './sheetFacts';
+import {
+  getAllSheetNames,
+  getSheetCompanies,
+  type MatchableProduct,
+  type SheetFacts,
+} from './sheetFacts';
 
 /** Words that too many unrelated products share. */
 const UNSPECIFIC_WORDS = /^(?:acid[eo]?|chemical|produ[cki]to?|mixture|industrial)s?$/;
@@ -9,10 +14,6 @@ const UNSPECIFIC_WORDS = /^(?:acid[eo]?|chemical|produ[cki]to?|mixture|industria
 const SHORTHAND = /^(?:[A-Z][a-z]?){2,4}$/;
 const MIN_PREFIX_LENGTH = 4;
 const KEYWORD_STEM_LENGTH = 7;
-
-function getNames({ productName, otherNames, synonyms }: SheetFacts): string[] {
-  return [productName ?? '', ...otherNames, ...synonyms];
-}
 
 /** Tests whether `abbreviation` is `word` without some of its letters, as "clnr" for "cleaner". */
 function isAbbreviationOf(abbreviation: string, word: string): boolean {
@@ -35,9 +36,11 @@ function areWordsSimilar(first: string, second: string): boolean {
 
 /** Returns a test for whether `sheet` has a given word, or one like it, where it names its product. */
 function createWordTest(sheet: SheetFacts): (token: string) => boolean {
-  const nameTokens = [...getNames(sheet), ...sheet.uses, ...sheet.otherNumbers].flatMap(getTokens);
+  const nameTokens = [...getAllSheetNames(sheet), ...sheet.uses, ...sheet.otherNumbers].flatMap(
+    getTokens,
+  );
   const keywordStems = getTokens(sheet.keywords).map((word) => word.slice(0, KEYWORD_STEM_LENGTH));
-  const sheetTerms = [...getNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
+  const sheetTerms = [...getAllSheetNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
   return (token) =>
     nameTokens.some((nameToken) => areWordsSimilar(token, nameToken)) ||
     (token.length >= MIN_PREFIX_LENGTH &&
@@ -93,15 +96,24 @@ export function isPlausibleName(product: MatchableProduct, sheet: SheetFacts): b
 }
 
 /**
- * Tests whether only one of the two names has a word that marks a variant. A suffix of the part
+ * Tests whether only one of the two names has a chemical term or a word for a variant. A suffix of the part
  * number may then stand for that variant, and not for a pack.
  */
 export function hasUnsharedVariantWord(product: MatchableProduct, sheet: SheetFacts): boolean {
   const marksVariant = (token: string): boolean =>
     token.length > 2 && ['variant', 'companion'].includes(classifyWord(token));
-  const sheetTokens = [...getNames(sheet), ...sheet.uses, sheet.appearance].flatMap(getTokens);
+  const sheetTerms = [...getAllSheetNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
+  const productTerms = findChemicalTerms(product.name);
+  const sheetTokens = [
+    ...getAllSheetNames(sheet),
+    ...sheet.uses,
+    sheet.appearance,
+    ...sheet.mentions,
+  ].flatMap(getTokens);
   const productTokens = getTokens(product.name);
   return (
+    productTerms.some((term) => !sheetTerms.includes(term)) ||
+    findChemicalTerms(sheet.productName ?? '').some((term) => !productTerms.includes(term)) ||
     productTokens.some((token) => marksVariant(token) && !sheetTokens.includes(token)) ||
     getTokens(sheet.productName ?? '').some(
       (token) => marksVariant(token) && !productTokens.includes(token),

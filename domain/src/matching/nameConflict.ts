@@ -2,7 +2,7 @@ import { areDisjoint } from './areDisjoint';
 import { findChemicalTerms } from './chemicalTerms';
 import { CONTRASTING_TERMS, PAIRED_PRODUCT_MARKERS, USE_DILUTION } from './nameVocabulary';
 import { isNumber, normalizeName, parseName } from './productName';
-import type { SheetFacts } from './sheetFacts';
+import { getAllSheetNames, type SheetFacts } from './sheetFacts';
 
 /** Returns, for each kind of contrast, the terms of that kind that `name` states. */
 function findContrastingTerms(name: string): string[][] {
@@ -54,13 +54,7 @@ function differOnlyInNumbers(first: string, second: string): boolean {
 /** Tests whether each side names a chemical that the other lacks, as potassium and sodium do. */
 function namesAnotherChemical(name: string, sheet: SheetFacts): boolean {
   const terms = findChemicalTerms(name);
-  const sheetTexts = [
-    sheet.productName ?? '',
-    ...sheet.otherNames,
-    ...sheet.synonyms,
-    sheet.keywords,
-  ];
-  const sheetTerms = sheetTexts.flatMap(findChemicalTerms);
+  const sheetTerms = [...getAllSheetNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
   return (
     terms.some((term) => !sheetTerms.includes(term)) &&
     findChemicalTerms(sheet.productName ?? '').some((term) => !terms.includes(term))
@@ -73,7 +67,7 @@ function namesAnotherChemical(name: string, sheet: SheetFacts): boolean {
 export function hasNameConflict(name: string, sheet: SheetFacts): boolean {
   const sheetName = sheet.productName ?? '';
   // A sheet that is named by a code may state "Part A" only among its other names.
-  const allSheetNames = [sheetName, ...sheet.otherNames, ...sheet.synonyms].join('; ');
+  const allSheetNames = getAllSheetNames(sheet).join('; ');
   return (
     haveContrastingTerms(name, sheetName) ||
     haveContrastingTerms(name, allSheetNames) ||

@@ -102,11 +102,11 @@ export function getNameSpellings(name: string, sheet: SheetFacts): string[] {
 
 /** Returns `name` without its parenthesized remarks, except those that may mark a variant. */
 export function stripRemarks(name: string): string {
-  return name.replace(/ ?\(([^()]*)\)/g, (remark, content: string) =>
-    /scent|fragrance/i.test(content) ||
-    getTokens(content).some(isSignificantWord) ||
-    !/\p{L}/u.test(content)
-      ? remark
-      : '',
-  );
+  return name.replace(/ ?\(([^()]*)\)/g, (remark, content: string) => {
+    const otherTokens = getTokens(name.replace(remark, ''));
+    const mayMarkVariant =
+      /scent|fragrance|^\P{L}*$/iu.test(content) ||
+      getTokens(content).some((token) => isSignificantWord(token) && !otherTokens.includes(token));
+    return mayMarkVariant ? remark : '';
+  });
 }

@@ -31,6 +31,7 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/(\d)(?:[.,]00?|([.,][1-9])0)(?!\d)/g, '$1$2'],
   [/\b(0[.,]\d*[1-9])0+(?!\d)/g, '$1'],
   [/[’′]/g, "'"],
+  [/(?<=\p{L})'s\b/gu, 's'],
   [/α/g, 'alpha'],
   [/β/g, 'beta'],
   [/&/g, ' and '],
@@ -46,7 +47,7 @@ export const NAME_ANNOTATIONS = [
   /\b(?:\d+(?:\.\d+)? ?(?:gal|gl|g|l|kg|lbs?) (?:pail|drum|tote|bottle|can|jug|bag)|\d+ ?[/x] ?\d+(?:[.,]\d+)? ?(?:oz|qt|gal|ml|l|g)|\d+ ?(?:pk|pack|ct|count))\b/g,
   // A registration or document number.
   /\b(?:epa(?: reg(?:istration)?)?|m?sds|din(?= ?#))\b[ .]*(?:no|number)?[ .:#]*\d[\d-]*/g,
-  /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b|\bgrades$/g,
+  /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b|\b(?:grades|series)(?=$| \(| +\d)/g,
   /\b(?:and|et|und|the)\b|\bn[or]\.? ?(?=\d)/g,
   // The usual state of a gas in its cylinder. "Refrigerated liquid" is significant.
   /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|gas|verdichtet|comprime|comprimido)\)?$/gu,

@@ -34,8 +34,8 @@ const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
 const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
 const ABBREVIATION = /^(.+?) \(([A-Z]{2,6})\)/;
-/** A ™ that is drawn as two raised letters is extracted as text. */
-const SUPERSCRIPT_TRADEMARK = /(?<=\p{Ll} ?|\p{Lu}{4})TM\b/gu;
+/** A ™ or ® that is drawn as raised letters is extracted as text. */
+const SUPERSCRIPT_TRADEMARK = /(?<=\p{Ll} ?|\p{Lu}{4})TM\b|(?<=\p{L}{3}) \(R\)(?= )/gu;
 const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|(?<=\d)'|\(-\)/gu;
 
 /** Removes a parenthesized abbreviation of the words before it, as in "Tetrahydrofuran (THF)". */

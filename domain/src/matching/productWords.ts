@@ -25,7 +25,7 @@ const CATEGORY_WORDS = {
 };
 
 /** Words for what a product is applied to, which precede its category. */
-const APPLICATION_WORDS = `air all multi general purpose multipurpose bathroom bowl brake carpet chain
+const APPLICATION_WORDS = `air all multi general purpose multipurpose bathroom bearing bowl brake carpet chain
   coil compressor contact cutting dish drain engine fabric floor furniture gear glass hand hydraulic
   kitchen laundry machine metal motor oven penetrating pipe pump restroom surface thread tile toilet
   vacuum window wood`;

@@ -44,6 +44,10 @@ export function getSheetCompanies(sheet: SheetFacts): string[] {
   );
 }
 
+export function getAllSheetNames({ productName, otherNames, synonyms }: SheetFacts): string[] {
+  return [productName ?? '', ...otherNames, ...synonyms];
+}
+
 /** The fields of a product that decide which sheets fit it. */
 export interface MatchableProduct {
   manufacturer: string;

@@ -10,6 +10,7 @@ describe('the names of a sheet', () => {
     ['Velox Wash', 'VELOX WASH 5G PAIL'],
     ['Gear Oil 220', 'Gear Oil 150, 220, 320'],
     ['Velox Tape, white', 'Velox Tape (Black, White, Camo)'],
+    ['Velox HLP 46', 'Velox HLP Series (32, 46, 68)'],
     ['Solvex', 'Velox®, Solvex®'],
     ['Blasting beads', 'Glass Beads, Blasting Beads'],
     ['Copper alloy', 'Copper Alloys'],

@@ -58,9 +58,7 @@ function getPrintedNames(sheet: SheetFacts): string[] {
 function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   return getSheetCompanies(sheet).flatMap((company) => {
     const companyTokens = getTokens(getCompanyWords(company).join(' '));
-    const startIndex = name.tokens.findIndex(
-      (token, index) => token !== companyTokens[index] && !(index > 0 && token === 's'),
-    );
+    const startIndex = name.tokens.findIndex((token, index) => token !== companyTokens[index]);
     const hasOwnMeaning = startIndex === 1 && isSignificantWord(name.tokens[0] ?? '');
     return startIndex > 0 && !hasOwnMeaning
       ? { ...name, tokens: name.tokens.slice(startIndex) }
@@ -68,7 +66,7 @@ function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   });
 }
 
-/** Returns the trade name in `name` without the description after it: "Velox 90 spray adhesive". */
+/** Returns the trade name in `name` without the description after it: "Velox 90 adhesive". */
 function dropDescription(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   const useTokens = sheet.uses.flatMap(getTokens);
   const isDescriptive = (token: string): boolean =>

@@ -17,6 +17,13 @@ describe('document classification', () => {
       Section Four: First Aid
       Section Fourteen: Transport information`,
     ],
+    [
+      'an old form without headings',
+      `Material Safety Data Sheet${IDENTIFICATION}
+      Boiling point: 100 C   Vapor pressure:   Vapor density:   Specific gravity:   Solubility:
+      Flash point:   Extinguishing media:   Incompatibility:   Polymerization:   Inhalation:
+      Ingestion:   Spill:   Ventilation:   Gloves:`,
+    ],
     ['letter-spaced headings', IDENTIFICATION + LATER_SECTIONS.replace(/[a-z](?=[a-z])/gi, '$& ')],
   ])('accepts %s', (_, text) => {
     expect(classifyText(text)).toBe(true);

@@ -1,5 +1,10 @@
 import { joinCells, type TextLine } from '../sheet-text';
-import { GUIDE_PHRASES, LOOK_ALIKE_TITLES, SDS_TITLES } from '../vocabulary/document-kinds';
+import {
+  FORM_FIELDS,
+  GUIDE_PHRASES,
+  LOOK_ALIKE_TITLES,
+  SDS_TITLES,
+} from '../vocabulary/document-kinds';
 import { compactText, compilePrefixPattern, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
 import { stripLabel } from './labels';
@@ -15,6 +20,7 @@ export interface DocumentEvidence {
 const TITLE_LINE_COUNT = 16;
 const MAX_TITLE_LETTERS = 70;
 const MAX_GUIDE_PHRASE_COUNT = 3;
+const MIN_FORM_FIELD_COUNT = 14;
 const MIN_LETTERS_PER_PAGE = 10;
 const MIN_GARBLED_LENGTH = 1000;
 const MIN_WORD_SHARE = 0.1;
@@ -29,6 +35,7 @@ const LOOK_ALIKE_TITLE = compileSearchPattern(LOOK_ALIKE_TITLES);
 /** A value that only a filled-in sheet has: a measured property, a CAS number or a stated absence. */
 const FIELD_VALUE =
   /(?:flash ?point|boiling point|specific gravity|density)[^\n]{0,30}\d{2}|\b\d{2,7}-\d{2}-\d\b|(?:^|: )not (?:applicable|available)$/im;
+const FORM_FIELD = new RegExp(compileSearchPattern(FORM_FIELDS), 'g');
 const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
 
 /** A font without a character map yields symbols, or letters that form no words. */
@@ -84,7 +91,8 @@ function hasLetterhead(identification: TextLine[]): boolean {
 function hasSdsStructure(evidence: DocumentEvidence): boolean {
   const { text, outline, hasLabelledProduct, hasManufacturer } = evidence;
   const title = classifyTitle(outline.identification) ?? classifyTitle(outline.runningLines);
-  const guidePhraseCount = compactText(text).match(GUIDE_PHRASE)?.length ?? 0;
+  const compactedText = compactText(text);
+  const guidePhraseCount = compactedText.match(GUIDE_PHRASE)?.length ?? 0;
   if (title === 'lookAlike' || guidePhraseCount > MAX_GUIDE_PHRASE_COUNT) return false;
 
   const topicCount = countTopics(outline.headings);
@@ -99,7 +107,9 @@ function hasSdsStructure(evidence: DocumentEvidence): boolean {
       (numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled)
     );
   }
-  if (topicCount >= MIN_TOPIC_COUNTS.titled) return isIdentified;
+  const isFilledInForm =
+    new Set(compactedText.match(FORM_FIELD)).size >= MIN_FORM_FIELD_COUNT && FIELD_VALUE.test(text);
+  if (topicCount >= MIN_TOPIC_COUNTS.titled || isFilledInForm) return isIdentified;
   return (
     hasLabelledProduct &&
     hasManufacturer &&

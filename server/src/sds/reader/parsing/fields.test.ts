@@ -32,6 +32,9 @@ describe('product name', () => {
       'beside a Spanish label on two rows',
       ['Nombre comercial o            Zinc Primer', 'denominación de la mezcla'],
     ],
+    ['after a label that the vocabulary lacks', ['Primary Trade Name: Zinc Primer']],
+    ['after a label with two objects', ['Bezeichnung des Stoffes/des Gemisches: Zinc Primer']],
+    ['after a bullet of a symbol font', ['Product Name     l Zinc Primer']],
     ['without a label', ['Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
@@ -99,6 +102,10 @@ describe('manufacturer', () => {
     [['Northfield Science', '12 Mill Road'], 'Northfield Science'],
     [['1.3 Details of the supplier', 'France', 'Vallon SAS'], 'Vallon SAS'],
     [['For more information, contact Northfield Inc.'], 'Northfield Inc.'],
+    [
+      ['Supplier     Northfield, LLC (Cage Code: 1X)', '             12 Mill Circle'],
+      'Northfield, LLC',
+    ],
     [['Website: www.northfield.com'], 'northfield.com'],
   ])('reads %j as %s', (lines, expected) => {
     const facts = parseIdentification(['Product name: Zinc Primer', ...lines]);

@@ -9,6 +9,7 @@ import {
 import {
   compactText,
   compilePrefixPattern,
+  endsWithFunctionWord,
   parsePhrases,
   toWordSetKey,
 } from '../vocabulary/phrases';
@@ -37,7 +38,6 @@ const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 /** A remark or an alternative label, as in "Name (as on label):" or "Manufacturer/Supplier:". */
 const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d]*)\s*(?=:|$)/;
 const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
-const TRAILING_CONJUNCTION = / (?:and|of|the|et|de|du)$/i;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
 const otherLabels = new Set(parsePhrases(OTHER_LABELS));
@@ -69,7 +69,7 @@ function parseKnownLabel(text: string): Label | null {
     const endIndex = wordEnd.index + wordEnd[0].length;
     const phrase = compactText(text.slice(0, endIndex));
     const kind = findKind(text.slice(0, endIndex));
-    if (!kind || TRAILING_CONJUNCTION.test(text.slice(0, endIndex))) continue;
+    if (!kind || endsWithFunctionWord(text.slice(0, endIndex))) continue;
 
     const remainder = text.slice(endIndex).replace(LABEL_QUALIFIER, '');
     const delimiter = /^[\s.…_]*(?::|$)(?:[\s:…_]|\.{2,})*|^\s*[.…_]{2,}\s*/.exec(remainder);
@@ -104,8 +104,8 @@ export function isWrappedLabel(upperText: string, lowerText: string): boolean {
 /** Tests whether `cellText` starts any field, including one that the reader has no use for. */
 export function startsWithLabel(cellText: string): boolean {
   return (
-    /^[^:]{1,60}[^:\d\s] ?:(?!\/)/.test(cellText) ||
-    /^[12]\.\d(?:\.\d)?\.?$/.test(cellText) ||
+    /^(?![^:]*\([^:)]*:)[^:]{1,60}[^:\d\s] ?:(?!\/)/.test(cellText) ||
+    /^[12]\.\d(?:\.?$|\.\d\.?(?: |$))/.test(cellText) ||
     OTHER_LABEL.test(compactText(cellText)) ||
     parseLabel(cellText) !== null
   );

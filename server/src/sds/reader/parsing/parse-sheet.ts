@@ -6,13 +6,14 @@ import { orderColumns } from './columns';
 import { findCompanies } from './companies';
 import { describesMixture } from './composition';
 import { findSheetDates } from './date-roles';
+import { readValues } from './field-values';
 import { findFields, findIdentificationFields } from './fields';
 import { computeFingerprint } from './fingerprint';
 import { findKeywords } from './keywords';
 import { detectLanguage } from './language';
 import { findMentions } from './mentions';
 import { findOtherNumbers, findPartNumbers } from './part-numbers';
-import { addTitles, findProductNames, readValues } from './product-names';
+import { findProductNames } from './product-names';
 import { findRevisionDate } from './revision-date';
 import { buildOutline } from './sections';
 import { findSignalWord } from './signal-word';
@@ -53,13 +54,13 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
   const outline = buildOutline(pages);
   const { identification } = outline;
   const fields = findIdentificationFields(identification);
-  const names = findProductNames(fields);
-  const partNumbers = findPartNumbers(identification, fields, names.productName);
-  const companies = findCompanies(identification, pages, fields, names.productName);
+  const labelledName = findProductNames(fields, []).productName;
+  const partNumbers = findPartNumbers(identification, fields, labelledName);
+  const companies = findCompanies(identification, pages, fields, labelledName);
   const isSds = classifyDocument({
     text,
     outline,
-    hasLabelledProduct: names.productName !== null || partNumbers.length > 0,
+    hasLabelledProduct: labelledName !== null || partNumbers.length > 0,
     hasManufacturer: companies.manufacturer !== null,
   });
   if (isSds === null) return emptyFacts;
@@ -74,7 +75,7 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
     ...documentFacts,
     ...companies,
     mentions: findMentions(outline, fields),
-    ...addTitles(names, findTitles(outline, companies.manufacturer)),
+    ...findProductNames(fields, findTitles(outline, companies.manufacturer)),
     partNumbers,
     otherNumbers: findOtherNumbers([...identification, ...outline.runningLines], partNumbers),
     uses: readValues(fields, ['use', 'description']),

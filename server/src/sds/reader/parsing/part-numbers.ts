@@ -4,7 +4,8 @@ import { isEmptyValue, selectFields, type Field } from './fields';
 
 const MAX_NUMBER_COUNT = 500;
 const MIN_MODEL_LIST_LENGTH = 3;
-const LIST_SEPARATOR = /[,;|•*()]|\s[/&–-]\s|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
+const LIST_SEPARATOR =
+  /[,;|•*()]|\s[/&]\s|\s[–-]\s(?![A-Z]{1,4}$)|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
 const QUANTITY =
   /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
 const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;

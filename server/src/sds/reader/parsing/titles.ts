@@ -1,8 +1,9 @@
-import type { TextLine } from '../sheet-text';
+import { findCellInColumn, HEADER_LINE_COUNT, type TextCell, type TextLine } from '../sheet-text';
 import { SDS_TITLES } from '../vocabulary/document-kinds';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
 import { findDates } from './dates';
+import { NAME_ENDING } from './field-values';
 import { isEmptyValue } from './fields';
 import { startsWithLabel } from './labels';
 import { parseHeading, type Outline } from './sections';
@@ -10,6 +11,7 @@ import { parseHeading, type Outline } from './sections';
 const MAX_TITLE_LENGTH = 100;
 const LINES_BELOW_HEADING = 3;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
+const TITLE_INTRODUCTION = /^(?:(?:(?:material )?safety data sheet|M?SDS)(?: for)?|for) ?[-–:] ?/i;
 const HEADER_BOILERPLATE =
   /^\(?(?:acc\b|according|in accordance|conform|compli|prepared|per |this |may be|gemäß|selon|según|de acuerdo|page|seite|página|copyright|©|united states|english|continu|fortsetzung|suite|health$|fire$)|\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|M?SDS)\b|1907\/2006/i;
 
@@ -26,22 +28,28 @@ function isPlausibleName(text: string): boolean {
   );
 }
 
+/** Returns the text of `cell`, and that text with the cell below it, onto which a title may wrap. */
+function readTitle(cell: TextCell, nextLine: TextLine | undefined): string[] {
+  const text = cell.text.replace(TITLE_INTRODUCTION, '');
+  if (!isPlausibleName(text)) return [];
+  const nextText = findCellInColumn(nextLine, cell)?.text ?? '';
+  if (NAME_ENDING.test(nextText)) return [`${text} ${nextText}`];
+  return isPlausibleName(nextText) ? [text, `${text} ${nextText}`] : [text];
+}
+
 /** Returns the texts of `lines` that could be a name and are not the value of a label. */
 function findFreeTexts(lines: TextLine[]): string[] {
-  return lines
-    .filter((line) => !parseHeading(line))
-    .flatMap((line) =>
-      line.filter(
-        (cell, index) => !cell.text.startsWith(':') && !line[index - 1]?.text.endsWith(':'),
-      ),
-    )
-    .map(({ text }) => text)
-    .filter(isPlausibleName);
+  const textLines = lines.map((line) => (parseHeading(line) ? [] : line));
+  return textLines.flatMap((line, lineIndex) =>
+    line
+      .filter((cell, index) => !cell.text.startsWith(':') && !line[index - 1]?.text.endsWith(':'))
+      .flatMap((cell) => readTitle(cell, textLines[lineIndex + 1])),
+  );
 }
 
 /**
- * Returns the unlabelled texts that may name the product, most likely first: under the
- * heading of section 1, then in the running header or footer, then at the top of the first page.
+ * Returns the unlabelled texts that may name the product, most likely first: under the heading of
+ * section 1, then in the running header or footer, then at the top of the first page.
  */
 export function findTitles(
   { identification, runningLines }: Outline,
@@ -51,10 +59,11 @@ export function findTitles(
   const linesBelow = identification
     .slice(headingIndex + 1, headingIndex + 1 + LINES_BELOW_HEADING)
     .map((line) => line.slice(0, 1));
-  const titles = [
-    ...findFreeTexts(linesBelow).slice(0, 1),
-    ...findFreeTexts(runningLines),
-    ...findFreeTexts(identification.slice(0, headingIndex + 1)).slice(0, 2),
-  ];
-  return titles.filter((title) => title !== manufacturer);
+  const linesAbove = identification.slice(
+    0,
+    headingIndex === -1 ? HEADER_LINE_COUNT : headingIndex,
+  );
+  return [linesBelow, runningLines, linesAbove]
+    .flatMap(findFreeTexts)
+    .filter((title) => title !== manufacturer);
 }

@@ -15,6 +15,12 @@ export const LOOK_ALIKE_TITLES = `standard operating, operating procedure, certi
   Betriebsanweisung, Analysenzertifikat, Gefährdungsbeurteilung, Leitfaden, ficha técnica,
   hoja técnica, certificado de análisis, cómo leer`;
 
+/** The fields of OSHA Form 174 and its imitations, some of which have no section headings. */
+export const FORM_FIELDS = `boiling point, vapor pressure, vapor density, specific gravity, solubility,
+  evaporation rate, flash point, extinguishing, incompatib, decomposition, polymerization,
+  conditions to avoid, inhalation, ingestion, first aid, carcinogen, overexposure, spill,
+  waste disposal, respirator, ventilation, gloves, eye protection`;
+
 /** Wording of guides and templates, which describe the sections and do not fill them in. */
 export const GUIDE_PHRASES = `this section identifies, this section describes, this section lists,
   this section provides, this section indicates, this section includes, this section tells,

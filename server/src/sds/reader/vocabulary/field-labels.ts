@@ -75,7 +75,7 @@ export const FIELD_LABELS = {
   )}, SKU, SKUs, P/N, REF, number, code, codes, code no, Code-Nr, código, référence, referencia, product reference`,
   /** A number on some sheets, and the name on others. */
   material: 'material, product ID',
-  documentNumber: `${combinePhrases('SDS, MSDS, SDB, FDS, safety data sheet, document', NUMBER_WORDS)},
+  documentNumber: `${combinePhrases('SDS, MSDS, MSDS code, SDB, FDS, safety data sheet, document', NUMBER_WORDS)},
     ${combinePhrases(ROMANCE_NUMBER_WORDS, 'FDS, de FDS, de la FDS, HDS, de HDS')}`,
   grades: 'grade, grades, product grade, product grades, viscosity grade, viscosity grades',
   appearance: `appearance, physical state, physical form, form, color, colour, appearance and odor,
@@ -110,7 +110,7 @@ export type FieldKind = keyof typeof FIELD_LABELS;
 
 /** The kind of a label that `FIELD_LABELS` lacks, by its folded text before the colon. */
 export const LABEL_PATTERNS: [RegExp, FieldKind][] = [
-  [/\b(?:product|item|trade|sales|material|label)[a-z /&]*name/, 'genericName'],
+  [/(?:product|item|trade|sales|material|label)[a-z /&]*name/, 'genericName'],
   [/^(?:product|item)[a-z /&]*(?:ntifier|ntity|title|designation)$/, 'genericName'],
   [
     /^(?!.*(?:against|restri|limit|abgerat|deconseil|desaconsej|\bno[nt]\b)).*(?:\b(?:uses?|usages?|usos?|applications?|emploi)\b|wendung|utilisation)/,

@@ -27,6 +27,11 @@ export function toWordSetKey(text: string): string {
     .join(' ');
 }
 
+export function endsWithFunctionWord(text: string): boolean {
+  const lastWord = splitWords(text).at(-1) ?? '';
+  return lastWord.length > 1 && FUNCTION_WORDS.has(lastWord);
+}
+
 /** Parses a comma-separated list of phrases into their compact forms. */
 export function parsePhrases(phraseList: string): string[] {
   return phraseList.split(',').map(compactText).filter(Boolean);
