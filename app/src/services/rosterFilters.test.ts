@@ -31,4 +31,12 @@ describe('filterRoster', () => {
   it('orders unseen containers by shelf, then by name without case', () => {
     expect(getSerials('not_seen')).toEqual(['F', 'D', 'B']);
   });
+
+  it('orders numbered shelves numerically', () => {
+    const entries = ['Shelf 10', 'Shelf 2'].map((locationName) => ({
+      category: 'not_seen',
+      locationName,
+    }));
+    expect(filterRoster(entries, 'not_seen')).toEqual([entries[1], entries[0]]);
+  });
 });

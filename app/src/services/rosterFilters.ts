@@ -1,4 +1,4 @@
-import type { RosterEntry, Tally } from '@reagentry/domain';
+import { toSortKey, type RosterEntry, type Tally } from '@reagentry/domain';
 import type { RosterViewEntry } from './roster/rosterView';
 
 export const ROSTER_FILTERS = ['counted', 'found', 'moved_in', 'new', 'not_seen'] as const;
@@ -26,11 +26,16 @@ function compareByLatestScan(first: RosterEntry, second: RosterEntry): number {
   return compareText(second.scannedAt ?? '', first.scannedAt ?? '');
 }
 
-function compareByShelfAndName(first: RosterEntry, second: RosterEntry): number {
-  return (
-    compareText(first.locationName, second.locationName) ||
-    compareText(first.productName.toLowerCase(), second.productName.toLowerCase()) ||
-    compareText(first.serial, second.serial)
+function sortByShelfAndName(entries: RosterViewEntry[]): RosterViewEntry[] {
+  // Computed once per shelf, because `toSortKey` calls `normalize`, which is slow on Hermes.
+  const shelfNames = new Set(entries.map((entry) => entry.locationName));
+  const sortKeys = new Map([...shelfNames].map((name) => [name, toSortKey(name)]));
+  const getShelfKey = (entry: RosterEntry): string => sortKeys.get(entry.locationName) ?? '';
+  return entries.sort(
+    (first, second) =>
+      compareText(getShelfKey(first), getShelfKey(second)) ||
+      compareText(first.productName.toLowerCase(), second.productName.toLowerCase()) ||
+      compareText(first.serial, second.serial),
   );
 }
 
@@ -39,11 +44,12 @@ export function filterRoster(
   entries: readonly RosterViewEntry[],
   filter: RosterFilter,
 ): RosterViewEntry[] {
-  return entries
-    .filter(({ category, source }) =>
-      filter === 'counted'
-        ? category !== 'not_seen'
-        : category === filter && source !== 'unchecked_scan',
-    )
-    .sort(filter === 'not_seen' ? compareByShelfAndName : compareByLatestScan);
+  const visibleEntries = entries.filter(({ category, source }) =>
+    filter === 'counted'
+      ? category !== 'not_seen'
+      : category === filter && source !== 'unchecked_scan',
+  );
+  return filter === 'not_seen'
+    ? sortByShelfAndName(visibleEntries)
+    : visibleEntries.sort(compareByLatestScan);
 }
