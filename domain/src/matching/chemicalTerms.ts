@@ -49,7 +49,13 @@ const CHEMICAL_TERMS: Record<string, RegExp> = {
   peroxide: /perox/,
   hydroxide: /h[iy]drox[iy]d|lauge\b|caustic|lessive de/,
   oxide: /(?<!per|dr|sulf)ox[iy]d[eo]?\b/,
-  methyl: /meth?(?:[iy]l|an|ox|acr)|form(?:ic|ique|iat|ald|alin|ol|amid)|ameisen/,
+  hydride: /(?<!an)h[iy]dr(?:ide?|ure|uro)\b/,
+  anhydride: /anh[iy]drid/,
+  carbide: /[ck]arb(?:ide?|ure|uro)\b/,
+  methyl: /meth?(?:[iy]l|an|ox|acr)/,
+  formyl: /form(?:ic|ique|i?ate|iat|amid)|ameisen/,
+  aldehyde: /aldeh[iy]d/,
+  ether: /(?:\b|yl)eth?er\b/,
   ethyl: /(?<!m|ur)eth(?:yl|an|ox)|(?:\b|di|tri)et(?:il|an)/,
   propyl: /prop(?:[iy]l|an|ion)/,
   butyl: /but(?:[iy][lr]|an|ox|adi)/,
@@ -57,14 +63,17 @@ const CHEMICAL_TERMS: Record<string, RegExp> = {
   hexyl: /hex(?:[iy]l|an)/,
   heptyl: /hept(?:[iy]l|an)/,
   octyl: /o[ck]t(?:[iy]l|an)/,
+  dodecyl: /dodec(?:[iy]l|an)|laur(?:[iy]l|ic)/,
   acetyl: /a[cz]et(?:at|ic|ique|[iy]l|ald|amid)|essig/,
   acetone: /a[cz]eton(?!itril)|propan-?2?-?on/,
   nitrile: /nitril/,
   benzene: /ben[zc](?:en|ol|o[aiy]|[iy]l|ald)/,
   phenyl: /(?:ph|f)en(?:ol|[iy]l)/,
+  thymol: /th?[iy]mol/,
   toluene: /tolu/,
   xylene: /\bx[iy]l(?:en|ol)/,
   glycerol: /gl[iy][cz]er/,
+  glycine: /gl[iy][cz]in/,
   glycol: /gl[iy][ck]ol/,
   citrate: /citr(?:at|ic|ique|onensa)|zitronensa/,
   oxalate: /oxal/,
@@ -75,6 +84,21 @@ const CHEMICAL_TERMS: Record<string, RegExp> = {
 const CHEMICAL_WORD =
   /^(?:acid[eo]?|salt|\p{L}{3,}(?:[aeiy]ne|ate|[iy]l|ide|ite|ium|ol|one|ose))$/u;
 
+/** Substances whose names look like trade names. Paraffin oil is not paraffin. */
+const SUBSTANCE_WORD =
+  /^(?:antimony|arsenic|bismuth|camphor|carbon|paraffin|platinum|silica|silicon|starch|tungsten|urea)$/;
+
+/** The affixes that derive one chemical from another, in English. Each is a pattern. */
+const PREFIXES = `bi di tri tetra penta mon(?=ox) mono poly per hypo meta para pyro thio iso cyclo
+  fluoro chloro bromo iodo nitro cyano amino hydroxy hydro mercapto methyl acetyl ferri ferro boro
+  oxy meth(?=acr)`;
+const SUFFIXES = `ane ene yne anol anone anal ol yl oyl ic ous ate ite ide ine amine amide
+  anolamine amic amate uric urous aldehyde oxide ose`;
+/** Captures the root, which has at least three letters. */
+const AFFIXED_WORD = new RegExp(
+  `^(?:${PREFIXES.split(/\s+/).join('|')})*([a-z]{3,}?)(?:${SUFFIXES.split(/\s+/).join('|')})?$`,
+);
+
 /** Returns the names of the `CHEMICAL_TERMS` that occur in `text`. */
 export const findChemicalTerms = memoize((text): string[] => {
   const foldedText = foldText(text);
@@ -82,5 +106,12 @@ export const findChemicalTerms = memoize((text): string[] => {
 });
 
 export function isChemicalWord(token: string): boolean {
-  return CHEMICAL_WORD.test(token) || findChemicalTerms(token).length > 0;
+  return (
+    CHEMICAL_WORD.test(token) || SUBSTANCE_WORD.test(token) || findChemicalTerms(token).length > 0
+  );
+}
+
+/** Returns `token` without its chemical affixes: "chlor" for both chlorite and perchlorate. */
+export function getChemicalRoot(token: string): string {
+  return AFFIXED_WORD.exec(token)?.[1] ?? token;
 }

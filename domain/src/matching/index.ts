@@ -1,7 +1,7 @@
 export { foldText } from './foldText';
 export { findKnownManufacturer, getManufacturerKey } from './manufacturer';
 export { getArticleKey, getPartNumberKey } from './partNumber';
-export { getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
+export { getExactLookupKeys, getProductLookupKeys, getSheetIndexKeys } from './indexKeys';
 export { matchSheet, type SheetVerdict } from './matchSheet';
 export { removeDoubtfulMatches } from './removeDoubtfulMatches';
 export { rankSheets, type RankableSheet } from './rankSheets';

@@ -45,7 +45,7 @@ const connectingWords = new Set(splitWords(CONNECTING_WORDS));
 const commonLeadingWords = new Set([...splitWords(COMMON_LEADING_WORDS), ...descriptiveWords]);
 
 /** Returns the words of `name` up to its legal form, without parenthesized remarks. */
-export function getCompanyWords(name: string): string[] {
+export const getCompanyWords = memoize((name): readonly string[] => {
   const words = splitWords(name.replace(/(\S)\s*\([^)]*\)/g, '$1 ')).filter(
     (word) => !connectingWords.has(word),
   );
@@ -53,7 +53,7 @@ export function getCompanyWords(name: string): string[] {
     (word, index) => index > 0 && jurisdictionsByLegalForm.has(word),
   );
   return legalFormIndex === -1 ? words : words.slice(0, legalFormIndex);
-}
+});
 
 function parseAliases(aliasList: string): string[] {
   return aliasList.split(',').map((alias) => getCompanyWords(alias).join(''));
@@ -89,7 +89,7 @@ export const findKnownManufacturer = memoize((name): KnownManufacturer | null =>
 
 /** Returns the folded words of a company's name, without its legal form, trade or territory. */
 export function getIdentifyingWords(name: string): string[] {
-  const words = getCompanyWords(name);
+  const words = [...getCompanyWords(name)];
   const minWordCount = commonLeadingWords.has(words[0] ?? '') ? 2 : 1;
   while (words.length > minWordCount && descriptiveWords.has(words.at(-1) ?? '')) words.pop();
   return words;
@@ -112,6 +112,14 @@ export function startsWithManufacturer(text: string, manufacturer: string): bool
   }
   const words = getCompanyWords(text);
   return words.some((_, index) => words.slice(0, index + 1).join('') === prefix);
+}
+
+/** Tests whether the letters of `manufacturer` occur in `text`, at a word boundary or not. */
+export function containsLettersOf(text: string, manufacturer: string): boolean {
+  const letters = splitWords(text)
+    .filter((word) => !connectingWords.has(word))
+    .join('');
+  return getCompanyWords(manufacturer).every((word) => letters.includes(word));
 }
 
 /** Tests whether `shortName` is only the first word of `name`, and no known company's alias. */

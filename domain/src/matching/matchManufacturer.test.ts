@@ -42,3 +42,8 @@ describe('matching the manufacturer', () => {
     expect(getMatchKind(product, { manufacturer: sheetMaker })).toBe(expected);
   });
 });
+
+it.each(['N/A', 'Unknown'])('does not take the empty field %s for a brand', (placeholder) => {
+  const product = { manufacturer: placeholder, name: 'Boric acid' };
+  expect(getMatchKind(product, { mentions: [placeholder] })).toBeNull();
+});

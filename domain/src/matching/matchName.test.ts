@@ -146,6 +146,12 @@ describe('a description that only the pack prints', () => {
 
   it.each([
     ['Velox oven cleaner', { productName: 'Velox', uses: ['Lubricant'] }],
+    ['Velox cleaner', { productName: 'Velox' }],
+    ['Velox additive', { productName: 'Velox' }],
+    ['Velox grease', { productName: 'Velox', uses: ['Hydraulic oil'] }],
+    ['Velox 222 Special grease', { productName: 'Velox 222', uses: ['Grease'] }],
+    ['Tris buffer', { productName: 'Tris', uses: ['Buffer'] }],
+    ['EDTA standard', { productName: 'EDTA', uses: ['Laboratory reagent'] }],
     ['Velox developer', { productName: 'Velox', uses: ['Photoresist'] }],
     ['Velox hardener', { productName: 'Velox', uses: ['Resin for use with hardener'] }],
     ['Velox Marine cutting fluid', { productName: 'Velox', uses: ['Cutting fluid'] }],

@@ -1,5 +1,5 @@
 import { areOmittedWordsDescriptive } from './omittedWords';
-import { isIdenticalName, isSameName } from './productName';
+import { getNameKeys, haveDifferentPurities, isIdenticalName, isSameName } from './productName';
 import { getProductNameVariants } from './productNameVariants';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 import { getSheetNames } from './sheetNames';
@@ -19,6 +19,9 @@ export function findMatchingName(
   product: MatchableProduct,
   sheet: SheetFacts,
 ): NameMatch | undefined {
+  // A synonym does not repeat the purity that the sheet's own name states.
+  if (haveDifferentPurities(product.name, sheet.productName ?? '')) return undefined;
+
   const hasPartNumber = /\d/.test(product.partNumber ?? '');
   const hasOtherNumbers = hasPartNumber && sheet.partNumbers.length > 0;
   const isMatch = hasOtherNumbers ? isIdenticalName : isSameName;
@@ -27,7 +30,12 @@ export function findMatchingName(
     .filter(({ lacksItemCode }) => !(hasPartNumber && lacksItemCode))
     .filter(({ isShortened }) => !(hasOtherNumbers && isShortened));
 
-  for (const variant of getProductNameVariants(product)) {
+  const sheetKeys = new Set(sheetNames.flatMap(({ parsed }) => getNameKeys(parsed)));
+  const variants = getProductNameVariants(product).filter(({ parsed }) =>
+    getNameKeys(parsed).some((key) => sheetKeys.has(key)),
+  );
+
+  for (const variant of variants) {
     const sheetName = sheetNames.find(
       (name) =>
         isMatch(variant.parsed, name.parsed) &&

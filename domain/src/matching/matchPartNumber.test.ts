@@ -50,12 +50,17 @@ describe('matching by part number', () => {
     ['a document number', '001013', { otherNumbers: ['001013'] }],
   ])('with %s', (_, partNumber, sheet) => {
     it('matches if the names are related', () => {
-      expect(getMatchKind({ partNumber, name: 'Fine boric acid' }, sheet)).toBe('partNumber');
+      expect(getMatchKind({ partNumber, name: 'Boric acid, USP' }, sheet)).toBe('partNumber');
     });
 
     it('does not match otherwise', () => {
       expect(getMatchKind({ partNumber, name: 'Nitric acid' }, sheet)).toBeNull();
     });
+  });
+
+  it("refuses a primer's sheet that mentions the number of its adhesive", () => {
+    const sheet = { productName: 'Velox Primer', otherNumbers: ['4410'] };
+    expect(getMatchKind({ partNumber: '4410', name: 'Velox' }, sheet)).toBeNull();
   });
 
   it('does not take a concentration in the name for a part number', () => {
@@ -122,6 +127,11 @@ describe('a part number that may be mistyped', () => {
     ['Acetone', 'Sodium chloride'],
     ['Potassium chloride', 'Sodium chloride'],
     ['Methanol', 'Ethanol'],
+    ['NaOH', 'Sodium chloride'],
+    ['THF', 'Acetone'],
+    ['Boric acid', 'MOPS'],
+    ['Kanamycin sulfate', 'Streptomycin sulfate'],
+    ['Sodium pyruvate', 'Sodium lactate'],
     ['Acetone', 'Acetonitrile'],
     ['Nitric acid', 'Salzsäure'],
     ['Hardwood Cleaner', 'Jewelry Cleaner'],
@@ -134,6 +144,16 @@ describe('a part number that may be mistyped', () => {
 
   it.each([
     ['Isopropanol', { productName: '2-Propanol' }],
+    ['NaOH pellets', { productName: 'Sodium hydroxide' }],
+    ['DMSO anhydrous', { productName: 'Dimethyl sulfoxide' }],
+    ['PBS tablets', { productName: 'Phosphate buffered saline' }],
+    ['DIPEA', { productName: 'N,N-Diisopropylethylamine' }],
+    ['Ethyl alcohol 200 proof', { productName: 'Ethanol' }],
+    ['Methyl ethyl ketone', { productName: '2-Butanone' }],
+    ['Bleach', { productName: 'Sodium hypochlorite solution' }],
+    ['Actone', { productName: 'Acetone' }],
+    ['Urea', { productName: 'Harnstoff', language: 'de' }],
+    ['Blue threadlocker', { productName: 'Velox 243' }],
     ['Dichloromethane', { productName: 'Methylene chloride' }],
     ['Hydrochloric acid', { productName: 'Salzsäure', language: 'de' }],
     ['Sodium hydroxide', { productName: 'Lessive de soude', language: 'fr' }],
@@ -153,6 +173,13 @@ describe('a suffix that may be a variant', () => {
     ['Brake cleaner, non-flammable', 'Brake cleaner'],
     ['Brake cleaner', 'Brake cleaner aerosol'],
     ['Sodium acetate', 'Sodium'],
+    ['Sulfuric acid', 'Sulfuric acid 0.02 N'],
+    ['Magnesium sulfate', 'Magnesium sulfate heptahydrate'],
+    ['L-Cysteine', 'L-Cystine'],
+    ['Tris buffer', 'Tris'],
+    ['Velox LS', 'Velox'],
+    ['Velox 460 Moly', 'Velox 460'],
+    ['Velox brake fluid', 'Velox brake cleaner'],
     ['Deck paint thinner', 'Deck paint'],
   ])('is refused if the product is %s and the sheet is for %s', (name, productName) => {
     expect(

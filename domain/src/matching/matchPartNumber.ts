@@ -1,6 +1,7 @@
 import { findKnownManufacturer } from './manufacturer';
-import { doNamesAgree, hasUnsharedVariantWord, isPlausibleName } from './nameAgreement';
+import { doNamesAgree, isPlausibleName } from './nameAgreement';
 import {
+  getExactNumberKeys,
   getPrintedNumberKeys,
   getPrintedStemKey,
   getSheetArticleKey,
@@ -11,6 +12,9 @@ import {
 import { getArticleKey, getPartNumberKey, getPartNumberStem } from './partNumber';
 import { haveCommonWord } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
+import { isCompanionSheet, mayNameVariants } from './variantWords';
+
+type NumberedProduct = MatchableProduct & { partNumber: string };
 
 /** A last segment of letters that names neither a pack nor a market. */
 const VARIANT_SUFFIX = /[-._/ ](?!(?:EA|CS|PK|BX|GAL|GL|QT|PT|US|EU)$)[A-Z]{2,}$/i;
@@ -35,47 +39,70 @@ function splitsDigitsOf(partNumber: string, printed: string): boolean {
   );
 }
 
-/**
- * Returns the number on `sheet` that denotes `product`. A number that only probably does (a sister
- * brand's digits, an unknown suffix, an unlabelled code) counts if the names agree too.
- */
-export function findMatchingPartNumber(
-  product: MatchableProduct,
-  sheet: SheetFacts,
-): string | undefined {
-  if (!product.partNumber || !isPlausibleName(product, sheet)) return undefined;
+function findExactNumber(partNumber: string, sheet: SheetFacts): string | undefined {
+  const exactKey = getPartNumberKey(partNumber);
+  return sheet.partNumbers.find((printed) => getPartNumberKey(printed) === exactKey);
+}
 
-  const exactKey = getPartNumberKey(product.partNumber);
-  const articleKey = getArticleKey(product.manufacturer, product.partNumber);
-  const exactNumber = sheet.partNumbers.find((printed) => getPartNumberKey(printed) === exactKey);
+function findNumberByKeys(keys: string[], sheet: SheetFacts): string | undefined {
+  return getSheetNumbers(sheet).find((printed) =>
+    getPrintedNumberKeys(sheet, printed).some((key) => keys.includes(key)),
+  );
+}
+
+/** Returns a labelled part number that is the product's article, in any pack. */
+function findArticleNumber(product: NumberedProduct, sheet: SheetFacts): string | undefined {
+  const { manufacturer, partNumber } = product;
+  const articleKey = getArticleKey(manufacturer, partNumber);
   const articleNumber = sheet.partNumbers.find(
     (printed) => getSheetArticleKey(sheet, printed) === articleKey,
   );
-  if (
-    articleNumber &&
-    /\d/.test(exactKey) &&
-    !isAmbiguousArticle(articleKey, product.manufacturer, sheet)
-  ) {
-    // Outside a known scheme, 441-02 may also be pack 02 of article 441.
-    const mayBeAnotherArticle =
-      articleKey === exactKey &&
-      splitsDigitsOf(product.partNumber, articleNumber) &&
-      !haveCommonWord(product.name, sheet.productName ?? '');
-    if (!mayBeAnotherArticle) return exactNumber ?? articleNumber;
-  }
+  if (!articleNumber || !/\d/.test(partNumber)) return undefined;
+  if (isAmbiguousArticle(articleKey, manufacturer, sheet)) return undefined;
 
-  if (!doNamesAgree(product, sheet)) return undefined;
-  const findNumber = (keys: string[]): string | undefined =>
-    getSheetNumbers(sheet).find((printed) =>
-      getPrintedNumberKeys(sheet, printed).some((key) => keys.includes(key)),
-    );
-  const equalNumber = exactNumber ?? findNumber([exactKey, articleKey].map(stripLeadingZeros));
-  if (equalNumber || hasUnsharedVariantWord(product, sheet)) return equalNumber;
-  // One side may have a pack code that the other lacks.
-  return (
-    findNumber(getStemKeys(product.partNumber)) ??
-    sheet.partNumbers.find((printed) => getPrintedStemKey(printed) === stripLeadingZeros(exactKey))
-  );
+  // Outside a known scheme, 441-02 may also be pack 02 of article 441.
+  const mayBeAnotherArticle =
+    articleKey === getPartNumberKey(partNumber) &&
+    splitsDigitsOf(partNumber, articleNumber) &&
+    !haveCommonWord(product.name, sheet.productName ?? '');
+  return mayBeAnotherArticle ? undefined : (findExactNumber(partNumber, sheet) ?? articleNumber);
+}
+
+/** Returns an equal number that may be a sister brand's, lack its zeros or have no label. */
+function findEqualNumber(product: NumberedProduct, sheet: SheetFacts): string | undefined {
+  const number =
+    findExactNumber(product.partNumber, sheet) ??
+    findNumberByKeys(getExactNumberKeys(product), sheet);
+  if (!number || !doNamesAgree(product, sheet)) return undefined;
+  return sheet.partNumbers.includes(number) || !isCompanionSheet(product, sheet)
+    ? number
+    : undefined;
+}
+
+/** Returns a number that equals the product's if either loses a pack code of an unknown scheme. */
+function findStemNumber(product: NumberedProduct, sheet: SheetFacts): string | undefined {
+  const exactKey = stripLeadingZeros(getPartNumberKey(product.partNumber));
+  const number =
+    findNumberByKeys(getStemKeys(product.partNumber), sheet) ??
+    sheet.partNumbers.find((printed) => getPrintedStemKey(printed) === exactKey);
+  return number && doNamesAgree(product, sheet) && !mayNameVariants(product, sheet)
+    ? number
+    : undefined;
+}
+
+/**
+ * Returns the number on `sheet` that denotes the product. The less certain the number, the closer
+ * the names must be.
+ */
+export function findMatchingPartNumber(
+  { manufacturer, name, partNumber }: MatchableProduct,
+  sheet: SheetFacts,
+): string | undefined {
+  if (!partNumber) return undefined;
+  const product = { manufacturer, name, partNumber };
+  const articleNumber = findArticleNumber(product, sheet);
+  if (articleNumber) return isPlausibleName(product, sheet) ? articleNumber : undefined;
+  return findEqualNumber(product, sheet) ?? findStemNumber(product, sheet);
 }
 
 /** Tests whether `sheet` lists only the base of the product's number, as 4410 for 4410-LV. */

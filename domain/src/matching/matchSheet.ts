@@ -22,35 +22,30 @@ export interface SheetVerdict {
   isProprietary: boolean;
 }
 
+type Match = Pick<SheetVerdict, 'matchedBy' | 'value' | 'isPartialName'>;
+
+function matchByPartNumber(product: MatchableProduct, sheet: SheetFacts): Match | null {
+  const value = findMatchingPartNumber(product, sheet);
+  return value ? { matchedBy: 'partNumber', value, isPartialName: false } : null;
+}
+
+function matchByName(product: MatchableProduct, sheet: SheetFacts, company: string): Match | null {
+  if (listsSameProductLine(product, sheet)) return null;
+  if (mayBeUnrelatedCompanies(product.manufacturer, company)) return null;
+  const name = findMatchingName(product, sheet);
+  return name ? { matchedBy: 'name', value: name.printed, isPartialName: name.isPartial } : null;
+}
+
 /** Returns why `sheet` is the SDS of `product`, or null if it is not or there is doubt. */
 export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetVerdict | null {
   if (!sheet.isSds) return null;
   const manufacturer = findMatchingManufacturer(product.manufacturer, sheet);
-  if (!manufacturer || hasNameConflict(product.name, sheet)) return null;
+  if (!manufacturer) return null;
 
-  if (listsOnlyBaseNumber(product, sheet)) return null;
-
+  const match = matchByPartNumber(product, sheet) ?? matchByName(product, sheet, manufacturer);
+  if (!match || hasNameConflict(product.name, sheet) || listsOnlyBaseNumber(product, sheet)) {
+    return null;
+  }
   const isProprietary = sheet.isMixture && hasWordOfKind(sheet.productName ?? '', 'other');
-  const partNumber = findMatchingPartNumber(product, sheet);
-  if (partNumber)
-    return {
-      matchedBy: 'partNumber',
-      manufacturer,
-      value: partNumber,
-      isPartialName: false,
-      isProprietary,
-    };
-  if (listsSameProductLine(product, sheet)) return null;
-  if (mayBeUnrelatedCompanies(product.manufacturer, manufacturer)) return null;
-
-  const name = findMatchingName(product, sheet);
-  return name
-    ? {
-        matchedBy: 'name',
-        manufacturer,
-        value: name.printed,
-        isPartialName: name.isPartial,
-        isProprietary,
-      }
-    : null;
+  return { ...match, manufacturer, isProprietary };
 }

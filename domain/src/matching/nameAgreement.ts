@@ -1,5 +1,7 @@
-import { findChemicalTerms } from './chemicalTerms';
-import { getTokens } from './productName';
+import { findSheetTerms } from './chemicalConflict';
+import { findChemicalTerms, isChemicalWord } from './chemicalTerms';
+import { toSystematicName, withSystematicNames } from './commonNames';
+import { getTokens, hasWordOfKind } from './productName';
 import { classifyWord, getCategory } from './productWords';
 import {
   getAllSheetNames,
@@ -9,24 +11,33 @@ import {
 } from './sheetFacts';
 
 /** Words that too many unrelated products share. */
-const UNSPECIFIC_WORDS = /^(?:acid[eo]?|chemical|produ[cki]to?|mixture|industrial)s?$/;
-/** Formulas and acronyms, such as NaCl and DMSO. */
-const SHORTHAND = /^(?:[A-Z][a-z]?){2,4}$/;
+const UNSPECIFIC_WORDS = /^(?:acid[eo]?|chemical|produ[cki]to?|mixture|industrial|salt)s?$/;
+/** Formulas and acronyms, such as NaF and HEPES. */
+const SHORTHAND = /^(?:[A-Z][a-z]?){2,5}$/;
+const ACRONYM = /^[A-Z]{3,}$/;
+const CONSONANT_ABBREVIATION = /^\p{L}[^aeiou\d]+$/u;
+const COMMON_CATION = /^(?:sodium|potassium|ammonium|calcium|magnesium)$/;
+const COMMON_ANION = /(?:chloride|bromide|sulfate|nitrate|acetate|oxide)$/;
 const MIN_PREFIX_LENGTH = 4;
+const MIN_MISTYPED_LENGTH = 7;
 const KEYWORD_STEM_LENGTH = 7;
 
-/** Tests whether `abbreviation` is `word` without some of its letters, as "clnr" for "cleaner". */
-function isAbbreviationOf(abbreviation: string, word: string): boolean {
-  return (
-    /^\p{L}[^aeiou\d]+$/u.test(abbreviation) &&
-    new RegExp(`^${[...abbreviation].join('.*?')}`).test(word)
-  );
+/** Tests whether `shortWord` is `word` without some of its letters: clnr, or a mistyped actone. */
+function isContractionOf(shortWord: string, word: string): boolean {
+  const lacksOneLetter = word.length >= MIN_MISTYPED_LENGTH && shortWord.length === word.length - 1;
+  if (shortWord[0] !== word[0]) return false;
+  if (!lacksOneLetter && !CONSONANT_ABBREVIATION.test(shortWord)) return false;
+  let foundCount = 0;
+  for (const letter of word) {
+    if (letter === shortWord[foundCount]) foundCount += 1;
+  }
+  return foundCount === shortWord.length;
 }
 
 /** Tests for one word in two languages, inflections or compounds: glass and Glasreiniger. */
 function areWordsSimilar(first: string, second: string): boolean {
-  const [shorter = '', longer = ''] = [first, second].sort((a, b) => a.length - b.length);
-  if (shorter === longer || isAbbreviationOf(shorter, longer)) return true;
+  const [shorter, longer] = first.length <= second.length ? [first, second] : [second, first];
+  if (shorter === longer || isContractionOf(shorter, longer)) return true;
   return (
     shorter.length >= MIN_PREFIX_LENGTH &&
     !/\d/.test(shorter) &&
@@ -35,51 +46,97 @@ function areWordsSimilar(first: string, second: string): boolean {
 }
 
 /** Returns a test for whether `sheet` has a given word, or one like it, where it names its product. */
-function createWordTest(sheet: SheetFacts): (token: string) => boolean {
-  const nameTokens = [...getAllSheetNames(sheet), ...sheet.uses, ...sheet.otherNumbers].flatMap(
-    getTokens,
-  );
+export function createWordTest(sheet: SheetFacts): (token: string) => boolean {
+  const texts = [...getAllSheetNames(sheet), ...sheet.uses, sheet.otherNumbers.join(' ')];
+  const nameTokens = [...new Set(texts.flatMap(getTokens))];
+  const categories = nameTokens.flatMap((token) => getCategory(token) ?? []);
   const keywordStems = getTokens(sheet.keywords).map((word) => word.slice(0, KEYWORD_STEM_LENGTH));
-  const sheetTerms = [...getAllSheetNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
+  const sheetTerms = findSheetTerms(sheet);
   return (token) =>
     nameTokens.some((nameToken) => areWordsSimilar(token, nameToken)) ||
-    (token.length >= MIN_PREFIX_LENGTH &&
-      keywordStems.includes(token.slice(0, KEYWORD_STEM_LENGTH))) ||
+    keywordStems.includes(token.slice(0, KEYWORD_STEM_LENGTH)) ||
     findChemicalTerms(token).some((term) => sheetTerms.includes(term)) ||
-    (getCategory(token) !== undefined && nameTokens.map(getCategory).includes(getCategory(token)));
+    categories.some((category) => category === getCategory(token));
 }
 
 /** Returns the words that tell `name` from the other products of its manufacturer. */
-function getSpecificTokens(name: string, product: MatchableProduct, sheet: SheetFacts): string[] {
-  const sharedTokens = [product.manufacturer, ...getSheetCompanies(sheet)].flatMap(getTokens);
-  const tokens = getTokens(name).filter(
+export function getSpecificTokens(
+  name: string,
+  product: MatchableProduct,
+  sheet: SheetFacts,
+): string[] {
+  const companyTokens = [product.manufacturer, ...getSheetCompanies(sheet)].flatMap(getTokens);
+  return getTokens(name).filter(
     (token) =>
-      !sharedTokens.includes(token) &&
+      !companyTokens.includes(token) &&
       !UNSPECIFIC_WORDS.test(token) &&
       !['function', 'variant'].includes(classifyWord(token)),
   );
-  const uncategorizedTokens = tokens.filter((token) => !getCategory(token));
-  return uncategorizedTokens.length > 0 ? uncategorizedTokens : tokens;
 }
 
-/** Tests whether `name` has no word to compare: only codes, and at most one formula or acronym. */
-function isShorthand(name: string): boolean {
-  const words = name.split(/[ ,]+/).filter((word) => /\p{L}{2}/u.test(word) && !/\d/.test(word));
-  return words.length <= 1 && words.every((word) => SHORTHAND.test(word));
+/** Removes the common ion of a salt, which kanamycin sulfate shares with streptomycin sulfate. */
+function dropCounterIon(tokens: string[]): string[] {
+  const chemicalWordCount = tokens.filter(isChemicalWord).length;
+  const ions = tokens.filter(
+    (token) => COMMON_ANION.test(token) || (COMMON_CATION.test(token) && chemicalWordCount > 1),
+  );
+  return ions.length === 1 && tokens.length > 1
+    ? tokens.filter((token) => token !== ions[0])
+    : tokens;
+}
+
+/** Tests half of the `tokens`. Categories, such as "cleaner", count only if there is nothing else. */
+function isHalfFound(tokens: string[], isFound: (token: string) => boolean): boolean {
+  const uncategorizedTokens = dropCounterIon(tokens.filter((token) => !getCategory(token)));
+  const testedTokens = uncategorizedTokens.length > 0 ? uncategorizedTokens : tokens;
+  return testedTokens.filter(isFound).length * 2 >= testedTokens.length;
+}
+
+function shareHalfOfWords(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const isInProductName = (token: string): boolean =>
+    getTokens(product.name).some((productToken) => areWordsSimilar(token, productToken));
+  return (
+    isHalfFound(getSpecificTokens(product.name, product, sheet), createWordTest(sheet)) ||
+    isHalfFound(getSpecificTokens(sheet.productName ?? '', product, sheet), isInProductName)
+  );
+}
+
+/**
+ * Tests whether `name` could stand for `otherName` without sharing a word: it has only codes, words
+ * for its form, and at most one formula or acronym.
+ */
+function mayBeShorthandFor(name: string, otherName: string): boolean {
+  const words = name
+    .split(/[ ,]+/)
+    .filter((word) => /\p{L}{3}/u.test(word) && !/\d/.test(word))
+    .filter((word) => !getTokens(word).every((token) => classifyWord(token) === 'variant'));
+  const [word] = words;
+  const isOtherChemical = hasWordOfKind(toSystematicName(otherName), 'chemical');
+  // A known formula or acronym was already compared under its systematic name.
+  if (isOtherChemical && hasWordOfKind(toSystematicName(name), 'chemical')) return false;
+  if (word === undefined) return true;
+  if (words.length > 1 || !SHORTHAND.test(word)) return false;
+  const hasAllLetters = [...word].every((letter) => otherName.toUpperCase().includes(letter));
+  return !isOtherChemical || !ACRONYM.test(word) || hasAllLetters;
 }
 
 /** Tests whether half of the specific words of either name are found on the other side. */
 export function doNamesAgree(product: MatchableProduct, sheet: SheetFacts): boolean {
-  const isHalfFound = (name: string, isFound: (token: string) => boolean): boolean => {
-    const tokens = getSpecificTokens(name, product, sheet);
-    return tokens.filter(isFound).length * 2 >= tokens.length;
-  };
-  const isInProductName = (token: string): boolean =>
-    getTokens(product.name).some((productToken) => areWordsSimilar(token, productToken));
+  const systematicProduct = { ...product, name: toSystematicName(product.name) };
   return (
-    isShorthand(sheet.productName ?? '') ||
-    isHalfFound(product.name, createWordTest(sheet)) ||
-    isHalfFound(sheet.productName ?? '', isInProductName)
+    shareHalfOfWords(product, sheet) ||
+    shareHalfOfWords(systematicProduct, withSystematicNames(sheet)) ||
+    mayBeShorthandFor(sheet.productName ?? '', product.name)
+  );
+}
+
+/** Tests for a name such as "Threadlocker", on a sheet that states no category to contradict it. */
+function namesOnlyCategory(tokens: string[], sheet: SheetFacts): boolean {
+  const sheetName = sheet.productName ?? '';
+  return (
+    tokens.every(getCategory) &&
+    !hasWordOfKind(sheetName, 'chemical') &&
+    ![sheetName, ...sheet.uses].some((text) => hasWordOfKind(text, 'category'))
   );
 }
 
@@ -89,34 +146,11 @@ export function doNamesAgree(product: MatchableProduct, sheet: SheetFacts): bool
  */
 export function isPlausibleName(product: MatchableProduct, sheet: SheetFacts): boolean {
   const tokens = getSpecificTokens(product.name, product, sheet);
-  const mayBeTranslation =
-    sheet.language !== 'en' &&
-    [...tokens, ...getTokens(product.name).filter(getCategory)].some(createWordTest(sheet));
-  return isShorthand(product.name) || mayBeTranslation || doNamesAgree(product, sheet);
-}
-
-/**
- * Tests whether only one of the two names has a chemical term or a word for a variant. A suffix of the part
- * number may then stand for that variant, and not for a pack.
- */
-export function hasUnsharedVariantWord(product: MatchableProduct, sheet: SheetFacts): boolean {
-  const marksVariant = (token: string): boolean =>
-    token.length > 2 && ['variant', 'companion'].includes(classifyWord(token));
-  const sheetTerms = [...getAllSheetNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
-  const productTerms = findChemicalTerms(product.name);
-  const sheetTokens = [
-    ...getAllSheetNames(sheet),
-    ...sheet.uses,
-    sheet.appearance,
-    ...sheet.mentions,
-  ].flatMap(getTokens);
-  const productTokens = getTokens(product.name);
+  const mayBeTranslation = sheet.language !== 'en' && tokens.some(createWordTest(sheet));
   return (
-    productTerms.some((term) => !sheetTerms.includes(term)) ||
-    findChemicalTerms(sheet.productName ?? '').some((term) => !productTerms.includes(term)) ||
-    productTokens.some((token) => marksVariant(token) && !sheetTokens.includes(token)) ||
-    getTokens(sheet.productName ?? '').some(
-      (token) => marksVariant(token) && !productTokens.includes(token),
-    )
+    mayBeTranslation ||
+    doNamesAgree(product, sheet) ||
+    mayBeShorthandFor(product.name, sheet.productName ?? '') ||
+    namesOnlyCategory(tokens, sheet)
   );
 }

@@ -1,16 +1,24 @@
 import { areDisjoint } from './areDisjoint';
-import { findChemicalTerms } from './chemicalTerms';
-import { CONTRASTING_TERMS, PAIRED_PRODUCT_MARKERS, USE_DILUTION } from './nameVocabulary';
-import { isNumber, normalizeName, parseName } from './productName';
+import { namesAnotherChemical } from './chemicalConflict';
+import { toSystematicName, withSystematicNames } from './commonNames';
+import { haveDifferentConcentrations } from './concentration';
+import { CONTRASTING_MARKERS, CONTRASTING_TERMS, USE_DILUTION } from './contrastingTerms';
+import { getTokens, hasWordOfKind, isNumber } from './productName';
+import { classifyWord } from './productWords';
 import { getAllSheetNames, type SheetFacts } from './sheetFacts';
+
+/** Captures the word that is negated: non-chlorinated, without alcohol, lead-free. */
+const NEGATION = /\b(?:non|without)[ -](\p{L}+)|(\p{L}+)[ -]free\b/gu;
+/** Captures a word and the integer after it, unless that is a quantity or starts a range. */
+const NUMBERED_WORD =
+  /(\p{L}+)[ #-]*(\d+)(?:[.,]\d+)?(?=$|[,)]? (?!series|to\b|[%\d&/-]|\p{L}{1,3}\b)|\))/gu;
 
 /** Returns, for each kind of contrast, the terms of that kind that `name` states. */
 function findContrastingTerms(name: string): string[][] {
-  const text = normalizeName(name);
   return [
-    ...CONTRASTING_TERMS.map((pattern) => text.match(pattern) ?? []),
-    ...PAIRED_PRODUCT_MARKERS.map((markers) =>
-      markers.filter((marker) => marker.test(text)).map(({ source }) => source),
+    ...CONTRASTING_TERMS.map((pattern) => name.match(pattern) ?? []),
+    ...CONTRASTING_MARKERS.map((markers) =>
+      markers.filter((marker) => marker.test(name)).map(({ source }) => source),
     ),
   ];
 }
@@ -22,27 +30,23 @@ function haveContrastingTerms(first: string, second: string): boolean {
   );
 }
 
-function isUseDilution(name: string): boolean {
-  return USE_DILUTION.test(normalizeName(name));
+function findNegatedWords(name: string): string[] {
+  return [...name.matchAll(NEGATION)].flatMap(([, wordAfter, wordBefore]) =>
+    getTokens(wordAfter ?? wordBefore ?? ''),
+  );
 }
 
-/** Tests whether `first` has "non-" before a word that `second` states without it. */
+/** Tests whether `first` negates a word that `second` states without a negation. */
 function negatesWordOf(first: string, second: string): boolean {
-  const [firstTokens = [], secondTokens = []] = [first, second].map(
-    (name) => parseName(name).tokens,
-  );
   return (
-    !secondTokens.includes('non') &&
-    firstTokens.some(
-      (token, index) => firstTokens[index - 1] === 'non' && secondTokens.includes(token),
-    )
+    findNegatedWords(second).length === 0 &&
+    findNegatedWords(first).some((word) => getTokens(second).includes(word))
   );
 }
 
 function differOnlyInNumbers(first: string, second: string): boolean {
-  const [firstTokens = [], secondTokens = []] = [first, second].map((name) =>
-    [...parseName(name).tokens].sort(),
-  );
+  const firstTokens = [...getTokens(first)].sort();
+  const secondTokens = [...getTokens(second)].sort();
   const maskNumbers = (tokens: string[]): string =>
     tokens.map((token) => (isNumber(token) ? '#' : token)).join(' ');
   return (
@@ -51,30 +55,39 @@ function differOnlyInNumbers(first: string, second: string): boolean {
   );
 }
 
-/** Tests whether each side names a chemical that the other lacks, as potassium and sodium do. */
-function namesAnotherChemical(name: string, sheet: SheetFacts): boolean {
-  const terms = findChemicalTerms(name);
-  const sheetTerms = [...getAllSheetNames(sheet), sheet.keywords].flatMap(findChemicalTerms);
-  return (
-    terms.some((term) => !sheetTerms.includes(term)) &&
-    findChemicalTerms(sheet.productName ?? '').some((term) => !terms.includes(term))
-  );
+/** Returns the trade words of `name` that precede a number which `otherText` lacks. */
+function findWordsBeforeOwnNumber(name: string, otherText: string): string[] {
+  const otherNumbers: string[] = otherText.match(/\d+/g) ?? [];
+  return [...name.matchAll(NUMBERED_WORD)]
+    .filter(([, , number = '']) => !otherNumbers.includes(number))
+    .map(([, word = '']) => word)
+    .filter((word) => !['chemical', 'category', 'function'].includes(classifyWord(word)));
 }
 
-/**
- * Tests whether `sheet` is for a near product of `name`, such as 10% for 1%, or Part B for Part A.
- */
-export function hasNameConflict(name: string, sheet: SheetFacts): boolean {
+/** Tests whether one word has two grade numbers: "Velox 242", "Velox 271 High Strength". */
+function namesAnotherGrade(name: string, sheetName: string, allSheetNames: string): boolean {
+  const sheetWords = findWordsBeforeOwnNumber(sheetName, name);
+  return findWordsBeforeOwnNumber(name, allSheetNames).some((word) => sheetWords.includes(word));
+}
+
+/** Tests whether the sheet is for a near product, such as 10% for 1%, or Part B for Part A. */
+export function hasNameConflict(productName: string, printedSheet: SheetFacts): boolean {
+  const name = toSystematicName(productName);
+  const sheet = withSystematicNames(printedSheet);
   const sheetName = sheet.productName ?? '';
   // A sheet that is named by a code may state "Part A" only among its other names.
   const allSheetNames = getAllSheetNames(sheet).join('; ');
+  // In a trade name, "3M" or "2X" is no concentration.
+  const isReagent = hasWordOfKind(sheetName, 'chemical') || hasWordOfKind(sheetName, 'preparation');
   return (
     haveContrastingTerms(name, sheetName) ||
     haveContrastingTerms(name, allSheetNames) ||
     namesAnotherChemical(name, sheet) ||
+    (isReagent && haveDifferentConcentrations(name, sheetName)) ||
     negatesWordOf(name, sheetName) ||
     negatesWordOf(sheetName, name) ||
     differOnlyInNumbers(name, sheetName) ||
-    isUseDilution(name) !== isUseDilution(sheetName)
+    namesAnotherGrade(name, sheetName, allSheetNames) ||
+    USE_DILUTION.test(name) !== USE_DILUTION.test(sheetName)
   );
 }

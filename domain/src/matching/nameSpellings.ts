@@ -4,14 +4,20 @@ import { getTokens, hasWordOfKind } from './productName';
 import { classifyWord, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
 
-const SEGMENT_SEPARATOR = / (?:--?|[–—|•]) |(?<=\d)[,:] (?=\p{L}{3})| by (?=\p{Lu})/iu;
-const ITEM_CODES = /^(?:[A-Z]{0,4}[ #-]?\d{3}[\w./-]*[,; ]*)+$/i;
+/** A spaced dash, bar or bullet; a comma or a colon between a code and a word; or "by". */
+const SEGMENT_SEPARATOR = / (?:--?|[–—|•]) |(?<=\d)[,:] (?=\p{L}{3})| by (?=\p{L})/iu;
+/** Up to four letters, then three or more digits: NF204, FG 441-02. */
+const ITEM_CODE = /[A-Z]{0,4}[ #-]?\d{3}[\w./-]*[,; ]*/gi;
+/** At the end of a name: ", Item #204" or "(P/N 7030)". */
 const LABELLED_ITEM_CODE =
   /[\s,(-]+(?:item|part|cat|art|code|model|sku|p\/n)[.-]? ?(?:#|n[or]\.?)?:? ?[a-z-]*\d{3}[\w.-]*\)?$/i;
-const PARENTHESIZED_ITEM_CODES = / ?\((?:[A-Z#]{0,4}-?\d{4}[\w./-]*[, ]*)+\)/g;
+/** Captures the text between the parentheses. */
+const REMARK = / ?\(([^()]*)\)/g;
 /** With fewer words ("T4410 - Ink"), the code is what identifies the product. */
 const MIN_DESCRIPTIVE_WORD_COUNT = 3;
+/** A grade number or a viscosity: 220, EP2, 10W-30. */
 const GRADE = '[A-Z]{0,3}\\d{1,4}(?:\\.\\d)?(?:W-?\\d{2,3}|[A-Z]{0,2})';
+/** Two or more grades that no unit follows. */
 const GRADE_LIST = new RegExp(
   `(?<=[ (-])${GRADE}(?:(?:, | ?/ ?|,? (?:&|and|or) )${GRADE})+(?=$|\\)| (?![%MN]\\b|[mµ]?[gl]\\b))`,
   'i',
@@ -36,13 +42,22 @@ function stripCompany(name: string, sheet: SheetFacts): string {
   return segments.some(isCompany) ? segments.filter((part) => !isCompany(part)).join(' - ') : name;
 }
 
+function isItemCodeList(text: string): boolean {
+  return text.replace(ITEM_CODE, '') === '';
+}
+
 /** Returns `name` without the item codes in it, as in "NF204 - …" or "… (Item #204)". */
 export function stripItemCodes(name: string, sheet: SheetFacts): string {
   const numberKeys = sheet.partNumbers.map(getPartNumberKey);
-  const unlabelledName = name.replace(LABELLED_ITEM_CODE, '').replace(PARENTHESIZED_ITEM_CODES, '');
+  // In parentheses, a number of three digits is more often a grade.
+  const unlabelledName = name
+    .replace(LABELLED_ITEM_CODE, '')
+    .replace(REMARK, (remark, content: string) =>
+      /\d{4}/.test(content) && isItemCodeList(content) ? '' : remark,
+    );
   const description = unlabelledName
     .split(SEGMENT_SEPARATOR)
-    .filter((segment) => !ITEM_CODES.test(segment))
+    .filter((segment) => !isItemCodeList(segment))
     .flatMap((segment) => segment.split(' '))
     .filter((word) => !/\d/.test(word) || !numberKeys.includes(getPartNumberKey(word)))
     .filter((word) => !/\d{6}/.test(word))
@@ -62,12 +77,8 @@ function splitProductList(name: string, sheet: SheetFacts): string[] {
     !/ [–-] /.test(name) &&
     getTokens(name).every((token) => classifyWord(token) === 'other');
   const isTrademarkList = items.length > 1 && items.every((item) => /[®™]/.test(item));
-  return isTradeNameList ||
-    isTrademarkList ||
-    isListOfOneKind ||
-    items.every((item) => startsWithManufacturer(item, brand))
-    ? items
-    : [];
+  const isBrandedList = items.every((item) => startsWithManufacturer(item, brand));
+  return isTradeNameList || isTrademarkList || isListOfOneKind || isBrandedList ? items : [];
 }
 
 /** Expands "Gear Oil 150, 220, 320" to one name for each grade. "50/50" is a ratio. */
@@ -91,18 +102,19 @@ function expandVariantList(name: string): string[] {
 /** Returns the spellings of `name`, and of each product that it lists. */
 export function getNameSpellings(name: string, sheet: SheetFacts): string[] {
   const productName = stripCompany(name, sheet);
-  return [
+  const spellings = [
     name,
     productName,
     ...splitProductList(productName, sheet),
     ...expandGradeList(productName),
     ...expandVariantList(productName),
   ];
+  return [...new Set(spellings)];
 }
 
 /** Returns `name` without its parenthesized remarks, except those that may mark a variant. */
 export function stripRemarks(name: string): string {
-  return name.replace(/ ?\(([^()]*)\)/g, (remark, content: string) => {
+  return name.replace(REMARK, (remark, content: string) => {
     const otherTokens = getTokens(name.replace(remark, ''));
     const mayMarkVariant =
       /scent|fragrance|^\P{L}*$/iu.test(content) ||

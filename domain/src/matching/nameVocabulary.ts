@@ -74,33 +74,6 @@ export const ORDERING_WORDS = [
   'con',
 ];
 
-/** Pairs of markers for two products that often share one part number, such as a kit's parts. */
-export const PAIRED_PRODUCT_MARKERS: [RegExp, RegExp][] = [
-  [
-    /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*a\b/,
-    /\b(?:part[ie]{0,2}|pt|side|teil|[ck]omp[a-z]*)[ .-]*b\b/,
-  ],
-  [
-    /\b(?:resin[ae]?|harz)\b|\bbase\)?$/,
-    /\b(?:hardener|harter|durcisseur|endurecedor|solidifier|activator|catalyst|converter|curing agent)\b/,
-  ],
-  [/\b(?:concentrate|konzentrat)\b/, /\b(?:rtu|gebrauchsfertig)\b/],
-];
-
-/** Each pattern matches terms that exclude one another, such as sulfite and sulfide. */
-export const CONTRASTING_TERMS = [
-  /(?:sulf|nitr|phosph|fluor|chlor|brom|iod|cyan|selen|arsen)(?:id|it|at)(?=[eo]?\b)/g,
-  /\b(?:mono|di|tri)basi/g,
-  /\((?:i{1,3}|iv|vi{0,2})\)/g,
-  /\b(?:ferr|cupr|stann|mercur)(?:ous|ic)\b/g,
-  /\b(?:black|white|gray|red|green|blue|yellow|brown|cyan|magenta)\b/g,
-  /\b(?:semi.?gloss|gloss|satin|flat|eggshell)\b/g,
-];
-
-/** Marks the sheet of a concentrate's dilution, which prints the concentrate's part number. */
-export const USE_DILUTION =
-  /\buse[ -](?:sol|dil)ution\b|\d:\d+ dilution\b|\b(?:diluted|rtu) \(?\d+[:-]\d/;
-
 /** Substances usually sold diluted, for which "99%" is a concentration and not a purity. */
 export const USUALLY_DILUTED =
   /nitri[cq]|salpetersa|hydrofluor|fluorh[iy]dr|flusssa|perch?lori|hydrazin|peroxi|amm?onia/;

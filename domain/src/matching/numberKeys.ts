@@ -5,6 +5,7 @@ import type { MatchableProduct, SheetFacts } from './sheetFacts';
 /** A word with three or more digits in a row that is not a quantity or a concentration. */
 const CODE_IN_NAME =
   /(?<=^|[\s,(#])[A-Z\d-]*\d{3}[A-Z\d-]*(?=$|[\s)]|,\D)(?! ?(?:%|(?:pp[mb]|[mkuµ]?[glm]|n)\b))/gi;
+/** The letters before a number, which a pack may omit: FG 441, BK-4410. */
 const SERIES_PREFIX = /^[A-Z]{1,4}(?: (?=.*\d{3})|-?(?=\d{4}))/;
 /** Stands for any pack code, as in S2026XXX. */
 const PACK_PLACEHOLDER = /(?<=\d[A-Z]?)[-. /]*(?:[X*]{2}[-X* ]*|\*)$/i;
@@ -66,12 +67,14 @@ export function getStemKeys(partNumber: string): string[] {
     ...[...prefixes, ...leadingSegments].filter(
       (prefix) => prefix.length >= MIN_STEM_LENGTH && /\d/.test(prefix),
     ),
-  ].map(stripLeadingZeros);
+  ]
+    .map(stripLeadingZeros)
+    .filter(Boolean);
 }
 
-/** Returns the keys of every number that a sheet for `product` might print. */
-export function getProductNumberKeys({ manufacturer, partNumber }: MatchableProduct): string[] {
+/** Returns the keys of the product's part number, with and without a known pack code. */
+export function getExactNumberKeys({ manufacturer, partNumber }: MatchableProduct): string[] {
   if (!partNumber) return [];
   const keys = [getPartNumberKey(partNumber), getArticleKey(manufacturer, partNumber)];
-  return [...keys.map(stripLeadingZeros), ...getStemKeys(partNumber)].filter(Boolean);
+  return keys.map(stripLeadingZeros).filter(Boolean);
 }

@@ -1,7 +1,8 @@
+import { areDisjoint } from './areDisjoint';
 import { findChemicalTerms } from './chemicalTerms';
 import { getTokens } from './productName';
 import type { ProductNameVariant } from './productNameVariants';
-import { classifyWord, getCategory, isSignificantWord } from './productWords';
+import { classifyWord, getCategory } from './productWords';
 import {
   getSheetCompanies,
   getAllSheetNames,
@@ -29,7 +30,13 @@ function getDescriptionTokens(sheet: SheetFacts): string[] {
 
 function statesCategoryOf(token: string, sheet: SheetFacts): boolean {
   const category = getCategory(token);
-  return category !== undefined && getDescriptionTokens(sheet).map(getCategory).includes(category);
+  const statedWords = getDescriptionTokens(sheet).filter((word) => getCategory(word) === category);
+  const isLubricantForm = (word: string): boolean => ['oil', 'grease'].includes(word);
+  return (
+    category !== undefined &&
+    statedWords.length > 0 &&
+    !areDisjoint([token].filter(isLubricantForm), statedWords.filter(isLubricantForm))
+  );
 }
 
 /** Tests whether `sheet` says `token` of its own product. */
@@ -39,6 +46,8 @@ function statesWord(token: string, sheet: SheetFacts): boolean {
       return true;
     case 'number':
       return false;
+    case 'preparation':
+      return sheet.isMixture && getDescriptionTokens(sheet).includes(token);
     case 'variant':
     case 'companion': {
       const tokens = [...sheet.uses.flatMap(getHeadTokens), ...getTokens(sheet.appearance)];
@@ -52,7 +61,14 @@ function statesWord(token: string, sheet: SheetFacts): boolean {
   }
 }
 
-/** Tests for "Velox floor finish", where the sheet of "Velox" states no category to contradict it. */
+function isCategoryOrApplication(token: string): boolean {
+  return ['category', 'application'].includes(classifyWord(token));
+}
+
+/**
+ * Tests for "Velox floor finish", where the sheet of "Velox" states no category to contradict it.
+ * Without an application, as in "Velox cleaner", the product may be one that is used on Velox.
+ */
 function describesTradeName(
   { parsed, trailingTokens }: ProductNameVariant,
   sheet: SheetFacts,
@@ -63,8 +79,10 @@ function describesTradeName(
     parsed.tokens.some(
       (token) => classifyWord(token) === 'other' && !companyTokens.join('').includes(token),
     ) &&
+    !parsed.tokens.some((token) => ['chemical', 'companion'].includes(classifyWord(token))) &&
+    classifyWord(trailingTokens[0] ?? '') === 'application' &&
     trailingTokens.some(getCategory) &&
-    trailingTokens.every((token) => ['category', 'application'].includes(classifyWord(token)))
+    trailingTokens.every(isCategoryOrApplication)
   );
 }
 
@@ -79,7 +97,7 @@ function describesGrade(
     /^\d{2,}$/.test(lastToken) &&
     !companyTokens.includes(lastToken) &&
     trailingTokens.some((token) => statesCategoryOf(token, sheet)) &&
-    !trailingTokens.some(isSignificantWord)
+    trailingTokens.every(isCategoryOrApplication)
   );
 }
 

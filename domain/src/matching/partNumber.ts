@@ -1,5 +1,6 @@
 import { foldText } from './foldText';
 import { findKnownManufacturer } from './manufacturer';
+import { memoize } from './memoize';
 
 interface NumberingScheme {
   family: string;
@@ -36,30 +37,32 @@ const NUMBERING_SCHEMES: NumberingScheme[] = [
   { family: 'neb', pattern: /^([A-Z]\d{4})[SLV]$/, articleKey: '$1' },
 ];
 
+/** What people type before a number: "Cat. No.", "Item #". */
 const NUMBER_LABEL =
   /^(?:(?:CAT(?:ALOG(?:UE)?)?|ART|ITEM|PART|REF)\b[\s.-]*(?:N[OR]\b\.?)?)?[\s#:]*/;
+/** An amount with its unit, and any packaging codes after it: -250G, -4X2.5L, -1KG-K. */
 const PACK_SUFFIX =
   /[-_/](?:\d+X)?\d*[.,]?\d+-?(?:[UΜMK]?G|GM|GR|[UΜM]?L|LT|L[PG]|OZ|LBS?|GAL|PT|QT|EA|PAK|AMP|VL|TAB|KT|SET|RXN|UN|[KM]U)(?:-[A-Z]{1,4})*$/;
 const MIN_ARTICLE_LENGTH = 3;
 
-function normalizePartNumber(partNumber: string): string {
-  return foldText(partNumber)
+const normalizePartNumber = memoize((partNumber): string =>
+  foldText(partNumber)
     .toUpperCase()
     .trim()
     .replace(NUMBER_LABEL, '')
-    .replace(/[\s-]+/g, '-');
-}
+    .replace(/[\s-]+/g, '-'),
+);
 
 /**
  * Returns a key that is equal for all spellings of one part number, pack included. Separators are
  * dropped, except the decimal point of a pack size: 2.5L is not 25L.
  */
-export function getPartNumberKey(partNumber: string): string {
+export const getPartNumberKey = memoize((partNumber): string => {
   const normalized = normalizePartNumber(partNumber);
   const pack = PACK_SUFFIX.exec(normalized)?.[0] ?? '';
   const article = normalized.slice(0, normalized.length - pack.length);
   return article.replace(/[^\p{L}\p{N}]/gu, '') + pack.replace(',', '.').replace(/[-_/]/g, '');
-}
+});
 
 /**
  * Returns a key that is equal for all packs of one article, such as S7653 for S7653-250G. It is

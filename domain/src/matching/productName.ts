@@ -1,10 +1,11 @@
+import { areDisjoint } from './areDisjoint';
+import { PAIRED_PRODUCT_MARKERS } from './contrastingTerms';
 import { foldText, foldUmlautDigraphs } from './foldText';
 import { memoize } from './memoize';
 import {
   GRADE_PHRASES,
   HYDRATION_WORDS,
   NAME_ANNOTATIONS,
-  PAIRED_PRODUCT_MARKERS,
   ORDERING_WORDS,
   SOLUTION_WORDS,
   SPELLING_VARIANTS,
@@ -25,8 +26,10 @@ const GRADE_PATTERNS = GRADE_PHRASES.split(',')
   .sort((first, second) => second.length - first.length);
 const GRADE = new RegExp(`\\b(?:${GRADE_PATTERNS.join('|')})\\b`, 'g');
 
+/** A percentage from 95: "≥99.5%", "min. 98%", "99+%". The end of a range is no purity. */
 const PURITY = /(?:^|[\s(≥>=]|,\s)(?:min\.? ?)?(9[5-9](?:[.,]\d+)?) ?\+? ?%/;
 const CONCENTRATION_BASIS = /\b([wvm]\/[wvm])\b/;
+/** At the end of a name. Without a space, only 5L or 500g is a size: 316L is a grade. */
 const PACK_SIZE =
   /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)| [gl]|(?<=[ .,]\d|0)[gl]))\.?\)?$/;
 /** Details that one name may omit, but on which two names must not disagree. */
@@ -36,6 +39,7 @@ const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
 const ABBREVIATION = /^(.+?) \(([A-Z]{2,6})\)/;
 /** A ™ or ® that is drawn as raised letters is extracted as text. */
 const SUPERSCRIPT_TRADEMARK = /(?<=\p{Ll} ?|\p{Lu}{4})TM\b|(?<=\p{L}{3}) \(R\)(?= )/gu;
+/** A number, a word, or a sign that tells products apart: %, +, the prime of 2', (-). */
 const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|(?<=\d)'|\(-\)/gu;
 
 /** Removes a parenthesized abbreviation of the words before it, as in "Tetrahydrofuran (THF)". */
@@ -117,6 +121,14 @@ export function isSameName(first: ParsedName, second: ParsedName): boolean {
       (detail, index) => !detail || !second.details[index] || detail === second.details[index],
     )
   );
+}
+
+export function haveDifferentPurities(first: string, second: string): boolean {
+  const getPurities = (name: string): string[] => {
+    const purity = parseName(name).details[OPTIONAL_DETAILS.indexOf(PURITY)];
+    return purity ? [purity] : [];
+  };
+  return areDisjoint(getPurities(first), getPurities(second));
 }
 
 /** Tests for the same name, with the same grades and details. */

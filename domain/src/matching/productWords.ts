@@ -1,5 +1,6 @@
 import { isChemicalWord } from './chemicalTerms';
 import { foldText, foldUmlautDigraphs } from './foldText';
+import { memoize } from './memoize';
 
 /** Words that say what kind of product a name denotes, by category. */
 const CATEGORY_WORDS = {
@@ -17,24 +18,24 @@ const CATEGORY_WORDS = {
   freshener: 'freshener deodorizer deodorant',
   polish: 'polish wax',
   ink: 'ink toner cartridge',
-  reagent: 'reagent standard buffer indicator stain medium kit réactif Reagenz reactivo',
+  preparation: 'reagent standard buffer indicator stain medium kit réactif Reagenz reactivo',
   refrigerant: 'refrigerant',
   photoresist: 'photoresist resist',
   flux: 'flux',
-  additive: 'additive treatment compound agent conditioner',
+  treatment: 'treatment compound agent conditioner',
 };
 
 /** Words for what a product is applied to, which precede its category. */
 const APPLICATION_WORDS = `air all multi general purpose multipurpose bathroom bearing bowl brake carpet chain
   coil compressor contact cutting dish drain engine fabric floor furniture gear glass hand hydraulic
-  kitchen laundry machine metal motor oven penetrating pipe pump restroom surface thread tile toilet
-  vacuum window wood`;
+  kitchen laundry machine metal motor oven penetrating pipe pump restroom slideway spindle surface thread tile toilet
+  transmission turbine vacuum window wood`;
 
 /** Words for a companion that is sold under a product's name, such as its thinner. */
-const COMPANION_WORDS = `accelerator activator base catalyst component curing developer diluent hardener
-  neutralizer part primer reducer remover resin rinse solidifier solvent stripper thinner Aktivator Entferner
-  Entwickler Grundierung Harz Härter Komponente Verdünner Verdünnung apprêt décapant diluant
-  durcisseur résine catalizador diluyente endurecedor imprimación resina`;
+const COMPANION_WORDS = `accelerator activator additive base catalyst component curing developer
+  diluent hardener neutralizer part primer reducer remover resin rinse solidifier solvent stripper thinner
+  Aktivator Entferner Entwickler Grundierung Harz Härter Komponente Verdünner Verdünnung apprêt
+  décapant diluant durcisseur résine catalizador diluyente endurecedor imprimación resina`;
 
 /** Words for one of the forms, formulas or colors in which a product is sold. */
 const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foaming cream wipe tablet
@@ -51,6 +52,7 @@ export type WordKind =
   | 'number'
   | 'function'
   | 'category'
+  | 'preparation'
   | 'application'
   | 'companion'
   | 'variant'
@@ -83,18 +85,22 @@ export function toSingular(token: string): string {
   return classifyWord(singular) === 'chemical' ? token : singular;
 }
 
-export function classifyWord(token: string): WordKind {
+export const classifyWord = memoize((token): WordKind => {
   if (/\d/.test(token)) return 'number';
   if (functionWords.has(token)) return 'function';
+  // "Arsenic standard" and "Tris buffer" are not arsenic and Tris.
+  if (getCategory(token) === 'preparation') return 'preparation';
   if (categoriesByWord.has(token)) return 'category';
   if (applicationWords.has(token)) return 'application';
   if (companionWords.has(token)) return 'companion';
   // One or two characters are a sign or a code, as in "25WB+" or "Primer LV".
   if (variantWords.has(token) || token.length <= 2) return 'variant';
   return isChemicalWord(token) ? 'chemical' : 'other';
-}
+});
 
 /** Tests whether `token` can turn a name into that of a near product. */
 export function isSignificantWord(token: string): boolean {
-  return ['number', 'companion', 'variant', 'chemical'].includes(classifyWord(token));
+  return ['number', 'preparation', 'companion', 'variant', 'chemical'].includes(
+    classifyWord(token),
+  );
 }

@@ -4,9 +4,9 @@ import { getMatchKind } from './test/sampleMatch';
 describe('the names of a sheet', () => {
   it.each([
     ['Velox 90', 'Velox 90 Adhesive'],
-    ['Velox 980', 'Velox 980 Insulation Mat'],
     ['Velox', 'Velox (Export)'],
     ['Velox', 'NORTHFIELD INC. -- VELOX -- 6520-0049'],
+    ['Velox', 'Velox (4410-12, 4410-55)'],
     ['Velox Wash', 'VELOX WASH 5G PAIL'],
     ['Gear Oil 220', 'Gear Oil 150, 220, 320'],
     ['Velox Tape, white', 'Velox Tape (Black, White, Camo)'],
@@ -29,6 +29,10 @@ describe('the names of a sheet', () => {
     ['Coolant 50', 'Coolant 50/50'],
     ['Solvent acetone', 'Solvent (acetone, methanol, toluene)'],
     ['Lead', 'Lead standard'],
+    ['Tris', 'Tris buffer'],
+    ['Ninhydrin', 'Ninhydrin reagent'],
+    ['Paraffin', 'Paraffin oil'],
+    ['Velox 460', 'Velox 460 Moly'],
     ['Argon', 'Argon, refrigerated liquid'],
   ])('exclude %s for %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
@@ -38,6 +42,19 @@ describe('the names of a sheet', () => {
     const sheet = { productName: 'Formalin', synonyms: ['Formaldehyde'], isMixture: true };
     expect(getMatchKind({ name: 'Formaldehyde' }, sheet)).toBeNull();
   });
+
+  it('exclude a synonym where the purities differ', () => {
+    const sheet = { productName: 'Ethyl alcohol 96%', synonyms: ['Ethanol'] };
+    expect(getMatchKind({ name: 'Ethanol 99.8%' }, sheet)).toBeNull();
+  });
+
+  // A pattern with nested repetition takes exponential time on these.
+  it.each([`${'4410, '.repeat(30)}etc`, `Velox (${'4410-'.repeat(35)}!)`])(
+    'include a long list of codes',
+    (productName) => {
+      expect(getMatchKind({ name: productName }, { productName })).toBe('name');
+    },
+  );
 
   it('exclude a synonym that only names the kind of product', () => {
     const sheet = { productName: 'Velox Tractor Fluid', synonyms: ['Hydraulic oil'] };

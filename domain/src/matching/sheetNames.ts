@@ -11,6 +11,9 @@ import {
 import { classifyWord, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
 
+/** Bounds the work for a sheet whose many names each list many grades. */
+const MAX_SPELLING_COUNT = 120;
+
 /** One way in which a person may type the name of a sheet's product. */
 export interface SheetName {
   /** The name as the sheet prints it. */
@@ -71,16 +74,7 @@ function dropDescription(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   const useTokens = sheet.uses.flatMap(getTokens);
   const isDescriptive = (token: string): boolean =>
     classifyWord(token) === 'category' || (useTokens.includes(token) && !isSignificantWord(token));
-  // A grade number ends a trade name, unless a variant follows it.
-  const lastSignificantIndex = name.tokens.findLastIndex(isSignificantWord);
-  const endsInGrade =
-    lastSignificantIndex > 0 &&
-    !name.tokens.map(classifyWord).includes('chemical') &&
-    /^\d{3,}$/.test(name.tokens[lastSignificantIndex] ?? '');
-  const endIndex =
-    (endsInGrade
-      ? lastSignificantIndex
-      : name.tokens.findLastIndex((token) => !isDescriptive(token))) + 1;
+  const endIndex = name.tokens.findLastIndex((token) => !isDescriptive(token)) + 1;
   const tokens = name.tokens.slice(0, endIndex);
   const companyTokens = getSheetCompanies(sheet).flatMap(getTokens);
   const hasTradeName = tokens.some(
@@ -111,16 +105,20 @@ function listForms(
 
 /** Returns the names that denote the product of `sheet`, complete ones first. */
 export function getSheetNames(sheet: SheetFacts): SheetName[] {
-  const names = getPrintedNames(sheet).flatMap((printed) =>
-    [...new Set(getNameSpellings(printed, sheet))].flatMap((spelling) =>
-      [...new Set([spelling, stripItemCodes(spelling, sheet)])].flatMap((text) =>
-        listForms(text, sheet).map((form) => ({
-          ...form,
-          printed,
-          lacksItemCode: text !== spelling,
-        })),
-      ),
-    ),
-  );
+  const spellings = getPrintedNames(sheet)
+    .flatMap((printed) =>
+      getNameSpellings(printed, sheet).map((spelling) => ({ printed, spelling })),
+    )
+    .slice(0, MAX_SPELLING_COUNT);
+  const names = spellings.flatMap(({ printed, spelling }) => {
+    const texts = new Set([spelling, stripItemCodes(spelling, sheet)]);
+    return [...texts].flatMap((text) =>
+      listForms(text, sheet).map((form) => ({
+        ...form,
+        printed,
+        lacksItemCode: text !== spelling,
+      })),
+    );
+  });
   return names.sort((first, second) => Number(first.isShortened) - Number(second.isShortened));
 }

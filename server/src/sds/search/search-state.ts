@@ -1,4 +1,9 @@
-import { getProductLookupKeys, LIMITS, type MatchableProduct } from '@reagentry/domain';
+import {
+  getExactLookupKeys,
+  getProductLookupKeys,
+  LIMITS,
+  type MatchableProduct,
+} from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
 import { findCatalogSdsLinks } from '../../catalog/catalog-queries';
 import { prepareStatement } from '../../database/prepared-statement';
@@ -51,9 +56,22 @@ const selectProduct = prepareStatement<SearchedProduct>(`
   SELECT org_id AS "orgId", barcode, name, manufacturer, part_number AS "partNumber"
   FROM products WHERE id = $1`);
 
+/** A key that more sheets share, such as a year, is ignored unless it is an exact key ($3). */
+export const MAX_SHEETS_PER_KEY = 50;
+
 const selectLibraryDocuments = prepareStatement<StoredDocument>(`
   SELECT id, content_hash AS "contentHash", facts FROM sds_documents
-  WHERE id = ANY(ARRAY(SELECT document_id FROM sds_library_keys WHERE org_id = $1 AND key = ANY($2)))
+  WHERE id = ANY(ARRAY(
+    SELECT document_id FROM sds_library_keys WHERE org_id = $1 AND key = ANY($3)
+    UNION ALL
+    SELECT unnest(document_ids) FROM unnest($2::text[]) lookup_key, LATERAL (
+      SELECT array_agg(document_id) AS document_ids FROM (
+        SELECT document_id FROM sds_library_keys WHERE org_id = $1 AND key = lookup_key
+        LIMIT ${MAX_SHEETS_PER_KEY + 1}
+      ) sharing_sheets
+      HAVING count(*) <= ${MAX_SHEETS_PER_KEY}
+    ) rare_key
+  ))
   ORDER BY (SELECT added_at FROM sds_library_entries WHERE document_id = id), id`);
 
 const selectSearches = prepareStatement<CachedSearch>(`
@@ -90,8 +108,11 @@ async function findLibraryLinks(
   product: SearchedProduct,
   publicUrl: string,
 ): Promise<ResolvedLink[]> {
-  const keys = getProductLookupKeys(product);
-  const documents = await selectLibraryDocuments(manager, [product.orgId, keys]);
+  const documents = await selectLibraryDocuments(manager, [
+    product.orgId,
+    getProductLookupKeys(product),
+    getExactLookupKeys(product),
+  ]);
   return documents.map((document) => ({
     url: buildDocumentUrl(publicUrl, document.id),
     source: LIBRARY_SOURCE,
