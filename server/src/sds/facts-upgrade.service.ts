@@ -58,8 +58,9 @@ export class FactsUpgradeService implements OnApplicationBootstrap, OnModuleDest
     for (const { id } of documents) {
       if (this.isStopping) return;
       await this.upgradeDocument(id).catch((error: unknown) => {
-        if (!(error instanceof SheetReadError)) throw error;
-        this.logger.warn(`Document ${id} keeps its facts until the next start: ${error.reason}`);
+        if (this.isStopping) return;
+        const reason = error instanceof SheetReadError ? error.reason : formatError(error);
+        this.logger.warn(`Document ${id} keeps its facts until the next start: ${reason}`);
       });
     }
     this.logger.log('Finished reading the stored sheets');

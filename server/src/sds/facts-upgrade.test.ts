@@ -1,8 +1,9 @@
 import { renderAcetoneSheet } from '@reagentry/dev/testing/sample-documents';
 import { decideOnSheet, findSdsMatch, uploadSheet } from '@reagentry/dev/testing/sds-api';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createServer } from '../create-server';
 import { FactsUpgradeService } from './facts-upgrade.service';
+import { SheetReader } from './reader';
 import { setUpSdsTestServer } from './test/sds-test-server';
 
 const { server, createAcetoneOrganization } = setUpSdsTestServer();
@@ -81,6 +82,22 @@ test('a rejection whose document was removed still recognizes a stored reprint',
   await upgradeDocuments();
 
   expect(await findSdsMatch(admin, productId)).toBeNull();
+});
+
+test('an unexpected failure on one document does not stop the others', async () => {
+  const { admin } = await createAcetoneOrganization();
+  await uploadOutdatedSheet(admin, sheet);
+  await uploadOutdatedSheet(admin, reprint);
+  const readSheet = vi.spyOn(server.app.get(SheetReader), 'readSheet');
+  onTestFinished(() => readSheet.mockRestore());
+  readSheet.mockRejectedValueOnce(new TypeError('Unexpected failure'));
+
+  await upgradeDocuments();
+
+  const outdatedRows = await server.query(
+    `SELECT FROM sds_documents WHERE facts->>'readerVersion' = '1'`,
+  );
+  expect(outdatedRows).toHaveLength(1);
 });
 
 test('a document that cannot be read again keeps its facts', async () => {

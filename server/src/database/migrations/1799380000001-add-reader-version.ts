@@ -13,6 +13,9 @@ export class AddReaderVersion1799380000001 implements MigrationInterface {
   }
 
   async down(queryRunner: QueryRunner): Promise<void> {
-    await queryRunner.query('ALTER TABLE sds_rejections DROP later_fingerprints');
+    await queryRunner.query(`
+      UPDATE sds_documents SET facts = '{"documentNumbers": []}' || facts;
+      ALTER TABLE sds_rejections DROP later_fingerprints;
+    `);
   }
 }

@@ -55,6 +55,18 @@ describe('document classification', () => {
   });
 
   it.each([
+    ['Bench Cleaner Safety Data Sheet', true],
+    ['Read the Safety Data Sheet before use', false],
+    ['This is not a Safety Data Sheet', false],
+    ['Safety data sheet available on request', false],
+    ['Siehe Sicherheitsdatenblatt', false],
+    ['Bench Cleaner MSDS No. 12\nTechnical Data Sheet', false],
+  ])('judges seven unnumbered sections under %j as isSds=%s', (title, expected) => {
+    const sections = `${SHARED_SECTIONS}\nHazards identification\nDisposal considerations\nTransport information`;
+    expect(classifyText(`${title}${IDENTIFICATION}\n${sections}`)).toBe(expected);
+  });
+
+  it.each([
     ['no text', ''],
     ['shifted letters from an unmapped font', 'Vdihwb Gdwd Vkhhw '.repeat(80)],
     ['only a page number', 'Page 1 of 1'],

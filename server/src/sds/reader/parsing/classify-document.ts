@@ -1,11 +1,17 @@
 import { joinCells, type TextLine } from '../sheet-text';
 import {
+  CITATION_WORDS,
   FORM_FIELDS,
   GUIDE_PHRASES,
   LOOK_ALIKE_TITLES,
   SDS_TITLES,
 } from '../vocabulary/document-kinds';
-import { compactText, compilePrefixPattern, compileSearchPattern } from '../vocabulary/phrases';
+import {
+  compactText,
+  compilePrefixPattern,
+  compileSearchPattern,
+  parsePhrases,
+} from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
 import { stripLabel } from './labels';
 import { parseHeading, type Heading, type Outline } from './sections';
@@ -37,6 +43,7 @@ const FIELD_VALUE =
   /(?:flash ?point|boiling point|specific gravity|density)[^\n]{0,30}\d{2}|\b\d{2,7}-\d{2}-\d\b|(?:^|: )not (?:applicable|available)$/im;
 const FORM_FIELD = new RegExp(compileSearchPattern(FORM_FIELDS), 'g');
 const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
+const citationWords = parsePhrases(CITATION_WORDS);
 
 /** A font without a character map yields symbols, or letters that form no words. */
 function isGarbled(text: string): boolean {
@@ -53,23 +60,31 @@ export function hasText(text: string, pageCount: number): boolean {
   return text.replace(/\P{L}/gu, '').length >= MIN_LETTERS_PER_PAGE * pageCount;
 }
 
-/** Classifies the first title above the first numbered section. */
+function isCitation(text: string): boolean {
+  return text.split(' ').some((word) => citationWords.includes(compactText(word)));
+}
+
+function hasShortTitle(texts: string[], pattern: RegExp): boolean {
+  return texts
+    .map(compactText)
+    .some((text) => text.length <= MAX_TITLE_LETTERS && pattern.test(text));
+}
+
+/**
+ * Classifies the first title above the first numbered section. One that follows a product's name
+ * counts only if there is no other.
+ */
 function classifyTitle(lines: TextLine[]): 'sds' | 'lookAlike' | null {
+  let hasTitleAfterName = false;
   for (const line of lines.slice(0, TITLE_LINE_COUNT)) {
     if (parseHeading(line)?.isNumbered) break;
-    const titles = [joinCells(line), ...line.flatMap(({ text }) => text.split(/ [-–—|] /))].map(
-      compactText,
-    );
-    if (titles.some((title) => SDS_TITLE.test(title))) return 'sds';
-    if (titles.some((title) => title.length <= MAX_TITLE_LETTERS && LOOK_ALIKE_TITLE.test(title))) {
-      return 'lookAlike';
-    }
-    if (
-      titles.some((title) => title.length <= MAX_TITLE_LETTERS && SDS_TITLE_AFTER_NAME.test(title))
-    )
-      return 'sds';
+    const texts = [joinCells(line), ...line.flatMap(({ text }) => text.split(/ [-–—|] /))];
+    const titles = texts.filter((text) => !isCitation(text));
+    if (titles.some((title) => SDS_TITLE.test(compactText(title)))) return 'sds';
+    if (hasShortTitle(texts, LOOK_ALIKE_TITLE)) return 'lookAlike';
+    hasTitleAfterName ||= hasShortTitle(titles, SDS_TITLE_AFTER_NAME);
   }
-  return null;
+  return hasTitleAfterName ? 'sds' : null;
 }
 
 function countTopics(headings: Heading[]): number {

@@ -7,7 +7,7 @@ import {
   type TextLine,
   type TextPage,
 } from '../sheet-text';
-import { DATE_KEYWORDS, SHORT_ISSUE_LABELS, type DateRole } from '../vocabulary/date-words';
+import { DATE_LABELS, type DateLabels, type DateRole } from '../vocabulary/date-words';
 import { compactText, compileSearchPattern, parsePhrases } from '../vocabulary/phrases';
 import { findDates, type DateMatch } from './dates';
 
@@ -22,25 +22,30 @@ export interface SheetDate extends DateMatch {
 /** Longer text before a date is a sentence, not a label. */
 const MAX_LABEL_LETTERS = 60;
 
-const ROLE_PATTERNS = Object.entries(DATE_KEYWORDS).map(([role, keywords]) => ({
-  role: role as DateRole,
-  pattern: compileSearchPattern(keywords),
-}));
-const shortIssueLabels = new Set(parsePhrases(SHORT_ISSUE_LABELS));
+type LabelClassifier = (text: string) => DateRole | undefined;
 
 /**
- * Numbers split `text` into labels, of which the nearest with a keyword decides. That reads both
+ * Numbers split a text into labels, of which the nearest with a keyword decides. That reads both
  * "Replaces version 4, revised:" and "Revision 5, date:".
  */
-function classifyLabel(text: string): DateRole | undefined {
-  const labels = text.split(/\d+/).map(compactText).filter(Boolean).slice(-2).reverse();
-  for (const label of labels) {
-    if (label.length > MAX_LABEL_LETTERS) break;
-    const role = ROLE_PATTERNS.find(({ pattern }) => pattern.test(label))?.role;
-    if (role) return role;
-  }
-  return shortIssueLabels.has(labels[0] ?? '') ? 'issue' : undefined;
+export function createLabelClassifier(dateLabels: DateLabels): LabelClassifier {
+  const rolePatterns = Object.entries(dateLabels.keywords).map(([role, keywords]) => ({
+    role: role as DateRole,
+    pattern: compileSearchPattern(keywords),
+  }));
+  const shortIssueLabels = new Set(parsePhrases(dateLabels.shortIssueLabels));
+  return (text) => {
+    const labels = text.split(/\d+/).map(compactText).filter(Boolean).slice(-2).reverse();
+    for (const label of labels) {
+      if (label.length > MAX_LABEL_LETTERS) break;
+      const role = rolePatterns.find(({ pattern }) => pattern.test(label))?.role;
+      if (role) return role;
+    }
+    return shortIssueLabels.has(labels[0] ?? '') ? 'issue' : undefined;
+  };
 }
+
+const classifyDateLabel = createLabelClassifier(DATE_LABELS);
 
 function getTextAfterLastDate(text: string): string {
   const foldedText = foldText(text);
@@ -53,6 +58,7 @@ function findRole(
   cell: TextCell,
   line: TextLine,
   linesAbove: TextLine[],
+  classifyLabel: LabelClassifier,
 ): DateRole {
   const cellToLeft = line.findLast(({ x, text }) => x < cell.x && /[\p{L}\d]/u.test(text));
   const cellAbove = linesAbove.map((other) => findCellInColumn(other, cell)).findLast(Boolean);
@@ -64,7 +70,10 @@ function findRole(
 }
 
 /** Returns every date in the document, in reading order, with the role that its label gives it. */
-export function findSheetDates(pages: TextPage[]): SheetDate[] {
+export function findSheetDates(
+  pages: TextPage[],
+  classifyLabel: LabelClassifier = classifyDateLabel,
+): SheetDate[] {
   return pages.flatMap((page) =>
     page.flatMap((line, lineIndex) => {
       const isInPageMargin =
@@ -73,7 +82,13 @@ export function findSheetDates(pages: TextPage[]): SheetDate[] {
         const text = foldText(cell.text);
         return findDates(text).map((date) => {
           const linesAbove = page.slice(Math.max(lineIndex - 2, 0), lineIndex);
-          const role = findRole(text.slice(0, date.startIndex), cell, line, linesAbove);
+          const role = findRole(
+            text.slice(0, date.startIndex),
+            cell,
+            line,
+            linesAbove,
+            classifyLabel,
+          );
           return { ...date, role, cell, line, isInPageMargin };
         });
       });

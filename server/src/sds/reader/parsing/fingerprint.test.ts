@@ -19,6 +19,21 @@ describe('text fingerprint', () => {
   });
 
   it.each([
+    [
+      'two columns',
+      '1. Identification             4. First-aid measures\nProduct name: Velox           5. Fire-fighting measures',
+      '2213273311f57e2fd5301b68f0042f85f0a8cf2faefd7df43c6fc21c6bce482e',
+    ],
+    [
+      'a date label that only later versions know',
+      'Safety Data Sheet\nStatus: 01.02.2020',
+      '90c9cfa4b966fc19e956486e2177e41608b601a03146081c826b5015f954ee48',
+    ],
+  ])('equals the one that version 1.0.0 stored for a page with %s', (_, text, expected) => {
+    expect(parseSheet([toPage(text)]).textFingerprint).toBe(expected);
+  });
+
+  it.each([
     ['Revision date 2020-01-02', 'Revision date 2021-01-02'],
     ['Version 1.0', 'Version 1.1'],
   ])('differs for "%s" and "%s"', (first, second) => {

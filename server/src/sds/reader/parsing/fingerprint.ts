@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 import { foldText } from '@reagentry/domain';
 import type { TextPage } from '../sheet-text';
-import type { SheetDate } from './date-roles';
+import { FINGERPRINT_DATE_LABELS } from '../vocabulary/date-words';
+import { createLabelClassifier, findSheetDates, type SheetDate } from './date-roles';
+
+const classifyLabel = createLabelClassifier(FINGERPRINT_DATE_LABELS);
 
 /**
  * Browsers and authoring tools also stamp the print date in a margin, without a label. Some call it
@@ -17,8 +20,12 @@ function selectPrintDates(dates: SheetDate[]): SheetDate[] {
   );
 }
 
-/** Hashes the text without print dates and white space, so that reprints hash alike. */
-export function computeFingerprint(pages: TextPage[], dates: SheetDate[]): string {
+/**
+ * Hashes the text without print dates and white space, so that reprints hash alike. A rejection may
+ * outlive its document, so the result for a given text must never change.
+ */
+export function computeFingerprint(pages: TextPage[]): string {
+  const dates = findSheetDates(pages, classifyLabel);
   const textsByCell = new Map(pages.flat(2).map((cell) => [cell, foldText(cell.text)]));
   // From right to left, so that each removal leaves the remaining indexes valid.
   for (const { cell, startIndex, endIndex } of selectPrintDates(dates).reverse()) {

@@ -66,11 +66,11 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
   if (isSds === null) return emptyFacts;
 
   const language = detectLanguage(text);
-  const dates = findSheetDates(pages);
-  const textFingerprint = computeFingerprint(pages, dates);
+  const textFingerprint = computeFingerprint(printedPages);
   const documentFacts = { ...emptyFacts, isSds, language, textFingerprint };
   if (!isSds) return documentFacts;
 
+  const appearances = readValues([...fields, ...findFields(outline.properties)], ['appearance']);
   return {
     ...documentFacts,
     ...companies,
@@ -79,12 +79,10 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
     partNumbers,
     otherNumbers: findOtherNumbers([...identification, ...outline.runningLines], partNumbers),
     uses: readValues(fields, ['use', 'description']),
-    appearance: readValues([...fields, ...findFields(outline.properties)], ['appearance']).join(
-      '; ',
-    ),
+    appearance: appearances.join('; '),
     keywords: findKeywords(outline),
     isMixture: describesMixture(outline.composition),
-    revisionDate: findRevisionDate(dates, outline, language),
+    revisionDate: findRevisionDate(findSheetDates(pages), outline, language),
     signalWord: findSignalWord(outline.summary),
   };
 }

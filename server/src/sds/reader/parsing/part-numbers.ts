@@ -4,10 +4,13 @@ import { isEmptyValue, selectFields, type Field } from './fields';
 
 const MAX_NUMBER_COUNT = 500;
 const MIN_MODEL_LIST_LENGTH = 3;
+/** Punctuation, a conjunction, or a slash between two long numbers. "4410 - LV" is one number. */
 const LIST_SEPARATOR =
   /[,;|•*()]|\s[/&]\s|\s[–-]\s(?![A-Z]{1,4}$)|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
+/** A pack size or a concentration: 500 ml, 4 x 1 gal, 37%. */
 const QUANTITY =
   /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
+/** A labelled number from a register, such as "CAS No. 67-64-1". */
 const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
 /** A CAS, EC, UN, food additive or refrigerant number, or a molecular formula. */
 const CHEMICAL_IDENTIFIER =
@@ -16,11 +19,14 @@ const PHONE_NUMBER = /\(\d{3}\) ?\d{3}-\d{4}/g;
 const SECTION_REFERENCE = /\b(?:section|rubrique|Abschnitt|sección) \d{1,2}\b/gi;
 const TYPOGRAPHIC_HYPHEN = / ?[\u2010\u2011\u2212](?=\w)|[\u2010\u2011]|\b[\u00ad\u2013]\b/g;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
+/** A part number without digits, such as Triple-D. */
 const WORD_CODE = /^[A-Z][A-Za-z]*[A-Z-][A-Za-z-]+$/;
+/** The letters that may stand apart from a number, as in "HI 7007". */
 const LETTER_CODE = /^[A-Z]{1,4}(?:-[A-Za-z]{1,4})?$/;
 /** Marks a cell whose numbers, and those of the next cell, are dates, laws or telephone numbers. */
 const UNRELATED_NUMBER_LABEL =
   /\b(?:date|datum|fecha|CFR|HazCom|OSHA|WHMIS|REACH|CAS|box|suite)\b|revis|regulat|verordnung|règlement|reglamento|phone|emergency|chemtrec|\d\/20\d\d\b/i;
+/** Three digits in a row, or three characters of which one is a letter. */
 const DISTINCT_CODE = /\d{3}|^(?=.{3})(?=.*[a-z])/i;
 const CAS_NUMBER_OR_DATE = /^\d+-\d{2}-(?:\d|\d{2}|20\d{2})$/;
 const DATE = /^\d{1,2}([./])\d{1,2}\1\d{2,4}$/;

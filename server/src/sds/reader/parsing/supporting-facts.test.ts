@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, IDENTIFICATION, toPage } from '../test/sample-text';
+import { buildSheetText, IDENTIFICATION, LATER_SECTIONS, toPage } from '../test/sample-text';
 import { describesMixture } from './composition';
 import { parseSheet } from './parse-sheet';
 
@@ -87,5 +87,21 @@ it('reads a page whose sections stand in two columns', () => {
     productName: 'Bench Cleaner',
     manufacturer: 'Northfield Inc.',
     otherNumbers: [],
+  });
+});
+
+describe('unlabelled names', () => {
+  it('exclude the ingredients above the first readable heading', () => {
+    const text = `Safety Data Sheet
+      Velox Guide Coat
+      Product code: 4410
+      Components        CAS
+      Acetone           67-64-1
+      Propane           74-98-6
+      1. Identification${LATER_SECTIONS}`;
+    expect(parseSheet([toPage(text)])).toMatchObject({
+      productName: 'Velox Guide Coat',
+      otherNames: [],
+    });
   });
 });

@@ -1,4 +1,10 @@
-import { findCellInColumn, HEADER_LINE_COUNT, type TextCell, type TextLine } from '../sheet-text';
+import {
+  findCellInColumn,
+  HEADER_LINE_COUNT,
+  joinCells,
+  type TextCell,
+  type TextLine,
+} from '../sheet-text';
 import { SDS_TITLES } from '../vocabulary/document-kinds';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
@@ -11,15 +17,22 @@ import { parseHeading, type Outline } from './sections';
 const MAX_TITLE_LENGTH = 100;
 const LINES_BELOW_HEADING = 3;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
+/** What precedes the name in "Safety Data Sheet for: Velox". */
 const TITLE_INTRODUCTION = /^(?:(?:(?:material )?safety data sheet|M?SDS)(?: for)?|for) ?[-–:] ?/i;
-const HEADER_BOILERPLATE =
-  /^\(?(?:acc\b|according|in accordance|conform|compli|prepared|per |this |may be|gemäß|selon|según|de acuerdo|page|seite|página|copyright|©|united states|english|continu|fortsetzung|suite|health$|fire$)|\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|M?SDS)\b|1907\/2006/i;
+/** The start of a legal note, a page number or a row of a hazard rating. */
+const BOILERPLATE_START =
+  /^\(?(?:acc\b|according|in accordance|conform|compli|prepared|per |this |may be|gemäß|selon|según|de acuerdo|page|seite|página|copyright|©|united states|english|continu|fortsetzung|suite|health$|fire$)/i;
+const RATING_OR_REGULATION =
+  /\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|M?SDS)\b|1907\/2006/i;
+/** On a sheet whose first headings are unreadable, the ingredients follow the header directly. */
+const INGREDIENT_TABLE = /\bCAS\b|hazardous (?:components|ingredients)/i;
 
 function isPlausibleName(text: string): boolean {
   return (
     /\p{L}{3}/u.test(text) &&
     text.length <= MAX_TITLE_LENGTH &&
-    !HEADER_BOILERPLATE.test(text) &&
+    !BOILERPLATE_START.test(text) &&
+    !RATING_OR_REGULATION.test(text) &&
     !SDS_TITLE.test(compactText(text)) &&
     findDates(text.toLowerCase()).length === 0 &&
     ![isEmptyValue, startsWithLabel, isCompanyName, isContactDetail].some((predicate) =>
@@ -59,10 +72,12 @@ export function findTitles(
   const linesBelow = identification
     .slice(headingIndex + 1, headingIndex + 1 + LINES_BELOW_HEADING)
     .map((line) => line.slice(0, 1));
-  const linesAbove = identification.slice(
+  const headerLines = identification.slice(
     0,
     headingIndex === -1 ? HEADER_LINE_COUNT : headingIndex,
   );
+  const tableIndex = headerLines.findIndex((line) => INGREDIENT_TABLE.test(joinCells(line)));
+  const linesAbove = tableIndex === -1 ? headerLines : headerLines.slice(0, tableIndex);
   return [linesBelow, runningLines, linesAbove]
     .flatMap(findFreeTexts)
     .filter((title) => title !== manufacturer);

@@ -1,5 +1,5 @@
 /** Keywords of date labels, by role. The first role with a keyword in the label applies. */
-export const DATE_KEYWORDS = {
+const DATE_KEYWORDS = {
   unrelated: `next, expir, valid until, review by, due date, regulation, directive, register,
     prochaine, règlement, décret, arrêté, nächste, gültig bis, Verordnung, Richtlinie, próxima,
     reglamento, decreto, caducidad, vencimiento`,
@@ -11,16 +11,32 @@ export const DATE_KEYWORDS = {
     ersten Ausgabe, Erstausgabe, primera, creación`,
   revision: `revis, rev date, review, updat, alteration, modifi, amended, change, mise à jour,
     mis à jour, überarbeit, ueberarbeit, Änderung, geändert, bearbeit, aktualis, actualiz`,
-  issue: `issu, prep, effective, version, edition, publi, validation, release, approv, émis,
-    parution, date de la fiche, date de sortie, Ausgabe, Ausstellung, erstell, gültig ab, veröffentlich, Fassung, blatt vom, signalétique du,
-    sécurité du, expedición, elabora, edición`,
+  issue: `issu, prepar, effective, version, edition, publi, validation, release, approv, émis,
+    parution, date de la fiche, date de sortie, Ausgabe, Ausstellung, erstell, gültig ab,
+    veröffentlich, Fassung, expedición, elabora, edición`,
 };
 
 export type DateRole = keyof typeof DATE_KEYWORDS | 'unlabelled';
 
-/** Labels of an issue date that are too short to search for inside other text. */
-export const SHORT_ISSUE_LABELS =
-  'date, dated, SDS date, MSDS date, rev, status, Datum, Stand, vom, fecha';
+export interface DateLabels {
+  keywords: typeof DATE_KEYWORDS;
+  /** Labels of an issue date that are too short to search for inside other text. */
+  shortIssueLabels: string;
+}
+
+/** Never change these: rejections store the fingerprints that they yield. Extend `DATE_LABELS`. */
+export const FINGERPRINT_DATE_LABELS: DateLabels = {
+  keywords: DATE_KEYWORDS,
+  shortIssueLabels: 'date, dated, SDS date, MSDS date, rev, Datum, Stand, vom, fecha',
+};
+
+export const DATE_LABELS: DateLabels = {
+  keywords: {
+    ...DATE_KEYWORDS,
+    issue: `${DATE_KEYWORDS.issue}, prep, blatt vom, signalétique du, sécurité du`,
+  },
+  shortIssueLabels: `${FINGERPRINT_DATE_LABELS.shortIssueLabels}, status`,
+};
 
 /** Month names and abbreviations, from January to December. */
 export const MONTH_NAMES = [

@@ -4,6 +4,10 @@ export const SDS_TITLES = `safety data sheet, material safety, product safety da
   EG-Sicherheitsdatenblatt, EU-Sicherheitsdatenblatt, ficha de datos de seguridad,
   fichas de datos de seguridad, hoja de datos de seguridad, hoja de seguridad, ficha de seguridad`;
 
+/** Words with which a line cites an SDS, and is not the title of one. */
+export const CITATION_WORDS = `see, read, refer, consult, request, available, not, sample, summary,
+  template, understanding, siehe, beachten, Anfrage, voir, consulter, demande, ver, véase, consulte`;
+
 /** Titles of documents that share headings or fields with an SDS. */
 export const LOOK_ALIKE_TITLES = `standard operating, operating procedure, certificate of,
   technical data, technical bulletin, technical information sheet, product data sheet,
