@@ -5,7 +5,7 @@ import type { EntityManager } from 'typeorm';
 export type PreparedStatement<Row> = (manager: EntityManager, values: unknown[]) => Promise<Row[]>;
 
 type JsonValue<Value> = Value extends Date ? string : Value;
-export type JsonRow<Row> = { [Key in keyof Row]: JsonValue<Row[Key]> };
+type JsonRow<Row> = { [Key in keyof Row]: JsonValue<Row[Key]> };
 
 /**
  * Declares SQL that each connection parses and plans once, which TypeORM's `query` does not do.
@@ -22,10 +22,14 @@ export function prepareStatement<Row extends pg.QueryResultRow>(
     const client: pg.PoolClient = await manager.queryRunner.connect();
     // Statements issued in one tick share a write, which costs more than building any of them.
     const { stream } = client.connection;
-    stream.cork();
-    process.nextTick(() => stream.uncork());
-    const { rows } = await client.query<Row>({ name, text, values });
-    return rows;
+    if (!stream.writableCorked) {
+      stream.cork();
+      process.nextTick(() => stream.uncork());
+    }
+    const result = client.query<Row>({ name, text, values });
+    // A large statement is sent at once, so that PostgreSQL runs it while the next is built.
+    if (stream.writableNeedDrain) stream.uncork();
+    return (await result).rows;
   };
 }
 

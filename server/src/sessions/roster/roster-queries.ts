@@ -3,7 +3,7 @@ import type { EntityManager } from 'typeorm';
 import { prepareJsonQuery, prepareStatement } from '../../database/prepared-statement';
 import { NOT_SEEN_CONTAINERS } from '../session-sql';
 
-// In every statement here, $1 is the session's id and $2 its location's id.
+// $1 is the session's id and, unless stated otherwise, $2 its location's id.
 
 interface RosterSession {
   id: string;
@@ -29,12 +29,12 @@ const ROSTER_MEMBERS = `(
   FROM session_not_seen WHERE session_id = $1)`;
 
 /** Builds the query that reads each row of `relation` as a RosterEntry. */
-function buildEntriesSql(relation: string): string {
+function buildEntriesSql(relation: string, sessionLocationIdSql = '$2'): string {
   return `
     SELECT member.id AS "containerId", member.serial, product.name AS "productName", product.size,
       product.approval, coalesce(member.category, 'not_seen') AS category,
       location.name AS "locationName",
-      $2 NOT IN (location.id, location.parent_id) AS "isElsewhere",
+      ${sessionLocationIdSql} NOT IN (location.id, location.parent_id) AS "isElsewhere",
       member.status = 'disposed' AS "isDisposed", origin.name AS "movedFromName",
       to_char(member.scanned_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "scannedAt",
       counter.name AS "scannedByName"
@@ -46,13 +46,24 @@ function buildEntriesSql(relation: string): string {
     LEFT JOIN users counter ON counter.id = member.scanned_by`;
 }
 
-// The subquery hides the array's length, for which PostgreSQL would plan the joins on every call.
-const MEMBERS_BY_ID = `(
-  SELECT ${CONTAINER_COLUMNS}, ${ITEM_COLUMNS} FROM containers container
-  LEFT JOIN session_items item ON item.container_id = container.id AND item.session_id = $1
-  WHERE container.id = ANY(ARRAY(SELECT unnest($3::uuid[]))))`;
+/** Builds the relation of the containers that meet `condition`, whether counted or not. */
+function buildMembersSql(condition: string): string {
+  return `(
+    SELECT ${CONTAINER_COLUMNS}, ${ITEM_COLUMNS} FROM containers container
+    LEFT JOIN session_items item ON item.container_id = container.id AND item.session_id = $1
+    WHERE ${condition})`;
+}
 
-const selectEntriesById = prepareJsonQuery<RosterEntry>(buildEntriesSql(MEMBERS_BY_ID));
+// The subquery hides the array's length, for which PostgreSQL would plan the joins on every call.
+const selectEntriesById = prepareJsonQuery<RosterEntry>(
+  buildEntriesSql(buildMembersSql('container.id = ANY(ARRAY(SELECT unnest($3::uuid[])))')),
+);
+
+/** The entries of the containers whose serials are in $2. */
+export const ENTRIES_BY_SERIAL_SQL = buildEntriesSql(
+  buildMembersSql('container.serial = ANY(ARRAY(SELECT unnest($2::text[])))'),
+  '(SELECT location_id FROM sessions WHERE id = $1)',
+);
 
 const selectChangedEntries = prepareStatement<RosterEntry>(`
   ${buildEntriesSql(ROSTER_MEMBERS)}
@@ -71,11 +82,12 @@ const selectRemovedIds = prepareStatement<{ id: string }>(`
     AND container_id NOT IN (SELECT id FROM ${ROSTER_MEMBERS} AS member)`);
 
 /** Describes containers as the session sees them; one it has not counted is `not_seen`. */
-export function findEntriesById(
+export async function findEntriesById(
   manager: EntityManager,
   session: RosterSession,
   containerIds: string[],
 ): Promise<RosterEntry[]> {
+  if (containerIds.length === 0) return [];
   return selectEntriesById(manager, [session.id, session.locationId, containerIds]);
 }
 

@@ -4,6 +4,7 @@ import { saveContainerChanges } from '../../containers/container-changes';
 import { prepareStatement, waitForPipeline } from '../../database/prepared-statement';
 import type { Actor } from '../../database/scope';
 import { findEntriesById } from '../roster/roster-queries';
+import { deriveEntries } from './derive-entries';
 import { loadBatchState, type ScanBatch } from './load-batch-state';
 import { planBatch } from './plan-batch';
 import { saveRepeatScans } from './repeat-scans';
@@ -24,15 +25,18 @@ export async function countScans(
 ): Promise<ScanResult[]> {
   const state = await loadBatchState(manager, actor, batch);
   const plan = planBatch(state);
-  const containerIds = plan.results.flatMap((result) => result.containerId ?? []);
-  const [, , , entries] = await waitForPipeline([
+  const entryById = deriveEntries(state, plan.changes);
+  const missingIds = plan.results
+    .flatMap((result) => result.containerId ?? [])
+    .filter((id) => !entryById.has(id));
+  const [, , , missingEntries] = await waitForPipeline([
     insertAppliedScans(manager, [actor.orgId, JSON.stringify(plan.newlyAppliedScans)]),
     saveContainerChanges(manager, actor, plan.changes),
     saveRepeatScans(manager, actor, plan.repeatScans),
-    findEntriesById(manager, state.session, containerIds),
+    findEntriesById(manager, state.session, missingIds),
   ]);
 
-  const entryById = new Map(entries.map((entry) => [entry.containerId, entry]));
+  for (const entry of missingEntries) entryById.set(entry.containerId, entry);
   return plan.results.map((result) => {
     const entry = result.containerId && entryById.get(result.containerId);
     return entry ? addContainerDetails(result, entry) : result;
@@ -44,5 +48,6 @@ function addContainerDetails(result: ScanResult, entry: RosterEntry): ScanResult
     return { ...result, product: entry.productName, location: entry.locationName };
   }
   // A resent scan that was undone meanwhile is no longer counted.
-  return entry.category === 'not_seen' ? result : { ...result, entry };
+  if (entry.category === 'not_seen') return result;
+  return { id: result.id, outcome: result.outcome, containerId: entry.containerId, entry };
 }

@@ -6,6 +6,7 @@ import { ContainerEventEntity } from '../../database/entities';
 import { prepareJsonQuery, waitForPipeline } from '../../database/prepared-statement';
 import type { Actor } from '../../database/scope';
 import { resolveProducts } from '../../products/resolve-products';
+import { ENTRIES_BY_SERIAL_SQL } from '../roster/roster-queries';
 import { lockSession } from '../session-lock';
 import { isCreatingScan, type PastMove, type TimedScan } from './decide-scan';
 import type { BatchState } from './plan-batch';
@@ -17,16 +18,20 @@ export interface ScanBatch {
   scans: Scan[];
 }
 
-type PriorCounts = Pick<BatchState, 'countedContainerIds' | 'appliedScans'>;
+type PriorCounts = Pick<
+  BatchState,
+  'sessionLocationName' | 'counterName' | 'entries' | 'appliedScans'
+>;
 
 // Not joined into the locking read: after waiting for a row lock, a statement still reads other
 // tables from its original snapshot, and would miss what the lock's holder wrote.
 const selectPriorCounts = prepareJsonQuery<PriorCounts>(`
   SELECT
-    ARRAY(
-      SELECT container_id FROM session_items WHERE session_id = $1 AND container_id = ANY(ARRAY(
-        SELECT id FROM containers WHERE serial = ANY(ARRAY(SELECT unnest($2::text[])))))
-    ) AS "countedContainerIds",
+    (SELECT location.name FROM sessions session
+      JOIN locations location ON location.id = session.location_id
+      WHERE session.id = $1) AS "sessionLocationName",
+    (SELECT name FROM users WHERE id = $4) AS "counterName",
+    ARRAY(SELECT entry FROM (${ENTRIES_BY_SERIAL_SQL}) AS entry) AS entries,
     ARRAY(
       SELECT json_build_object('id', id, 'outcome', outcome, 'containerId', container_id)
       FROM applied_scans WHERE id = ANY(ARRAY(SELECT unnest($3::uuid[])))
@@ -39,10 +44,11 @@ export async function loadBatchState(
   batch: ScanBatch,
 ): Promise<BatchState> {
   const serials = batch.scans.map((scan) => scan.serial);
+  const scanIds = batch.scans.map((scan) => scan.id);
   const [session, containers, priorCountRows] = await waitForPipeline([
     lockSession(manager, batch.sessionId),
     lockContainersBySerial(manager, serials),
-    selectPriorCounts(manager, [batch.sessionId, serials, batch.scans.map((scan) => scan.id)]),
+    selectPriorCounts(manager, [batch.sessionId, serials, scanIds, actor.userId]),
   ]);
   const [priorCounts] = priorCountRows as [PriorCounts];
   const scans = batch.scans.map((scan) => ({
@@ -61,7 +67,9 @@ export async function loadBatchState(
     creatingScans.length > 0 ? await resolveProducts(manager, actor, creatingScans) : [];
 
   return {
-    countedContainerIds: priorCounts.countedContainerIds,
+    sessionLocationName: priorCounts.sessionLocationName,
+    counterName: priorCounts.counterName,
+    entries: priorCounts.entries,
     appliedScans: priorCounts.appliedScans,
     scans,
     session: { ...session, locationIds },

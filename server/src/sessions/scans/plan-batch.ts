@@ -1,4 +1,4 @@
-import type { ScanResult } from '@reagentry/domain';
+import type { RosterEntry, ScanResult } from '@reagentry/domain';
 import type { ContainerChange, ContainerState } from '../../containers/container-changes';
 import type { ProductResolution } from '../../products/resolve-products';
 import { decideScan, type PastMove, type ScanContext, type TimedScan } from './decide-scan';
@@ -10,8 +10,11 @@ export type AppliedScan = Pick<ScanResult, 'id' | 'outcome' | 'containerId'>;
 export interface BatchState {
   scans: TimedScan[];
   session: ScanContext['session'];
+  sessionLocationName: string;
+  counterName: string;
   containers: ContainerState[];
-  countedContainerIds: string[];
+  /** The roster entries of `containers` before the batch. */
+  entries: RosterEntry[];
   appliedScans: AppliedScan[];
   movesByContainerId: Map<string, PastMove[]>;
   resolutionByScan: Map<TimedScan, ProductResolution | undefined>;
@@ -29,7 +32,11 @@ export interface BatchPlan {
 export function planBatch(state: BatchState): BatchPlan {
   const containerBySerial = new Map(state.containers.map((row) => [row.serial, row]));
   const appliedScanById = new Map(state.appliedScans.map((row) => [row.id, row]));
-  const countedIds = new Set(state.countedContainerIds);
+  const countedIds = new Set(
+    state.entries
+      .filter((entry) => entry.category !== 'not_seen')
+      .map((entry) => entry.containerId),
+  );
   const plan: BatchPlan = { results: [], changes: [], newlyAppliedScans: [], repeatScans: [] };
 
   for (const scan of state.scans) {
