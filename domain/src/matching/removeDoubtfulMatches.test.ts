@@ -37,20 +37,20 @@ describe('two companies of one name', () => {
 });
 
 describe('a partial name', () => {
-  const cleaner = { productName: 'Velox Cleaner' };
+  const adhesive = { productName: 'Velox Adhesive' };
 
   it('matches every revision of the one product that it fits', () => {
-    expect(selectSheets({ name: 'Velox' }, [cleaner, cleaner])).toHaveLength(2);
+    expect(selectSheets({ name: 'Velox' }, [adhesive, adhesive])).toHaveLength(2);
   });
 
   it('matches nothing if it fits two products', () => {
-    expect(selectSheets({ name: 'Velox' }, [cleaner, { productName: 'Velox Lubricant' }])).toEqual(
+    expect(selectSheets({ name: 'Velox' }, [adhesive, { productName: 'Velox Lubricant' }])).toEqual(
       [],
     );
   });
 
   it('gives way to a complete name', () => {
     const velox = { productName: 'Velox' };
-    expect(selectSheets({ name: 'Velox' }, [cleaner, velox])).toEqual([velox]);
+    expect(selectSheets({ name: 'Velox' }, [adhesive, velox])).toEqual([velox]);
   });
 });

@@ -29,6 +29,8 @@ describe('the names of a sheet', () => {
     ['Coolant 50', 'Coolant 50/50'],
     ['Solvent acetone', 'Solvent (acetone, methanol, toluene)'],
     ['Lead', 'Lead standard'],
+    ['Stainless steel', 'Stainless Steel Cleaner'],
+    ['Diesel', 'Diesel Treatment'],
     ['Tris', 'Tris buffer'],
     ['Ninhydrin', 'Ninhydrin reagent'],
     ['Paraffin', 'Paraffin oil'],

@@ -8,7 +8,7 @@ import {
   parseName,
   type ParsedName,
 } from './productName';
-import { classifyWord, isSignificantWord } from './productWords';
+import { classifyWord, getCategory, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
 
 /** Bounds the work for a sheet whose many names each list many grades. */
@@ -81,9 +81,11 @@ function dropDescription(name: ParsedName, sheet: SheetFacts): ParsedName[] {
     (token) => ['other', 'number'].includes(classifyWord(token)) && !companyTokens.includes(token),
   );
   const endsInChemical = classifyWord(tokens.at(-1) ?? '') === 'chemical';
-  return endIndex < name.tokens.length && hasTradeName && !endsInChemical
-    ? [{ ...name, tokens }]
-    : [];
+  const nextToken = name.tokens[endIndex];
+  if (nextToken === undefined || !hasTradeName || endsInChemical) return [];
+  // "Stainless Steel Cleaner" is not the sheet of stainless steel.
+  const namesItsObject = ['cleaner', 'polish', 'treatment'].includes(getCategory(nextToken) ?? '');
+  return namesItsObject ? [] : [{ ...name, tokens }];
 }
 
 function listForms(

@@ -109,3 +109,15 @@ test('a document that cannot be read again keeps its facts', async () => {
 
   expect(await findSdsMatch(admin, productId)).toMatchObject({ documentId });
 });
+
+test('the database refuses facts without a reader version, as a 1.0.0 server writes them', async () => {
+  const { admin } = await createAcetoneOrganization();
+  const { id } = await uploadSheet(admin, sheet);
+
+  const update = server.query(
+    `UPDATE sds_documents SET facts = facts - 'readerVersion' WHERE id = $1`,
+    [id],
+  );
+
+  await expect(update).rejects.toThrow('sds_documents_reader_version_check');
+});

@@ -74,7 +74,7 @@ describe('GET /sds-documents', () => {
     await server.query(
       `WITH documents AS (
         INSERT INTO sds_documents (org_id, content_hash, facts, content)
-        SELECT $1, generate_series(1, 150), '{}', '' RETURNING id
+        SELECT $1, generate_series(1, 150), '{"readerVersion": 2}', '' RETURNING id
       )
       INSERT INTO sds_library_entries (org_id, document_id, filename, search_text)
       SELECT $1, id, 'sheet.pdf', '' FROM documents`,
