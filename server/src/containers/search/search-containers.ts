@@ -1,11 +1,16 @@
-import { type Container, type ContainerQuery, idSchema, type Page } from '@reagentry/domain';
+import {
+  type Container,
+  type ContainerQuery,
+  idSchema,
+  type Page,
+  type Product,
+} from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
 import { z } from 'zod';
-import { ProductEntity } from '../../database/entities';
+import { prepareStatement } from '../../database/prepared-statement';
 import { requireFound } from '../../http/api-error';
 import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../../http/paging';
 import { findSubtreeIds } from '../../locations/location-tree';
-import { toProduct } from '../../products/product.mapper';
 import {
   findTermSources,
   type ProductSource,
@@ -25,6 +30,21 @@ interface TermFilter {
   productOrSerialTerms: string[];
 }
 
+interface ProductRow {
+  product: Product;
+  foldedName: string;
+}
+
+// Most products have no container in a given location, so a page needs many of them.
+const LOCATION_BATCH_SIZE = 800;
+
+const selectProducts = prepareStatement<ProductRow>(`
+  SELECT folded_name AS "foldedName", (
+    SELECT to_json(product) FROM (
+      SELECT id, org_id AS "orgId", barcode, name, size, manufacturer, part_number AS "partNumber",
+        approval, reject_reason AS "rejectReason", created_by AS "createdBy") AS product) AS product
+  FROM products WHERE id = ANY(ARRAY(SELECT unnest($1::uuid[])))`);
+
 /** Returns the containers that contain every word of `q`, by product name and then serial. */
 export async function searchContainers(
   manager: EntityManager,
@@ -34,14 +54,16 @@ export async function searchContainers(
   const after = decodeCursor(cursor, cursorSchema);
   const locationIds = locationId ? await findSubtreeIds(manager, locationId) : null;
   const { sources, productTerms, productOrSerialTerms } = await buildTermFilter(manager, orgId, q);
-  if (locationIds) sources.push(await findLocationSource(manager, locationIds));
+  const locationSource = locationIds && (await findLocationSource(manager, locationIds));
+  sources.push(locationSource);
   if (status === 'disposed') sources.push(await findDisposedSource(manager, orgId));
 
   const startKey = after ? { foldedName: after.name, id: after.productId } : FIRST_SORT_KEY;
+  const firstBatchSize = locationIds && !locationSource ? LOCATION_BATCH_SIZE : PAGE_FETCH_LIMIT;
   const filter = { after, terms: productOrSerialTerms, status, locationIds };
   const rows = await scanProducts(
     manager,
-    { orgId, sources, terms: productTerms, startKey, rowLimit: PAGE_FETCH_LIMIT },
+    { orgId, sources, terms: productTerms, startKey, rowLimit: PAGE_FETCH_LIMIT, firstBatchSize },
     (productIds, limit) => findProductContainers(manager, productIds, filter, limit),
   );
   return buildContainerPage(manager, rows);
@@ -53,19 +75,19 @@ async function buildContainerPage(
 ): Promise<Page<Container>> {
   if (rows.length === 0) return { items: [], nextCursor: null };
   const productIds = new Set(rows.map((row) => row.productId));
-  const products = await manager
-    .createQueryBuilder(ProductEntity, 'product')
-    // The subquery hides the number of ids, for which PostgreSQL could choose to scan the table.
-    .where('product.id = ANY(ARRAY(SELECT unnest(CAST(:ids AS uuid[]))))', { ids: [...productIds] })
-    .getMany();
-  const productById = new Map(products.map((product) => [product.id, product]));
-  const getProduct = ({ productId }: ContainerRow): ProductEntity =>
-    requireFound(productById.get(productId), 'Product');
+  const productRows = await selectProducts(manager, [[...productIds]]);
+  const productRowById = new Map(productRows.map((row) => [row.product.id, row]));
+  const getProductRow = ({ productId }: ContainerRow): ProductRow =>
+    requireFound(productRowById.get(productId), 'Product');
 
   return buildPage(
     rows,
-    (row) => ({ ...row, product: toProduct(getProduct(row)) }),
-    (row) => ({ name: getProduct(row).foldedName, productId: row.productId, serial: row.serial }),
+    (row) => ({ ...row, product: getProductRow(row).product }),
+    (row) => ({
+      name: getProductRow(row).foldedName,
+      productId: row.productId,
+      serial: row.serial,
+    }),
   );
 }
 

@@ -6,8 +6,8 @@ import { ANY_ROLE, buildRowSecuritySql, IS_ADMIN } from './row-security';
 // To fit a B-tree entry, a word is truncated, and a long text is null and read from `products`.
 const MAX_INDEXED_TEXT_BYTES = 1000;
 
-// A sample gives each word's approximate frequency. Product ids are random, so this is 1 in 64.
-export const IS_SAMPLED_SQL = `product_id < '04000000-0000-0000-0000-000000000000'`;
+// A sample gives each word's approximate frequency. Of the random ids, 1 in 64 is below this one.
+export const SAMPLE_END_ID = '04000000-0000-0000-0000-000000000000';
 export const PRODUCTS_PER_SAMPLE = 64;
 
 function buildIndexingSql(productTable: string): string {
@@ -45,7 +45,8 @@ export class OrderProductWords1799380000002 implements MigrationInterface {
         PRIMARY KEY (org_id, word, folded_name, product_id) INCLUDE (search_text)
       );
       ${buildIndexingSql('products')}
-      CREATE INDEX product_words_sample_idx ON product_words (org_id, word) WHERE ${IS_SAMPLED_SQL};
+      CREATE INDEX product_words_sample_idx ON product_words (org_id, word)
+        WHERE product_id < '${SAMPLE_END_ID}';
       ${buildRowSecuritySql('product_words', { select: ANY_ROLE, insert: ANY_ROLE, delete: IS_ADMIN })}
       ANALYZE product_words, word_suffixes;
 

@@ -1,7 +1,7 @@
 import type { EntityManager } from 'typeorm';
 import {
-  IS_SAMPLED_SQL,
   PRODUCTS_PER_SAMPLE,
+  SAMPLE_END_ID,
 } from '../../database/migrations/1799380000002-order-product-words';
 import { prepareStatement } from '../../database/prepared-statement';
 import { buildStartsWithSql } from './search-terms';
@@ -16,17 +16,29 @@ export interface ProductSource {
   estimatedCount: number;
 }
 
+interface TermWords {
+  words: string[] | null;
+  sampleCount: number;
+  sampleSize: number;
+}
+
 type SourceQuery = (manager: EntityManager, values: unknown[]) => Promise<ProductSource | null>;
 
 export const MAX_SOURCE_ID_COUNT = 4000;
 export const MAX_SOURCE_WORD_COUNT = 1000;
 
-const selectTermWords = prepareStatement<{ words: string[] | null; sampleCount: number }>(`
+// Past both limits, merging a term's words costs more than reading all products in order.
+const MAX_COMMON_TERM_WORD_COUNT = 3;
+const COMMON_TERM_FREQUENCY = 0.25;
+
+const selectTermWords = prepareStatement<TermWords>(`
   SELECT to_json(words) AS words, (
     SELECT coalesce(sum(sample.count), 0)::int FROM unnest(words) AS term_word, LATERAL (
       SELECT count(*) FROM product_words
-      WHERE org_id = $1 AND word = term_word AND ${IS_SAMPLED_SQL}) AS sample
-  ) AS "sampleCount"
+      WHERE org_id = $1 AND word = term_word AND product_id < '${SAMPLE_END_ID}') AS sample
+  ) AS "sampleCount", (
+    SELECT count(*)::int FROM products WHERE org_id = $1 AND id < '${SAMPLE_END_ID}'
+  ) AS "sampleSize"
   FROM unnest($2::text[]) WITH ORDINALITY AS terms (term, index), LATERAL (
     SELECT CASE WHEN count(*) <= ${MAX_SOURCE_WORD_COUNT}
       THEN coalesce(array_agg(DISTINCT word), '{}') END AS words
@@ -44,8 +56,9 @@ export async function findTermSources(
 ): Promise<(ProductSource | null)[]> {
   if (terms.length === 0) return [];
   const rows = await selectTermWords(manager, [orgId, terms]);
-  return rows.map(({ words, sampleCount }) => {
-    if (!words) return null;
+  return rows.map(({ words, sampleCount, sampleSize }) => {
+    const isCommon = sampleCount > sampleSize * COMMON_TERM_FREQUENCY;
+    if (!words || (isCommon && words.length > MAX_COMMON_TERM_WORD_COUNT)) return null;
     const estimatedCount = Math.max(words.length, sampleCount * PRODUCTS_PER_SAMPLE);
     return { words, productIds: [], estimatedCount };
   });
