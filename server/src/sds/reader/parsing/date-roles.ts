@@ -78,7 +78,8 @@ export function findSheetDates(
     page.flatMap((line, lineIndex) => {
       const isInPageMargin =
         lineIndex < HEADER_LINE_COUNT || lineIndex >= page.length - FOOTER_LINE_COUNT;
-      return line.flatMap((cell) => {
+      const cellsWithDigits = line.filter(({ text }) => /\p{N}/u.test(text));
+      return cellsWithDigits.flatMap((cell) => {
         const text = foldText(cell.text);
         return findDates(text).map((date) => {
           const linesAbove = page.slice(Math.max(lineIndex - 2, 0), lineIndex);
