@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { foldText, type OrganizationMatch } from '@reagentry/domain';
 import { Database } from '../database/database';
 import type { Actor } from '../database/scope';
-import { findTermSources } from '../products/search/product-sources';
+import { findTermSources } from '../products/search/candidate-sources';
 import { FIRST_SORT_KEY, scanProducts } from '../products/search/scan-products';
 import { splitSearchTerms } from '../products/search/search-terms';
 import { MATCH_COLUMNS } from './organization-matches';

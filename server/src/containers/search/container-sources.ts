@@ -1,5 +1,5 @@
 import type { EntityManager } from 'typeorm';
-import { prepareSourceQuery, type ProductSource } from '../../products/search/product-sources';
+import { prepareSourceQuery, type CandidateSource } from '../../products/search/candidate-sources';
 import { buildStartsWithSql } from '../../products/search/search-terms';
 
 const SERIAL_CHARACTERS = [...'0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ'];
@@ -8,7 +8,7 @@ const UNSELECTIVE_SERIAL_START = /^ORG-[A-Z0-9]?$/;
 // A shorter term, such as the 7 of "pH 7", would match serials by chance.
 const SERIAL_PART = /^[A-Z0-9]{3,8}$/;
 
-const EMPTY_SOURCE: ProductSource = { words: [], productIds: [], estimatedCount: 0 };
+const EMPTY_SOURCE: CandidateSource = { words: [], productIds: [], estimatedCount: 0 };
 
 const selectBySerialStart = prepareSourceQuery(
   `SELECT product_id FROM containers WHERE ${buildStartsWithSql('serial', '$1')}`,
@@ -41,7 +41,7 @@ export async function findSerialSource(
   manager: EntityManager,
   orgId: string,
   term: string,
-): Promise<ProductSource | null> {
+): Promise<CandidateSource | null> {
   const part = term.toUpperCase();
   if (UNSELECTIVE_SERIAL_START.test(part)) return null;
   if (SERIAL_START.test(part)) return selectBySerialStart(manager, [part]);
@@ -55,13 +55,13 @@ export async function findSerialSource(
 export function findLocationSource(
   manager: EntityManager,
   locationIds: string[],
-): Promise<ProductSource | null> {
+): Promise<CandidateSource | null> {
   return selectByLocation(manager, [locationIds]);
 }
 
 export function findDisposedSource(
   manager: EntityManager,
   orgId: string,
-): Promise<ProductSource | null> {
+): Promise<CandidateSource | null> {
   return selectDisposed(manager, [orgId]);
 }

@@ -3,7 +3,7 @@ import { LIMITS } from '@reagentry/domain';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { listAllPages } from '../../../test/list-all-pages';
 import { setUpTestServer } from '../../../test/test-server';
-import { MAX_SOURCE_ID_COUNT } from '../../products/search/product-sources';
+import { MAX_SOURCE_ID_COUNT } from '../../products/search/candidate-sources';
 
 const server = setUpTestServer();
 

@@ -13,9 +13,9 @@ import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../../http/paging';
 import { findSubtreeIds } from '../../locations/location-tree';
 import {
   findTermSources,
-  type ProductSource,
+  type CandidateSource,
   uniteSources,
-} from '../../products/search/product-sources';
+} from '../../products/search/candidate-sources';
 import { FIRST_SORT_KEY, scanProducts } from '../../products/search/scan-products';
 import { splitSearchTerms } from '../../products/search/search-terms';
 import { findDisposedSource, findLocationSource, findSerialSource } from './container-sources';
@@ -24,7 +24,7 @@ import { type ContainerRow, findProductContainers } from './product-containers';
 const cursorSchema = z.object({ name: z.string(), productId: idSchema, serial: z.string() });
 
 interface TermFilter {
-  sources: (ProductSource | null)[];
+  sources: (CandidateSource | null)[];
   /** The terms that no serial contains, which the product must therefore contain. */
   productTerms: string[];
   productOrSerialTerms: string[];

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 import { listAllPages } from '../../../test/list-all-pages';
 import { setUpTestServer } from '../../../test/test-server';
-import { MAX_SOURCE_WORD_COUNT } from '../../products/search/product-sources';
+import { MAX_SOURCE_WORD_COUNT } from '../../products/search/candidate-sources';
 
 const RUN_OPTIONS = { seed: 7, numRuns: 60 };
 const WORDS = ['sodium', 'disodium', 'oxide', 'dioxide', 'hydroxide', 'acid', 'tin', '10%', 'abc'];

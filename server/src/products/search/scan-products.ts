@@ -1,6 +1,6 @@
 import type { EntityManager } from 'typeorm';
 import { type PreparedStatement, prepareStatement } from '../../database/prepared-statement';
-import { type ProductSource, selectSmallestSource } from './product-sources';
+import { type CandidateSource, selectSmallestSource } from './candidate-sources';
 import { buildLikePattern } from './search-terms';
 
 export interface ProductSortKey {
@@ -11,7 +11,7 @@ export interface ProductSortKey {
 export interface ProductScan {
   orgId: string;
   /** Each source holds every matching product, so only the smallest is read. */
-  sources: (ProductSource | null)[];
+  sources: (CandidateSource | null)[];
   /** The terms that a product's search text must contain. */
   terms: string[];
   /** Inclusive. */

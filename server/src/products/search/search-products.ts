@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { ProductEntity } from '../../database/entities';
 import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../../http/paging';
 import { toProduct } from '../product.mapper';
-import { findTermSources, prepareSourceQuery } from './product-sources';
+import { findTermSources, prepareSourceQuery } from './candidate-sources';
 import { FIRST_SORT_KEY, scanProducts } from './scan-products';
 import { splitSearchTerms } from './search-terms';
 

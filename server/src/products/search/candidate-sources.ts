@@ -10,7 +10,7 @@ import { buildStartsWithSql } from './search-terms';
  * The products that can satisfy one filter of a search: those indexed under one of `words`, and
  * those in `productIds`. A filter that is not selective has no source.
  */
-export interface ProductSource {
+export interface CandidateSource {
   words: string[];
   productIds: string[];
   estimatedCount: number;
@@ -22,7 +22,7 @@ interface TermWords {
   sampleSize: number;
 }
 
-type SourceQuery = (manager: EntityManager, values: unknown[]) => Promise<ProductSource | null>;
+type SourceQuery = (manager: EntityManager, values: unknown[]) => Promise<CandidateSource | null>;
 
 export const MAX_SOURCE_ID_COUNT = 4000;
 export const MAX_SOURCE_WORD_COUNT = 1000;
@@ -53,7 +53,7 @@ export async function findTermSources(
   manager: EntityManager,
   orgId: string,
   terms: string[],
-): Promise<(ProductSource | null)[]> {
+): Promise<(CandidateSource | null)[]> {
   if (terms.length === 0) return [];
   const rows = await selectTermWords(manager, [orgId, terms]);
   return rows.map(({ words, sampleCount, sampleSize }) => {
@@ -78,7 +78,7 @@ export function prepareSourceQuery(sql: string): SourceQuery {
   };
 }
 
-export function uniteSources(first: ProductSource, second: ProductSource): ProductSource {
+export function uniteSources(first: CandidateSource, second: CandidateSource): CandidateSource {
   return {
     words: [...first.words, ...second.words],
     productIds: [...first.productIds, ...second.productIds],
@@ -86,7 +86,7 @@ export function uniteSources(first: ProductSource, second: ProductSource): Produ
   };
 }
 
-export function selectSmallestSource(sources: (ProductSource | null)[]): ProductSource | null {
+export function selectSmallestSource(sources: (CandidateSource | null)[]): CandidateSource | null {
   const [smallestSource] = sources
     .filter((source) => source !== null)
     .sort((first, second) => first.estimatedCount - second.estimatedCount);
