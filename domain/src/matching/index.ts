@@ -5,4 +5,4 @@ export { getExactLookupKeys, getProductLookupKeys, getSheetIndexKeys } from './i
 export { matchSheet, type SheetVerdict } from './matchSheet';
 export { removeDoubtfulMatches } from './removeDoubtfulMatches';
 export { rankSheets, type RankableSheet } from './rankSheets';
-export type { MatchableProduct, SheetFacts } from './sheetFacts';
+export { createEmptyFacts, type MatchableProduct, type SheetFacts } from './sheetFacts';

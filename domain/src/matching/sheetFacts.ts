@@ -37,6 +37,35 @@ export interface SheetFacts {
   isMixture: boolean;
 }
 
+/** Returns the facts of a document without readable text. */
+export function createEmptyFacts({
+  readerVersion,
+  pageCount,
+}: Pick<SheetFacts, 'readerVersion' | 'pageCount'>): SheetFacts {
+  return {
+    readerVersion,
+    isSds: null,
+    manufacturer: null,
+    productName: null,
+    partNumbers: [],
+    revisionDate: null,
+    language: null,
+    signalWord: null,
+    pageCount,
+    textFingerprint: null,
+    brand: null,
+    otherManufacturers: [],
+    mentions: [],
+    otherNames: [],
+    synonyms: [],
+    otherNumbers: [],
+    uses: [],
+    appearance: '',
+    keywords: '',
+    isMixture: false,
+  };
+}
+
 /** Returns every company, brand and web domain that `sheet` names as its supplier. */
 export function getSheetCompanies(sheet: SheetFacts): string[] {
   return [sheet.manufacturer, sheet.brand, ...sheet.otherManufacturers].flatMap(

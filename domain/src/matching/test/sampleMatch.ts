@@ -1,5 +1,5 @@
 import { matchSheet, type SheetVerdict } from '../matchSheet';
-import type { MatchableProduct, SheetFacts } from '../sheetFacts';
+import { createEmptyFacts, type MatchableProduct, type SheetFacts } from '../sheetFacts';
 
 export function buildProduct(fields: Partial<MatchableProduct>): MatchableProduct {
   return { manufacturer: 'Northfield', name: 'H3BO3', partNumber: null, ...fields };
@@ -7,26 +7,11 @@ export function buildProduct(fields: Partial<MatchableProduct>): MatchableProduc
 
 export function buildSheet(fields: Partial<SheetFacts>): SheetFacts {
   return {
-    readerVersion: 1,
+    ...createEmptyFacts({ readerVersion: 1, pageCount: 1 }),
     isSds: true,
     manufacturer: 'Northfield Inc.',
     productName: 'Boric acid',
-    partNumbers: [],
-    revisionDate: null,
     language: 'en',
-    signalWord: null,
-    pageCount: 1,
-    textFingerprint: null,
-    brand: null,
-    otherManufacturers: [],
-    mentions: [],
-    otherNames: [],
-    synonyms: [],
-    otherNumbers: [],
-    uses: [],
-    appearance: '',
-    keywords: '',
-    isMixture: false,
     ...fields,
   };
 }

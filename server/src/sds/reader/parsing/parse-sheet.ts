@@ -1,4 +1,4 @@
-import type { SheetFacts } from '@reagentry/domain';
+import { createEmptyFacts, type SheetFacts } from '@reagentry/domain';
 import { READER_VERSION } from '../reader-version';
 import { joinCells, type TextPage } from '../sheet-text';
 import { classifyDocument, hasText } from './classify-document';
@@ -19,36 +19,11 @@ import { buildOutline } from './sections';
 import { findSignalWord } from './signal-word';
 import { findTitles } from './titles';
 
-function createEmptyFacts(pageCount: number): SheetFacts {
-  return {
-    readerVersion: READER_VERSION,
-    isSds: null,
-    manufacturer: null,
-    productName: null,
-    partNumbers: [],
-    revisionDate: null,
-    language: null,
-    signalWord: null,
-    pageCount,
-    textFingerprint: null,
-    brand: null,
-    otherManufacturers: [],
-    mentions: [],
-    otherNames: [],
-    synonyms: [],
-    otherNumbers: [],
-    uses: [],
-    appearance: '',
-    keywords: '',
-    isMixture: false,
-  };
-}
-
 /** Derives the facts of a document from its positioned text. */
 export function parseSheet(printedPages: TextPage[]): SheetFacts {
   const pages = printedPages.map(orderColumns);
   const text = pages.flat().map(joinCells).join('\n');
-  const emptyFacts = createEmptyFacts(pages.length);
+  const emptyFacts = createEmptyFacts({ readerVersion: READER_VERSION, pageCount: pages.length });
   if (!hasText(text, pages.length)) return emptyFacts;
 
   const outline = buildOutline(pages);
