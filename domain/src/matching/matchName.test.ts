@@ -23,6 +23,9 @@ describe('matching by name', () => {
     ['Degreaser 2.5 gallons', 'Degreaser'],
     ['Degreaser, 32 fl. oz.', 'Degreaser'],
     ['Gear Oil 220', 'Gear Oil, ISO VG 220'],
+    ['Desinfektionsspray', 'Desinfektions-Spray'],
+    ['1M Tris, pH 8.5', 'Tris, pH8.5 [1M]'],
+    ['Ant Killer', '240ml ANT KILLER'],
     ['Bench wipe', 'Bench Wipes'],
   ])('matches %s with %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
@@ -55,6 +58,7 @@ describe('matching by name', () => {
     ['Degreaser', 'Degreaser (Ready-to-Use)'],
     ['Degreaser 1 gal', 'Degreaser 12 oz'],
     ['Gear Oil 320', 'Gear Oil, ISO VG 220'],
+    ['1M Tris, pH 8', 'Tris 8M, pH 1'],
     ['Hexane', 'Hexanes'],
   ])('tells %s from %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();

@@ -134,6 +134,7 @@ describe('a part number that may be mistyped', () => {
     ['Sodium pyruvate', 'Sodium lactate'],
     ['Acetone', 'Acetonitrile'],
     ['Nitric acid', 'Salzsäure'],
+    ['Silicone mold release', 'Mold Cleaner 4'],
     ['Hardwood Cleaner', 'Jewelry Cleaner'],
     ['Deck Varnish Gloss', 'Deck Varnish Satin'],
     ['Toner, black', 'Toner, magenta'],

@@ -92,7 +92,21 @@ function isHalfFound(tokens: string[], isFound: (token: string) => boolean): boo
   return testedTokens.filter(isFound).length * 2 >= testedTokens.length;
 }
 
+/** Tests for "Silicone mold release" against a mold cleaner: another category, and a further word. */
+function namesAnotherCategory(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const isOnSheet = createWordTest(sheet);
+  const tokens = getSpecificTokens(product.name, product, sheet);
+  const categoryTokens = tokens.filter(getCategory);
+  return (
+    hasWordOfKind(sheet.productName ?? '', 'category') &&
+    categoryTokens.length > 0 &&
+    !categoryTokens.some(isOnSheet) &&
+    tokens.some((token) => !getCategory(token) && !isOnSheet(token))
+  );
+}
+
 function shareHalfOfWords(product: MatchableProduct, sheet: SheetFacts): boolean {
+  if (namesAnotherCategory(product, sheet)) return false;
   const isInProductName = (token: string): boolean =>
     getTokens(product.name).some((productToken) => areWordsSimilar(token, productToken));
   return (

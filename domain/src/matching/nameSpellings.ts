@@ -6,8 +6,8 @@ import { getSheetCompanies, type SheetFacts } from './sheetFacts';
 
 /** A spaced dash, bar or bullet; a comma or a colon between a code and a word; or "by". */
 const SEGMENT_SEPARATOR = / (?:--?|[–—|•]) |(?<=\d)[,:] (?=\p{L}{3})| by (?=\p{L})/iu;
-/** Up to four letters, then three or more digits: NF204, FG 441-02. */
-const ITEM_CODE = /[A-Z]{0,4}[ #-]?\d{3}[\w./-]*[,; ]*/gi;
+/** Up to four letters, then three or more digits, or a letter and two: NF204, FG 441-02, L11. */
+const ITEM_CODE = /(?:[A-Z]{0,4}[ #-]?\d{3}[\w./-]*|^[A-Z]\d{2}$)[,; ]*/gi;
 /** At the end of a name: ", Item #204" or "(P/N 7030)". */
 const LABELLED_ITEM_CODE =
   /[\s,(-]+(?:item|part|cat|art|code|model|sku|p\/n)[.-]? ?(?:#|n[or]\.?)?:? ?[a-z-]*\d{3}[\w.-]*\)?$/i;

@@ -29,9 +29,9 @@ const GRADE = new RegExp(`\\b(?:${GRADE_PATTERNS.join('|')})\\b`, 'g');
 /** A percentage from 95: "≥99.5%", "min. 98%", "99+%". The end of a range is no purity. */
 const PURITY = /(?:^|[\s(≥>=]|,\s)(?:min\.? ?)?(9[5-9](?:[.,]\d+)?) ?\+? ?%/;
 const CONCENTRATION_BASIS = /\b([wvm]\/[wvm])\b/;
-/** At the end of a name. Without a space, only 5L or 500g is a size: 316L is a grade. */
+/** Grams and liters count only at the end. Without a space, 5L and 500g are sizes, and 316L a grade. */
 const PACK_SIZE =
-  /[\s,(](\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)| [gl]|(?<=[ .,]\d|0)[gl]))\.?\)?$/;
+  /(?:^|[\s,(])(\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)(?![\w/])|(?: |(?<=[ .,]\d|0))[gl](?=\.?\)?$)))/;
 /** Details that one name may omit, but on which two names must not disagree. */
 const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
@@ -106,10 +106,15 @@ export function getNameKeys({ tokens }: ParsedName): string[] {
   const orderedKey = tokens
     .map((token, index) => (isNumber(token) && isNumber(tokens[index - 1]) ? `-${token}` : token))
     .join('');
-  const locantCount = tokens.filter((token, index) => isLocant(token, tokens[index - 1])).length;
+  // A pH keeps its number wherever it stands.
+  const terms = tokens
+    .join(' ')
+    .replace(/\bph (?=\d)/, 'ph')
+    .split(' ');
+  const locantCount = terms.filter((term, index) => isLocant(term, terms[index - 1])).length;
   const isOrderSignificant =
     locantCount > 1 || tokens.some((token) => ORDERING_WORDS.includes(token));
-  return isOrderSignificant ? [orderedKey] : [orderedKey, [...tokens].sort().join(' ')];
+  return isOrderSignificant ? [orderedKey] : [orderedKey, terms.sort().join(' ')];
 }
 
 /** Tests for the same name. There is no tolerance, because a near name is another product. */

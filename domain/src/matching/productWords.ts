@@ -22,6 +22,7 @@ const CATEGORY_WORDS = {
   refrigerant: 'refrigerant',
   photoresist: 'photoresist resist',
   flux: 'flux',
+  release: 'release Trennmittel',
   treatment: 'treatment compound agent conditioner',
 };
 
@@ -47,6 +48,9 @@ const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foam
   mousse concentré sans noir blanc líquido polvo espuma solución concentrado sin negro blanco`;
 
 const FUNCTION_WORDS = 'as by for from in of on to with für mit avec de du en pour con para';
+
+/** Joins the parts of a compound, as in Desinfektions-Spray. */
+const GERMAN_LINKING_S = /(?:ion|ung|[hk]eit)s$/;
 
 export type WordKind =
   | 'number'
@@ -79,6 +83,7 @@ export function getCategory(token: string): string | undefined {
 
 /** A chemical keeps its plural: hexanes is not hexane. */
 export function toSingular(token: string): string {
+  if (GERMAN_LINKING_S.test(token)) return token;
   const singular = token.replace(/(?<=\p{L}{3})(?:ies|(?<![isu])s)$/u, (ending) =>
     ending === 'ies' ? 'y' : '',
   );

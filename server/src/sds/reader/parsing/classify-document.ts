@@ -98,8 +98,10 @@ function hasSupplierContact(identification: TextLine[]): boolean {
   return sectionCells.some(({ text }) => isContactDetail(text) || isCompanyName(stripLabel(text)));
 }
 
-function hasLetterhead(identification: TextLine[]): boolean {
-  return identification.flat().some(({ text }) => isContactDetail(text));
+function hasAddressOrCasNumber(identification: TextLine[]): boolean {
+  return identification
+    .flat()
+    .some(({ text }) => isContactDetail(text) || /^CAS\b.{0,12}\d-\d{2}-\d$/.test(text));
 }
 
 /** Decides by structure. Some sheets have no title, and some other documents use it. */
@@ -115,7 +117,7 @@ function hasSdsStructure(evidence: DocumentEvidence): boolean {
   const isIdentified =
     hasLabelledProduct ||
     hasSupplierContact(outline.identification) ||
-    (title === 'sds' && hasLetterhead(outline.identification) && FIELD_VALUE.test(text));
+    (title === 'sds' && hasAddressOrCasNumber(outline.identification) && FIELD_VALUE.test(text));
   if (title === null) {
     return (
       isIdentified &&

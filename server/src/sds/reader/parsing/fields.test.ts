@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildSheetText, IDENTIFICATION, toPage } from '../test/sample-text';
+import { buildSheetText, IDENTIFICATION, LATER_SECTIONS, toPage } from '../test/sample-text';
 import { parseSheet } from './parse-sheet';
 
 const joinLines = (lines) => lines.join('\n    ');
@@ -35,10 +35,17 @@ describe('product name', () => {
     ['after a label that the vocabulary lacks', ['Primary Trade Name: Zinc Primer']],
     ['after a label with two objects', ['Bezeichnung des Stoffes/des Gemisches: Zinc Primer']],
     ['after a bullet of a symbol font', ['Product Name     l Zinc Primer']],
+    ['after a remark and a dotted leader', ['Trade Name (Synonym) ……… Zinc Primer']],
+    ['under a label beside a hazard rating', ['Product name:        Health - 1', 'Zinc Primer']],
     ['without a label', ['Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
     expect(facts.productName).toBe('Zinc Primer');
+  });
+
+  it('is read after a table of contents', () => {
+    const header = `1. Identification\n2. Hazards identification${LATER_SECTIONS}`;
+    expect(parseParts({ header }).productName).toBe('Bench Cleaner');
   });
 
   it('keeps a wrapped concentration that is not indented', () => {

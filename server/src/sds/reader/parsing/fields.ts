@@ -14,6 +14,7 @@ export interface Field {
 /** In points. Cells whose starts differ by less are in one column. */
 export const ALIGNMENT_TOLERANCE = 12;
 const MAX_VALUE_INDENT = 220;
+const HAZARD_RATING = /^(?:health|fire|flammability|reactivity|special|hazard rating)[ :=-]*\d?$/i;
 const PLACEHOLDER = /^[[<][^\]>]*[\]>]$/;
 
 const emptyValues = new Set(parsePhrases(EMPTY_VALUES));
@@ -85,9 +86,17 @@ function joinWrappedLabels(section: TextLine[]): TextLine[] {
   return lines;
 }
 
+/** Returns `line` without the row of an NFPA or HMIS rating that stands to the right of its fields. */
+function dropHazardRating(line: TextLine): TextLine {
+  const ratingIndex = line.findIndex(({ text }) => HAZARD_RATING.test(text));
+  return ratingIndex === -1 ? line : line.slice(0, ratingIndex);
+}
+
 /** Returns the labelled fields of `section`, in reading order. */
 export function findFields(section: TextLine[]): Field[] {
-  const lines = joinWrappedLabels(section).map((line) => attachColons(line).flatMap(splitAtLabels));
+  const lines = joinWrappedLabels(section).map((line) =>
+    attachColons(dropHazardRating(line)).flatMap(splitAtLabels),
+  );
   return lines.flatMap((line, lineIndex) =>
     parseHeading(line)?.isNumbered
       ? []

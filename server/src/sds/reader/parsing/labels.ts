@@ -36,7 +36,7 @@ const LIST_MARKER =
 const BULLET = /^(?:[:·•\ua78f\s]+|l |\*$)/;
 const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 /** A remark or an alternative label, as in "Name (as on label):" or "Manufacturer/Supplier:". */
-const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d]*)\s*(?=:|$)/;
+const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d…]*?)\s*(?=[:…]|\.{3}|$)/;
 const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 

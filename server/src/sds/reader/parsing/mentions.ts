@@ -4,6 +4,8 @@ import { parseHeading, type Outline } from './sections';
 
 const MAX_MENTION_COUNT = 40;
 const MAX_MENTION_LENGTH = 80;
+/** A brand as the label of its part numbers, as in "Brightline: 5008, 5018". */
+const BRAND_BEFORE_CODES = /^[^:]+(?=: \w*\d{3}, )/;
 /** From a house number on. A street may be named after anyone. */
 const STREET_ADDRESS = /(?:^|, | (?=\d{3}))\d+[\w-]*,? (?=\p{L}).*/u;
 /** A town or a state before its postal code, as in "Burlington, North Carolina 27215". */
@@ -17,7 +19,7 @@ export function findMentions({ identification, runningLines }: Outline, fields: 
   const texts = [...runningLines, ...identification]
     .filter((line) => !parseHeading(line)?.isNumbered)
     .flat()
-    .map(({ text }) => stripLabel(text))
+    .map(({ text }) => BRAND_BEFORE_CODES.exec(text)?.[0] ?? stripLabel(text))
     .filter((text) => !useTexts.includes(text))
     .map((text) => text.replace(STREET_ADDRESS, '').replace(POSTAL_AREA, ''))
     .filter((text) => /\p{Lu}/u.test(text) && text.length <= MAX_MENTION_LENGTH);

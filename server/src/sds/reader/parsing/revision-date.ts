@@ -83,8 +83,10 @@ export function findRevisionDate(
   const fieldDates = dates.filter(({ cell }) => cell.text.length <= MAX_DATE_FIELD_LENGTH);
 
   const regionalOrder = getRegionalOrder(outline, language);
-  return (
-    selectVersionDate(metadataDates, outline, regionalOrder) ??
-    selectVersionDate(fieldDates, outline, regionalOrder)
-  );
+  const metadataDate = selectVersionDate(metadataDates, outline, regionalOrder);
+  if (metadataDates.some(({ role }) => role === 'revision' || role === 'issue'))
+    return metadataDate;
+  // `metadataDate` is at most a creation date, which a revision must follow.
+  const fieldDate = selectVersionDate(fieldDates, outline, regionalOrder);
+  return (fieldDate ?? '') > (metadataDate ?? '') ? fieldDate : metadataDate;
 }

@@ -40,6 +40,7 @@ const MAX_HEADING_LETTERS = 110;
 const MIN_WRAPPED_HEADING_LENGTH = 50;
 const MAX_IDENTIFICATION_LINES = 100;
 const MAX_SECTION_LINES = 40;
+const MIN_CONTENTS_LENGTH = 5;
 const MAX_SUMMARY_LINES = 250;
 const TOPICS_AFTER_IDENTIFICATION: SectionTopic[] = ['hazards', 'composition', 'firstAid'];
 
@@ -101,6 +102,18 @@ function findRunningLines(pages: TextPage[]): TextLine[] {
     .filter((line) => line.length > 0);
 }
 
+/** Drops the first `headings` if they follow one another line by line, and are then repeated. */
+function skipContentsList<Located extends Heading & { lineIndex: number }>(
+  headings: Located[],
+): Located[] {
+  const repeatIndex = headings.findIndex(
+    ({ topic }, index) => index > 0 && topic === headings[0]?.topic,
+  );
+  const listLineCount = (headings[repeatIndex - 1]?.lineIndex ?? 0) - (headings[0]?.lineIndex ?? 0);
+  const isContentsList = repeatIndex >= MIN_CONTENTS_LENGTH && listLineCount < 2 * repeatIndex;
+  return isContentsList ? headings.slice(repeatIndex) : headings;
+}
+
 /** Finds the section headings, and the parts of the document that fields are read from. */
 export function buildOutline(pages: TextPage[]): Outline {
   const lines = pages.flat();
@@ -110,7 +123,7 @@ export function buildOutline(pages: TextPage[]): Outline {
   });
   // Where sections are numbered, an unnumbered match is a subheading or a field's label.
   const numberedHeadings = headings.filter(({ isNumbered }) => isNumbered);
-  const sections = numberedHeadings.length >= 3 ? numberedHeadings : headings;
+  const sections = skipContentsList(numberedHeadings.length >= 3 ? numberedHeadings : headings);
 
   // A cover letter may precede the page on which the sheet starts.
   const opening = sections[0]?.topic === 'identification' ? sections[0] : undefined;

@@ -36,6 +36,10 @@ describe('mentions', () => {
     expect(parseWithLines('Divisions: Brightline').mentions).toContain('Brightline');
   });
 
+  it('include a brand that labels its part numbers', () => {
+    expect(parseWithLines('Brightline: 5008, 5018').mentions).toContain('Brightline');
+  });
+
   it.each(['12 Brightline Road', 'Brightline, OH 45400', 'Recommended use: Brightline printers'])(
     'exclude the name in %s',
     (line) => {

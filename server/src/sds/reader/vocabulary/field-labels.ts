@@ -11,7 +11,7 @@ export const FIELD_LABELS = {
     Artikelbezeichnung, nombre del producto, nombre de producto, nombre comercial del producto`,
   tradeName: `trade name, trade names, commercial name, trade name/designation, label name,
     trade name or designation, trade name or designation of the mixture,
-    trade name and synonyms, product name or number, trade/material name, product/trade name, nom commercial, dénomination commerciale, désignation commerciale,
+    trade name and synonyms, product name or number, part number/trade name, trade name of this product, trade/material name, product/trade name, nom commercial, dénomination commerciale, désignation commerciale,
     nom commercial du produit, marque commerciale, Handelsname, Handelsbezeichnung,
     nom commercial ou désignation du mélange, Handelsname oder Bezeichnung des Gemischs,
     nombre comercial, denominación comercial, nombre comercial o denominación de la mezcla,
@@ -26,7 +26,7 @@ export const FIELD_LABELS = {
     identificador de producto, identificadores del producto, identificador SGA del producto,
     identificación del producto, identificación de producto`,
   /** Taken as the name only if the sheet has no better label. */
-  genericName: `product, name, identity, substance, substance name,
+  genericName: `product, name, identity, substance, substance name, reagent,
     identification of the substance, identification of the substance or preparation,
     identification of the preparation, name of substance, name of the substance, item name,
     produit, nom, nom de la substance, identification de la substance, dénomination, désignation,
@@ -86,7 +86,7 @@ export const FIELD_LABELS = {
     ', name, address, name and address, name & address, identification, information, details',
   )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
     distributed by, imported by, marketed by, importer, vendor, responsible party, name of manufacturer,
-    name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
+    manufacturer/supplier, name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
     société, entreprise, raison sociale, producteur, distributeur, nom de la société,
     nom du fabricant, nom du fournisseur, nom de l'entreprise, fabriqué par, Hersteller, Lieferant,
     Firma, Firmenname, Firmenbezeichnung, Unternehmen, Bezeichnung des Unternehmens,
@@ -134,6 +134,7 @@ export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no 
 
 /** Values that state that there is no value. */
 export const EMPTY_VALUES = `N/A, ND, none, none known, not available, not applicable, not assigned,
-  no data available, no information available, unknown, proprietary, proprietary mixture, preparation, other, autres, mixture, substance, aucun, aucune, mélange,
+  no data available, no information available, no additional information available, as used on label and list, used on label and list,
+  unknown, proprietary, proprietary mixture, preparation, other, autres, mixture, substance, aucun, aucune, mélange,
   sans objet, non disponible, non applicable, keine, entfällt, nicht verfügbar, nicht anwendbar,
   Gemisch, ninguno, ninguna, no disponible, no aplicable, no aplica, mezcla`;

@@ -16,7 +16,7 @@ export const SECTION_HEADINGS = {
   firstAid: `first aid, emergency and first aid, premiers secours, premiers soins,
     mesures de premiers, Erste Hilfe, Maßnahmen zur Ersten Hilfe, primeros auxilios,
     medidas de primeros auxilios`,
-  fire: `fire fighting, fire and explosion, fire & explosion, fire or explosion, fire hazard data, fire/explosion,
+  fire: `fire fighting, fire and explosion, fire & explosion, fire or explosion, fire hazard data, fire/explosion, explosion and flammability,
     mesures de lutte contre, mesures à prendre en cas d'incendie, lutte contre l'incendie,
     risques d'incendie, Maßnahmen zur Brandbekämpfung, medidas de lucha contra,
     medidas contra incendios, medidas para combatir, medidas de combate, medidas de extinción,
@@ -28,7 +28,7 @@ export const SECTION_HEADINGS = {
   handling: `handling and storage, handling & storage, storage and handling, special precautions, storage conditions, safe handling, precautions for safe handling and,
     precautions for safe handling and use, manipulation et stockage, manutention et,
     manipulation et entreposage, Handhabung und Lagerung, manipulación y almacen, manejo y almacen`,
-  exposure: `exposure control, control measures, special protection, preventive measures, employee protection, personal protection,
+  exposure: `exposure control, control measures, special protection, preventive measures, preventives measures, employee protection, personal protection,
     contrôle de l'exposition, contrôles de l'exposition, contrôle d'exposition, mesures préventives,
     Begrenzung und Überwachung, Expositionsbegrenzung, controles de exposición,
     control de exposición, controles de la exposición`,
@@ -58,7 +58,7 @@ export const SECTION_HEADINGS = {
   // Last, because "identification" also begins headings of the hazards section.
   identification: `identification, product and company, product & company, chemical product,
     product identification, product description, product information, company and product,
-    material identification, substance identification, chemical identification,
+    material identity, material identification, substance identification, chemical identification,
     renseignements sur le produit, produit et entreprise, Bezeichnung des Stoff, Stoff-/Zubereitungs, Identifizierung,
     identificación, producto químico`,
 };
