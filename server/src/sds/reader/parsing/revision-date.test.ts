@@ -24,6 +24,7 @@ describe('revision date', () => {
     'Print date        Revision date\n    2022-01-01        2020-03-04',
     'Revision: 3     Date: 2020-03-04',
     'Stand: 04.03.2020',
+    'Reviewed QA 2024-01-01, exp date 2027-01-01    Revision date: 2020-03-04',
     'Erstellt am: 01.01.2011    Überarbeitet am: 04.03.20',
     "Date d'impression 01/01/2022    Mise à jour : 04/03/2020",
   ])('is chosen from "%s"', (header) => {

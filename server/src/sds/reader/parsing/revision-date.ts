@@ -8,6 +8,8 @@ const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 const CHRONOLOGICAL_ROLES: DateRole[] = ['creation', 'superseded', 'revision', 'print'];
 const MAX_DATE_FIELD_LENGTH = 50;
 
+/** What the holder of a sheet adds after checking it. A maker's label has "on", "date" or a colon. */
+const HOLDER_STAMP = /\breviewed (?!on\b|date\b)[^:]*$/i;
 const EUROPEAN_REGULATION = /1907\/2006|2020\/878|2015\/830|453\/2010|91\/155/;
 const US_REFERENCE = /\b[A-Z]{2},? +\d{5}\b|\bU\.?S\.?A\b|United States|OSHA|1910\.1200|HazCom/;
 const NORTH_AMERICAN_PHONE = /\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}[-.]\d{3}[-.]\d{4}\b/;
@@ -70,7 +72,9 @@ export function findRevisionDate(
   outline: Outline,
   language: string | null,
 ): string | null {
-  const dates = allDates.filter(({ role }) => role !== 'unrelated');
+  const dates = allDates.filter(
+    ({ role, cell }) => role !== 'unrelated' && !HOLDER_STAMP.test(cell.text),
+  );
   const metadataLines = new Set([...outline.identification, ...outline.closing]);
   const marginReadings = dates.filter(({ isInPageMargin }) => isInPageMargin).map(getAnyReading);
   const isInRunningLine = (date: SheetDate): boolean =>

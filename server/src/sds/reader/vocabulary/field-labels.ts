@@ -83,7 +83,7 @@ export const FIELD_LABELS = {
   brand: 'brand, brand name, marque, Marke, marca',
   manufacturer: `${combinePhrases(
     `manufacturer, manufacturer's, company, supplier, supplier's, distributor, registered company`,
-    ', name, address, name and address, name & address, identification, information, details',
+    ', name, address, name and address, name & address, identification, identity, identifier, information, details',
   )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
     distributed by, imported by, marketed by, importer, vendor, responsible party, name of manufacturer,
     manufacturer/supplier, name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
