@@ -1,9 +1,9 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import { ConsoleLogger } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyRequest, FastifyServerOptions } from 'fastify';
+import helmet from 'helmet';
 import type { ServerOptions } from './config/server-options';
 import { Database } from './database/database';
 import { handleClientError, handleRouterError } from './http/transport-errors';
@@ -35,17 +35,17 @@ export async function createServer(options: ServerOptions): Promise<NestFastifyA
       abortOnError: false,
     },
   );
-  // The set-password page, our only HTML, sets its own content security policy.
-  await server.register(helmet, { contentSecurityPolicy: false });
   await server.register(multipart);
 
   const fastify = server.getHttpAdapter().getInstance();
   registerRequestLogging(fastify);
+  // The set-password page, our only HTML, sets its own content security policy.
+  const setSecurityHeaders = helmet({ contentSecurityPolicy: false });
   fastify.addHook('onRequest', (request, reply, done) => {
     // Fastify refuses an empty JSON body, but a call that takes nothing needs none.
     if (!hasBody(request)) delete request.raw.headers['content-type'];
     void reply.header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   return server;
 }
