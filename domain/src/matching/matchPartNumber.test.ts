@@ -135,6 +135,7 @@ describe('a part number that may be mistyped', () => {
     ['Acetone', 'Acetonitrile'],
     ['Nitric acid', 'Salzsäure'],
     ['Silicone mold release', 'Mold Cleaner 4'],
+    ['Sodium sulfite', 'Acesulfame K'],
     ['Hardwood Cleaner', 'Jewelry Cleaner'],
     ['Deck Varnish Gloss', 'Deck Varnish Satin'],
     ['Toner, black', 'Toner, magenta'],

@@ -105,8 +105,20 @@ function namesAnotherCategory(product: MatchableProduct, sheet: SheetFacts): boo
   );
 }
 
+/** Tests for sodium sulfite against acesulfame: no similar word, and a term that the sheet lacks. */
+function namesUnrelatedChemical({ name }: MatchableProduct, sheet: SheetFacts): boolean {
+  const sheetTerms = findSheetTerms(sheet);
+  const sheetTokens = getAllSheetNames(sheet).flatMap(getTokens);
+  return (
+    findChemicalTerms(name).some((term) => !sheetTerms.includes(term)) &&
+    !getTokens(name).some((token) =>
+      sheetTokens.some((sheetToken) => areWordsSimilar(token, sheetToken)),
+    )
+  );
+}
+
 function shareHalfOfWords(product: MatchableProduct, sheet: SheetFacts): boolean {
-  if (namesAnotherCategory(product, sheet)) return false;
+  if (namesAnotherCategory(product, sheet) || namesUnrelatedChemical(product, sheet)) return false;
   const isInProductName = (token: string): boolean =>
     getTokens(product.name).some((productToken) => areWordsSimilar(token, productToken));
   return (
