@@ -4,15 +4,20 @@ import { Database } from '../src/database/database';
 import { countScans } from '../src/sessions/scans/count-scans';
 
 /** Counts `scans` in a transaction that holds its locks until `commit` is called. */
-export async function holdScanTransaction(server, { user }, session, scans) {
-  const actor = { userId: user.id, orgId: user.orgId, role: user.role };
+export function holdScanTransaction(server, caller, session, scans) {
   const batch = { sessionId: session.id, sentAt: new Date().toISOString(), scans };
+  return holdTransaction(server, caller, (manager, actor) => countScans(manager, actor, batch));
+}
+
+/** Runs `work` in a transaction that holds its locks until `commit` is called. */
+export async function holdTransaction(server, { user }, work) {
+  const actor = { userId: user.id, orgId: user.orgId, role: user.role };
   const events = new EventEmitter();
   const committed = server.app.get(Database).runTransaction(actor, async (manager) => {
-    const results = await countScans(manager, actor, batch);
+    const result = await work(manager, actor);
     events.emit('written');
     await once(events, 'commit');
-    return results;
+    return result;
   });
   await Promise.race([once(events, 'written'), committed]);
 

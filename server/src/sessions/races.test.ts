@@ -1,7 +1,11 @@
 import { ACETONE, buildScan, createSerial } from '@reagentry/dev/testing/inventory-client';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCountingFixture } from '../../test/counting-fixture';
-import { holdScanTransaction, waitForBlockedQuery } from '../../test/held-transaction';
+import {
+  holdScanTransaction,
+  holdTransaction,
+  waitForBlockedQuery,
+} from '../../test/held-transaction';
 import { setUpTestServer } from '../../test/test-server';
 
 const server = setUpTestServer();
@@ -102,6 +106,23 @@ describe('while a batch is uncommitted', () => {
     },
   );
 
+  it('a scan in another room waits, then reports the move from where it was counted', async () => {
+    const [moved] = await client.seedContainers(org.otherRoom);
+    const otherSession = await client.startSession(org.otherRoom);
+    const transaction = await holdScanTransaction(server, org.member, session, [
+      buildScan(moved.serial),
+    ]);
+
+    const count = client.countContainer(otherSession, moved);
+    await waitForBlockedQuery(server);
+    await transaction.commit();
+
+    expect((await count).entry).toMatchObject({
+      category: 'moved_in',
+      movedFromName: org.room.name,
+    });
+  });
+
   it('Complete waits for it and includes it in the tally', async () => {
     const transaction = await holdScanTransaction(server, org.member, session, [
       buildScan(container.serial),
@@ -127,6 +148,39 @@ describe('while a batch is uncommitted', () => {
 
     expect((await deletion).status).toBe(409);
   });
+});
+
+it('refuses a scan that waited for an uncommitted completion', async () => {
+  const transaction = await holdTransaction(server, org.member, (manager) =>
+    manager.query(
+      `UPDATE sessions SET status = 'completed', completed_at = now(), completed_tally = '{}'
+       WHERE id = $1`,
+      [session.id],
+    ),
+  );
+
+  const sync = client.syncScans(session, [buildScan(container.serial)]);
+  await waitForBlockedQuery(server);
+  await transaction.commit();
+
+  expect(await sync).toMatchObject([{ outcome: 'session_completed' }]);
+});
+
+it('counts the resend of a scan whose write was canceled', async () => {
+  const scans = [buildScan(container.serial)];
+  const transaction = await holdTransaction(server, org.member, (manager) =>
+    manager.query('LOCK container_events IN SHARE MODE'),
+  );
+  const failedSync = client.syncScans(session, scans).catch((error) => error);
+  await waitForBlockedQuery(server);
+  await server.query(`SELECT pg_cancel_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND cardinality(pg_blocking_pids(pid)) > 0`);
+  expect(await failedSync).toBeInstanceOf(Error);
+  await transaction.commit();
+
+  await client.syncScans(session, scans);
+
+  expect((await client.getTally(session)).counted).toBe(1);
 });
 
 it('lets nothing enter a session after Complete has answered', async () => {
