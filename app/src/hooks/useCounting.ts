@@ -5,10 +5,16 @@ import { createStore, useStore } from 'zustand';
 import { countSerial } from '../services/scanning/countSerial';
 import type { ReadFilter } from '../services/scanning/readFilter';
 import type { ScannedCode } from '../services/scanning/scannedCode';
-import { applyResult, STATUS_CUES, type ScanReport } from '../services/scanning/scanReport';
+import {
+  applyResult,
+  STATUS_CUES,
+  withdrawPredictedMove,
+  type ScanReport,
+} from '../services/scanning/scanReport';
 import { toConflictResult } from '../services/scanQueue/queuedScan';
 import type { QueueEvent } from '../services/scanQueue/scanDelivery';
 import { takeCapturedCodes } from '../stores/codeCaptureStore';
+import { useIsOnline } from './useIsOnline';
 import { useReadFilter } from './useReadFilter';
 import { useScanCues } from './useScanCues';
 import { useScanQueue } from './useScanQueue';
@@ -30,6 +36,7 @@ interface Counting {
 export function useCounting(sessionId: string): Counting {
   const navigation = useNavigation();
   const queue = useScanQueue();
+  const isOnline = useIsOnline();
   const { playCue } = useScanCues();
   const [isSerialsOnly, setIsSerialsOnly] = useState(false);
   // A store, because an answer can arrive before React has rendered the report that it updates.
@@ -43,10 +50,7 @@ export function useCounting(sessionId: string): Counting {
 
   function updateReport(report: ScanReport): void {
     const current = reportStore.getState();
-    if (current?.code !== report.code || current.record !== report.record) return;
-    const hasSameCue = STATUS_CUES[current.status] === STATUS_CUES[report.status];
-    if (hasSameCue) reportStore.setState(report, true);
-    else showReport(report);
+    if (current?.code === report.code && current.record === report.record) showReport(report);
   }
 
   function handleCode({ kind, code, symbology }: ScannedCode): void {
@@ -63,16 +67,16 @@ export function useCounting(sessionId: string): Counting {
   }
 
   const handleQueueEvent = useEffectEvent((event: QueueEvent) => {
-    if (event.type !== 'answered' || !navigation.isFocused()) return;
+    if (event.type !== 'answered' || event.sessionId !== sessionId) return;
+    // An answer plays no success cue, which the user would attribute to the next container.
+    if (event.results.some(toConflictResult)) playCue('attention');
+
     const report = reportStore.getState();
     const scan = report?.status === 'undone' ? undefined : report?.record?.scan;
     const result = event.results.find(({ id }) => id === scan?.id);
-    // An earlier scan's conflict has no card. A conflict of the reported scan plays the cue below.
-    const isReportedConflict = Boolean(result && toConflictResult(result));
-    if (!isReportedConflict && event.results.some(toConflictResult)) playCue('attention');
-    if (!report || !scan || !result) return;
+    if (!report || !scan || !result || !navigation.isFocused()) return;
 
-    updateReport(applyResult(report, result));
+    reportStore.setState(applyResult(report, result), true);
     const isRecent = Date.now() - Date.parse(scan.scannedAt) < FORM_OPENING_TIMEOUT_MS;
     if (result.outcome === 'unknown_serial' && isRecent && !report.wasOffline) {
       navigation.navigate('ProductConfirm', {
@@ -94,6 +98,7 @@ export function useCounting(sessionId: string): Counting {
     }, [readFilter, reportStore]),
   );
 
-  const report = useStore(reportStore);
+  const latestReport = useStore(reportStore);
+  const report = latestReport && !isOnline ? withdrawPredictedMove(latestReport) : latestReport;
   return { report, readFilter, isSerialsOnly, setIsSerialsOnly, handleCode, updateReport };
 }

@@ -23,9 +23,11 @@ export async function countSerial(
     (record) => record.scan.serial === serial && record.sessionId === sessionId && !record.isUndone,
   );
   const wasOffline = !isOnline();
-  const unlistedStatus = roster && !wasOffline ? 'moving_in' : 'unchecked';
+  const canPredictMove = roster && !wasOffline && !earlierScans.some(isConflicted);
+  const unlistedStatus = canPredictMove ? 'moving_in' : 'unchecked';
   const pendingRecord = earlierScans.find(isPending);
-  if (pendingRecord) {
+  // If `entry` is still `not_seen`, the pending record is a new container with a duplicate serial.
+  if (pendingRecord && entry?.category !== 'not_seen') {
     return entry
       ? { status: 'already_counted', code: serial, entry }
       : { status: unlistedStatus, code: serial, record: pendingRecord, wasOffline };

@@ -18,9 +18,9 @@ export const STATUS_CUES = {
   counted: 'counted',
   moved_in: 'moved_in',
   moved_back: 'moved_in',
-  // Not on the roster, and sent. It shares the cue, so the server's confirmation plays no other.
+  // A prediction for a serial that is not on the roster, until the server answers.
   moving_in: 'moved_in',
-  // Stored with no prediction: there is no roster, or no connection over which to correct one.
+  // Stored with no prediction: there is no roster or connection, or the last scan was a conflict.
   unchecked: 'saved',
   already_counted: 'already_counted',
   conflict: 'attention',
@@ -32,6 +32,11 @@ export const STATUS_CUES = {
 } as const satisfies Record<string, ScanCue | null>;
 
 export type ScanStatus = keyof typeof STATUS_CUES;
+
+/** Returns `report` as shown offline, where the server cannot correct a `moving_in` prediction. */
+export function withdrawPredictedMove(report: ScanReport): ScanReport {
+  return report.status === 'moving_in' ? { ...report, status: 'unchecked' } : report;
+}
 
 /** Replaces the phone's prediction in `report` with the server's `result` for the same scan. */
 export function applyResult(report: ScanReport, result: ScanResult): ScanReport {
