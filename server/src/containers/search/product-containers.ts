@@ -1,68 +1,89 @@
 import type { Container } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
-import { prepareStatement } from '../../database/prepared-statement';
+import { type PreparedStatement, prepareStatement } from '../../database/prepared-statement';
 import { PAGE_FETCH_LIMIT } from '../../http/paging';
 import { buildLikePattern } from '../../products/search/search-terms';
 
 export interface ContainerFilter {
   after: { productId: string; serial: string } | null;
+  /** Each of these terms must be in the serial. */
+  serialTerms: string[];
   /** Each of these terms must be in the product's search text or in the serial. */
-  terms: string[];
+  productOrSerialTerms: string[];
   status?: Container['status'];
   locationIds: string[] | null;
 }
 
-export type ContainerRow = Omit<Container, 'product'>;
-
-function buildIsoTimeSql(column: string): string {
-  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+export interface ContainerRow extends Omit<Container, 'orgId' | 'product' | 'location'> {
+  locationPath: string[];
 }
 
-// The filters are inside the lateral subquery, where their estimates cannot change the plan: one
-// index-only scan for each product, until the limit is reached.
-const MATCHES_SQL = `
-  SELECT product.index, product.id AS product_id, serial
-  FROM unnest($1::uuid[]) WITH ORDINALITY AS product (id, index), LATERAL (
-    SELECT serial FROM containers
-    WHERE product_id = product.id AND (product.id IS DISTINCT FROM $2 OR serial > $3)
-      AND (cardinality($4::text[]) = 0
-        OR (SELECT search_text FROM products WHERE id = product.id) || ' ' || lower(serial)
-          LIKE ALL ($4))
-      AND ($5::text IS NULL OR status = $5)
-      AND ($6::uuid[] IS NULL OR location_id IN (SELECT unnest($6)))
-    ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}) AS container
-  ORDER BY product.index FETCH FIRST ($7) ROWS WITH TIES`;
+// An interval, because a time zone's name would be looked up for every value.
+function buildIsoTimeSql(column: string): string {
+  return `to_char(${column} AT TIME ZONE INTERVAL '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
 
-// With `>=`, a match's row is found through the index page that was just read. With `=`, or by id,
-// each would need a page of another index, which in a large database is seldom cached.
-const selectContainers = prepareStatement<ContainerRow>(`
-  SELECT container.*
-  FROM (SELECT * FROM (${MATCHES_SQL}) AS tied ORDER BY index, serial LIMIT $7) AS match, LATERAL (
-    SELECT id, org_id AS "orgId", serial, product_id AS "productId", location_id AS "locationId",
-      status, lot, expiry, last_seen_session_id AS "lastSeenSessionId",
+/**
+ * `containersSql` selects the matching containers of `product.id`. It is a lateral subquery, so its
+ * estimates cannot change the plan: one index scan for each product, until the limit $2 is reached.
+ */
+function prepareContainerQuery(containersSql: string): PreparedStatement<ContainerRow> {
+  return prepareStatement(`
+    SELECT id, serial, product_id AS "productId", location_id AS "locationId", status, lot, expiry,
+      last_seen_session_id AS "lastSeenSessionId",
       ${buildIsoTimeSql('last_counted_at')} AS "lastCountedAt",
       ${buildIsoTimeSql('created_at')} AS "createdAt",
       ${buildIsoTimeSql('updated_at')} AS "updatedAt",
-      (SELECT to_json(location) FROM (
-        SELECT id, level, name, path FROM locations WHERE id = location_id) AS location) AS location
-    FROM containers WHERE product_id = match.product_id AND serial >= match.serial
-    ORDER BY serial LIMIT 1) AS container
-  ORDER BY match.index, match.serial`);
+      (SELECT to_json(path) FROM locations WHERE id = location_id) AS "locationPath"
+    FROM (
+      SELECT product.index, container.*
+      FROM unnest($1::uuid[]) WITH ORDINALITY AS product (id, index),
+        LATERAL (${containersSql}) AS container
+      ORDER BY product.index FETCH FIRST ($2) ROWS WITH TIES) AS container
+    ORDER BY index, serial LIMIT $2`);
+}
+
+const COMMON_CONDITION_SQL = `product_id = product.id
+  AND (product.id IS DISTINCT FROM $3 OR serial > $4)
+  AND ($5::text IS NULL OR status = $5)`;
+
+const selectDenseMatches = prepareContainerQuery(`
+  SELECT * FROM containers WHERE ${COMMON_CONDITION_SQL}
+  ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}`);
+
+// Filters in an index-only scan, and reads only the rows that match. With `>=`, a row is found
+// through the index page that was just read. With `=`, or by id, each would need a page of another
+// index, which in a large database is seldom cached.
+const selectSparseMatches = prepareContainerQuery(`
+  SELECT container.*
+  FROM (
+    SELECT serial FROM containers
+    WHERE ${COMMON_CONDITION_SQL}
+      AND ($6::uuid[] IS NULL OR location_id IN (SELECT unnest($6)))
+      AND serial LIKE ALL ($7)
+      AND (cardinality($8::text[]) = 0
+        OR (SELECT search_text FROM products WHERE id = product.id) || ' ' || lower(serial)
+          LIKE ALL ($8))
+    ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}
+  ) AS match, LATERAL (
+    SELECT * FROM containers WHERE product_id = product.id AND serial >= match.serial
+    ORDER BY serial LIMIT 1) AS container`);
 
 /** Finds the first `limit` containers that pass `filter`, in the order of `productIds`, by serial. */
 export function findProductContainers(
   manager: EntityManager,
   productIds: string[],
-  { after, terms, status, locationIds }: ContainerFilter,
+  { after, serialTerms, productOrSerialTerms, status, locationIds }: ContainerFilter,
   limit: number,
 ): Promise<ContainerRow[]> {
-  return selectContainers(manager, [
-    productIds,
-    after?.productId,
-    after?.serial,
-    terms.map(buildLikePattern),
-    status,
+  const values = [productIds, limit, after?.productId, after?.serial, status];
+  const hasTerms = serialTerms.length > 0 || productOrSerialTerms.length > 0;
+  const isSelective = hasTerms || locationIds !== null || status === 'disposed';
+  if (!isSelective) return selectDenseMatches(manager, values);
+  return selectSparseMatches(manager, [
+    ...values,
     locationIds,
-    limit,
+    serialTerms.map((term) => buildLikePattern(term.toUpperCase())),
+    productOrSerialTerms.map(buildLikePattern),
   ]);
 }

@@ -115,8 +115,11 @@ describe('GET /containers', () => {
     expect(await searchSerials(admin, { q: name.slice(150, 170) })).toEqual([serial]);
   });
 
-  it('returns a container as GET /containers/{id} does', async () => {
-    const [container] = (await org.member.get(`/containers?q=${SALT}`)).items;
+  it.each([
+    ['shelf', SALT],
+    ['room', 'halden'],
+  ])('returns the container of a %s as GET /containers/{id} does', async (_level, q) => {
+    const [container] = (await org.member.get(`/containers?q=${q}`)).items;
     expect(container).toEqual(await org.member.get(`/containers/${container.id}`));
   });
 

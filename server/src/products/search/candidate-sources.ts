@@ -19,7 +19,7 @@ export interface CandidateSource {
 interface TermWords {
   words: string[] | null;
   sampleCount: number;
-  sampleSize: number;
+  isUnselective: boolean | null;
 }
 
 type SourceQuery = (manager: EntityManager, values: unknown[]) => Promise<CandidateSource | null>;
@@ -32,20 +32,23 @@ const MAX_COMMON_TERM_WORD_COUNT = 3;
 const COMMON_TERM_FREQUENCY = 0.25;
 
 const selectTermWords = prepareStatement<TermWords>(`
-  SELECT to_json(words) AS words, (
-    SELECT coalesce(sum(sample.count), 0)::int FROM unnest(words) AS term_word, LATERAL (
-      SELECT count(*) FROM product_words
-      WHERE org_id = $1 AND word = term_word AND product_id < '${SAMPLE_END_ID}') AS sample
-  ) AS "sampleCount", (
-    SELECT count(*)::int FROM products WHERE org_id = $1 AND id < '${SAMPLE_END_ID}'
-  ) AS "sampleSize"
+  SELECT to_json(words) AS words, sample_count AS "sampleCount",
+    cardinality(words) > ${MAX_COMMON_TERM_WORD_COUNT} AND sample_count > ${COMMON_TERM_FREQUENCY} * (
+      SELECT count(*) FROM products WHERE org_id = $1 AND id < '${SAMPLE_END_ID}'
+    ) AS "isUnselective"
   FROM unnest($2::text[]) WITH ORDINALITY AS terms (term, index), LATERAL (
     SELECT CASE WHEN count(*) <= ${MAX_SOURCE_WORD_COUNT}
       THEN coalesce(array_agg(DISTINCT word), '{}') END AS words
     FROM (
       SELECT word FROM word_suffixes
       WHERE org_id = $1 AND ${buildStartsWithSql('suffix', 'truncate_suffix(term)')}
-      ORDER BY suffix LIMIT ${MAX_SOURCE_WORD_COUNT + 1}) AS suffixes) AS term_words
+      ORDER BY suffix LIMIT ${MAX_SOURCE_WORD_COUNT + 1}) AS suffixes
+  ) AS term_words, LATERAL (
+    SELECT coalesce(sum(sample.count), 0)::int AS sample_count
+    FROM unnest(words) AS term_word, LATERAL (
+      SELECT count(*) FROM product_words
+      WHERE org_id = $1 AND word = term_word AND product_id < '${SAMPLE_END_ID}') AS sample
+  ) AS term_sample
   ORDER BY index`);
 
 /** Finds, for each of `terms`, the source of the products whose search text contains it. */
@@ -56,9 +59,8 @@ export async function findTermSources(
 ): Promise<(CandidateSource | null)[]> {
   if (terms.length === 0) return [];
   const rows = await selectTermWords(manager, [orgId, terms]);
-  return rows.map(({ words, sampleCount, sampleSize }) => {
-    const isCommon = sampleCount > sampleSize * COMMON_TERM_FREQUENCY;
-    if (!words || (isCommon && words.length > MAX_COMMON_TERM_WORD_COUNT)) return null;
+  return rows.map(({ words, sampleCount, isUnselective }) => {
+    if (!words || isUnselective) return null;
     const estimatedCount = Math.max(words.length, sampleCount * PRODUCTS_PER_SAMPLE);
     return { words, productIds: [], estimatedCount };
   });
