@@ -4,6 +4,7 @@ import { uploadSheet } from '@reagentry/dev/testing/sds-api';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { holdScanTransaction } from '../../test/held-transaction';
 import { listAllPages } from '../../test/list-all-pages';
+import { Database } from '../database/database';
 import { CoverageService } from './coverage.service';
 import { setUpSdsTestServer } from './test/sds-test-server';
 
@@ -132,5 +133,33 @@ describe('after the list was read', () => {
     await server.app.get(CoverageService).refreshOrganizations();
     expect(await server.query('SELECT FROM sds_coverage_changes')).toEqual([]);
     expect(await listContainerCounts()).toEqual([2]);
+  });
+});
+
+describe('app.coverage_refresh', () => {
+  let orgId;
+
+  function queryAsRefresh(sql) {
+    return server.app.get(Database).runTransaction({}, async (manager) => {
+      await manager.query(`SET LOCAL app.coverage_refresh = 'on'`);
+      return manager.query(sql);
+    });
+  }
+
+  beforeEach(async () => {
+    const { admin } = await createAcetoneOrganization();
+    await admin.get(PATH);
+    await admin.post('/products', { name: 'Methanol', manufacturer });
+    orgId = admin.user.orgId;
+  });
+
+  test.each(['sds_coverage', 'products'])('exposes no row of %s', async (table) => {
+    expect(await queryAsRefresh(`SELECT FROM ${table}`)).toEqual([]);
+  });
+
+  test('does not allow deleting a logged change', async () => {
+    await queryAsRefresh('DELETE FROM sds_coverage_changes');
+    const changes = await queryAsRefresh('SELECT org_id AS "orgId" FROM sds_coverage_changes');
+    expect(changes).toContainEqual({ orgId });
   });
 });
