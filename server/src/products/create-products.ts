@@ -2,6 +2,7 @@ import { Any, type EntityManager } from 'typeorm';
 import { ProductBarcodeEntity, ProductEntity } from '../database/entities';
 import type { Actor } from '../database/scope';
 import { copySdsRejections } from '../sds/product-hooks';
+import { lockForProductCreation } from './product-locks';
 import type { ProductColumns } from './product.mapper';
 
 export interface ProductDraft {
@@ -69,6 +70,7 @@ async function insertProducts(
   drafts: ProductDraft[],
 ): Promise<Map<string, string>> {
   if (drafts.length === 0) return new Map();
+  await lockForProductCreation(manager, actor.orgId);
   const approval = actor.role === 'admin' ? 'approved' : 'pending';
   const rows = drafts
     .map(({ columns }) => columns)

@@ -17,6 +17,7 @@ import { requireFound } from '../http/api-error';
 import { buildPage, decodeCursor, PAGE_FETCH_LIMIT } from '../http/paging';
 import { revertAcceptedSds } from '../sds/product-hooks';
 import { linkBarcodes } from './product-barcodes';
+import { lockForProductCorrection } from './product-locks';
 import { buildProductColumns, hashBarcode, toProduct } from './product.mapper';
 import { requireUsableProduct } from './resolve-products';
 import { searchProducts } from './search/search-products';
@@ -58,6 +59,7 @@ export class ProductsService {
   correctProduct(actor: Actor, id: string, input: ProductInput): Promise<Product> {
     const columns = buildProductColumns(input);
     return this.database.runTransaction(actor, async (manager) => {
+      await lockForProductCorrection(manager, actor.orgId);
       const product = await lockProduct(manager, id);
       if (columns.barcode !== product.barcode) {
         await replaceBarcode(manager, product, columns.barcode);
