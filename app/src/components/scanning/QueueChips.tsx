@@ -24,6 +24,15 @@ export function QueueChips({ sessionId }: { sessionId: string }): ReactElement {
 
   return (
     <View style={styles.chips}>
+      {/* First, because a toast covers the second row. */}
+      {conflictCount > 0 && (
+        <Button
+          variant="secondary"
+          icon="warning-outline"
+          label={t('queue.conflicts', { count: conflictCount })}
+          onPress={() => navigation.navigate('Conflicts')}
+        />
+      )}
       <View role="status">
         {statusLabel ? (
           <Badge
@@ -33,14 +42,6 @@ export function QueueChips({ sessionId }: { sessionId: string }): ReactElement {
           />
         ) : null}
       </View>
-      {conflictCount > 0 && (
-        <Button
-          variant="secondary"
-          icon="warning-outline"
-          label={t('queue.conflicts', { count: conflictCount })}
-          onPress={() => navigation.navigate('Conflicts')}
-        />
-      )}
     </View>
   );
 }
