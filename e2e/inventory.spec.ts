@@ -81,6 +81,14 @@ test.describe('Inventory tab', () => {
     await phone.auditScreen('inventory-empty');
   });
 
+  test('offers to start a session while it is empty', async ({ org, phone }) => {
+    await signInAndOpenTab(phone, org, 'Inventory');
+    await expect(phone.getText('No containers yet')).toBeVisible();
+    await phone.tapButton('Start Session');
+    await chooseLocation(phone, org.shelf);
+    await expect(phone.getButton('Scan')).toBeVisible();
+  });
+
   test('searches by words and location', async ({ org, phone }) => {
     const [acetone] = await new InventoryClient(org.admin).seedContainers(org.otherRoom);
     const [buffer] = await client.seedContainers(org.shelf, 2, BUFFER);

@@ -41,7 +41,7 @@ test('a batch pauses without a connection, and can be resumed', async ({ phone, 
     'toluene.pdf': await renderAcetoneSheet(TOLUENE),
   });
   await expect(phone.getButton('Resume')).toBeVisible();
-  await expect(phone.getText('0 of 2 done')).toBeVisible();
+  await expect(phone.getText('Paused · 0 of 2 done')).toBeVisible();
   await phone.auditScreen('library-paused');
 
   await phone.setOffline(false);

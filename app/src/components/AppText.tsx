@@ -18,9 +18,17 @@ export function resolveTextColor(palette: Palette, color: TextColor): string {
   return color === 'muted' ? palette.mutedText : palette[color].text;
 }
 
+interface TitleVariants {
+  shortVariant?: TextVariant;
+  longVariant?: TextVariant;
+}
+
 /** Returns a smaller variant for a long `title`, so that chemical names rarely break mid-word. */
-export function getTitleVariant(title: string, shortVariant: TextVariant = 'title'): TextVariant {
-  return title.length > MAX_SHORT_TITLE_LENGTH ? 'heading' : shortVariant;
+export function getTitleVariant(
+  title: string,
+  { shortVariant = 'title', longVariant = 'heading' }: TitleVariants = {},
+): TextVariant {
+  return title.length > MAX_SHORT_TITLE_LENGTH ? longVariant : shortVariant;
 }
 
 export function AppText({

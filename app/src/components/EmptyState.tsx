@@ -36,7 +36,7 @@ export function EmptyState({
         {title}
       </AppText>
       {message ? (
-        <AppText color="muted" align="center">
+        <AppText color="muted" align="center" style={styles.message}>
           {message}
         </AppText>
       ) : null}
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.round,
   },
+  message: { alignSelf: 'center', maxWidth: 280 },
   actions: {
     alignSelf: 'center',
     gap: SPACING.sm,

@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   message: { flex: 1, paddingVertical: SPACING.sm, paddingLeft: SPACING.sm },
-  action: { maxWidth: '35%', paddingHorizontal: SPACING.sm },
+  action: { maxWidth: '45%', paddingHorizontal: SPACING.sm },
 });

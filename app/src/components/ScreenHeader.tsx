@@ -22,6 +22,11 @@ export function ScreenHeader({
   onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
+  // Actions narrow the title, so a long one needs a smaller size to wrap between words.
+  const titleVariant = getTitleVariant(title, {
+    shortVariant: onBack ? 'title' : 'display',
+    longVariant: actions ? 'button' : 'heading',
+  });
   return (
     <View style={styles.header}>
       {onBack && (
@@ -32,10 +37,10 @@ export function ScreenHeader({
           onPress={onBack}
         />
       )}
-      <View style={styles.titles}>
+      <View style={[styles.titles, onBack && styles.titlesAfterBackButton]}>
         <AppText
           role="heading"
-          variant={getTitleVariant(title, onBack ? 'title' : 'display')}
+          variant={titleVariant}
           numberOfLines={3}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
@@ -61,10 +66,11 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.xs,
     minHeight: HEADER_HEIGHT,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.sm,
   },
   titles: { flex: 1 },
+  titlesAfterBackButton: { marginLeft: SPACING.sm },
 });

@@ -79,7 +79,8 @@ const useStyles = defineStyles((palette) => ({
     overflow: 'hidden',
     borderRadius: RADII.round,
     borderWidth: 1,
-    borderColor: palette.border,
+    // The cards that scroll under the capsule have its width and color, and `palette.border`.
+    borderColor: palette.controlBorder,
   },
   // Keeps the labels legible over any content. Android draws no blur here, so it needs more.
   overlay: {

@@ -30,7 +30,7 @@ export function AdminProductScreen({ route }: ScreenProps<'AdminProduct'>): Reac
 }
 
 function ProductEditor({ product }: { product: Product }): ReactElement {
-  const { t } = useTranslation(['admin', 'common']);
+  const { t } = useTranslation(['admin', 'common', 'product']);
   const navigation = useNavigation();
   const update = useUpdateProduct(product.id);
   const { control, formState, handleSubmit } = useSchemaForm(productInputSchema, {
@@ -69,12 +69,14 @@ function ProductEditor({ product }: { product: Product }): ReactElement {
         control={control}
         name="size"
         label={t('product.size')}
+        placeholder={t('product:fields.optional')}
         autoCapitalize="none"
       />
       <ControlledTextField
         control={control}
         name="partNumber"
         label={t('product.partNumber')}
+        placeholder={t('product:fields.optional')}
         autoCapitalize="characters"
         isCode
       />
@@ -82,6 +84,7 @@ function ProductEditor({ product }: { product: Product }): ReactElement {
         control={control}
         name="barcode"
         label={t('product.barcode')}
+        placeholder={t('product:fields.optional')}
         autoCapitalize="none"
         isCode
       />

@@ -11,10 +11,12 @@ import { FilterBar } from '../components/inventory/FilterBar';
 import { useContainerNavigation } from '../hooks/useContainerNavigation';
 import { useContainerSearch } from '../hooks/useContainerQueries';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
+import { useStartSession } from '../hooks/useStartSession';
 
 export function InventoryScreen(): ReactElement {
   const { t } = useTranslation('inventory');
   const { openContainer, scanAndOpenContainer, isFindingSerial } = useContainerNavigation();
+  const { isStarting, pickAndStartSession } = useStartSession();
   const [typedText, setTypedText] = useState('');
   const [status, setStatus] = useState<ContainerStatus>('active');
   const [location, setLocation] = useState<LocationSummary | null>(null);
@@ -23,6 +25,11 @@ export function InventoryScreen(): ReactElement {
 
   const isFiltered = searchText !== '' || status !== 'active' || location !== null;
   const emptyKey = isFiltered ? 'noMatches' : 'empty';
+  const startAction = {
+    label: t('sessions.start'),
+    isBusy: isStarting,
+    onPress: pickAndStartSession,
+  };
   return (
     <ScreenFrame
       title={t('search.title')}
@@ -69,6 +76,7 @@ export function InventoryScreen(): ReactElement {
           icon: isFiltered ? 'search-outline' : 'flask-outline',
           title: t(`search.${emptyKey}.title`),
           message: t(`search.${emptyKey}.message`),
+          action: isFiltered ? undefined : startAction,
         }}
       />
     </ScreenFrame>

@@ -16,7 +16,8 @@ export function ContainerRow({ container, onPress }: ContainerRowProps): ReactEl
   return (
     <RowCard
       title={product.name}
-      subtitle={joinDetails([product.size, product.manufacturer, product.partNumber])}
+      // The manufacturer is last, so that the line wraps there and not inside the part number.
+      subtitle={joinDetails([product.size, product.partNumber, product.manufacturer])}
       code={serial}
       onPress={onPress}
     >

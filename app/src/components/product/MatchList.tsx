@@ -2,7 +2,7 @@ import type { ProductMatch } from '@reagentry/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, ApprovalBadge, Badge, RowCard } from '..';
+import { AppText, ApprovalBadge, Badge, BadgeRow, RowCard } from '..';
 import { SPACING } from '../../theme';
 import { joinDetails } from '../../utils/text';
 
@@ -30,7 +30,8 @@ export function MatchList({
         <RowCard
           key={match.productId ?? index}
           title={match.name}
-          subtitle={joinDetails([match.manufacturer, match.size, match.partNumber])}
+          subtitle={joinDetails([match.manufacturer, match.size])}
+          code={match.partNumber ?? undefined}
           trailing={
             match === selectedMatch && (
               <Badge tone="primary" icon="checkmark" label={t('match.selected')} />
@@ -39,7 +40,9 @@ export function MatchList({
           onPress={() => onChoose(match)}
         >
           {match.from === 'organization' && match.approval !== 'approved' && (
-            <ApprovalBadge approval={match.approval} />
+            <BadgeRow>
+              <ApprovalBadge approval={match.approval} />
+            </BadgeRow>
           )}
         </RowCard>
       ))}

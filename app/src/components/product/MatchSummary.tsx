@@ -1,7 +1,7 @@
 import type { ProductMatch } from '@reagentry/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, ApprovalBadge, Banner, RowCard } from '..';
+import { AppText, ApprovalBadge, BadgeRow, Banner, RowCard } from '..';
 import { useIsAdmin } from '../../hooks/useCurrentUser';
 
 const SOURCE_ICONS = {
@@ -56,7 +56,11 @@ export function MatchSummary({ match, isEdited, onUndoEdits }: MatchSummaryProps
           {t('match.byPartNumber')}
         </AppText>
       )}
-      {isStored && <ApprovalBadge approval={match.approval} />}
+      {isStored && (
+        <BadgeRow>
+          <ApprovalBadge approval={match.approval} />
+        </BadgeRow>
+      )}
     </RowCard>
   );
 }

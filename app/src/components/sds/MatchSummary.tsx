@@ -32,7 +32,7 @@ export function MatchSummary({ match, rejectedCount }: MatchSummaryProps): React
         {isWeakMatch && <Badge tone="attention" label={t(`match.weaknesses.${matchedBy}`)} />}
         {rejectedCount > 0 && <Badge label={t('match.rejectedCount', { count: rejectedCount })} />}
       </BadgeRow>
-      <AppText variant="label">
+      <AppText variant="label" style={styles.reason}>
         {t(`match.reasons.${matchedBy}`, { value: match.matchedValue })}
       </AppText>
       <AppText variant="detail" color="muted">
@@ -53,4 +53,5 @@ export function MatchSummary({ match, rejectedCount }: MatchSummaryProps): React
 const styles = StyleSheet.create({
   summary: { flexGrow: 0, maxHeight: '40%' },
   content: { gap: 2, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  reason: { marginTop: SPACING.xs },
 });

@@ -20,7 +20,10 @@ export function UploadControls({ batch, onAdd }: UploadControlsProps): ReactElem
 
   const totalCount = batch.uploads.length;
   const doneCount = totalCount - batch.remainingCount;
-  const progressText = t('uploads.progress', { doneCount, totalCount });
+  const progressText = t(batch.isRunning ? 'uploads.progress' : 'uploads.pausedProgress', {
+    doneCount,
+    totalCount,
+  });
   return (
     <>
       <AppText variant="label">{progressText}</AppText>
