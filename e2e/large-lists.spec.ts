@@ -15,6 +15,7 @@ test('a session covered by the Scanner mounts only a few of its rows', async ({ 
   await phone.signIn(org.member);
   await openRecentSession(phone, org.shelf);
   await expect(phone.getText(/^ORG-/)).toBeVisible();
+  await phone.auditScreen('session-large');
 
   await openScanner(phone);
   await scanSerial(phone, unseen.serial);
