@@ -79,7 +79,7 @@ const useStyles = defineStyles((palette) => ({
     overflow: 'hidden',
     borderRadius: RADII.round,
     borderWidth: 1,
-    // The cards that scroll under the capsule have its width and color, and `palette.border`.
+    // With `palette.border`, the capsule would merge with the cards that scroll under it.
     borderColor: palette.controlBorder,
   },
   // Keeps the labels legible over any content. Android draws no blur here, so it needs more.

@@ -14,7 +14,7 @@ export interface Palette extends Record<Tone, Accent> {
   background: string;
   surface: string;
   border: string;
-  /** Outline of inputs and switches, which need a contrast ratio of 3. */
+  /** Outline of inputs, switches and the tab capsule, which need a contrast ratio of 3. */
   controlBorder: string;
   text: string;
   mutedText: string;
