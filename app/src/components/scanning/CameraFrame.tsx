@@ -84,7 +84,7 @@ export function CameraFrame({
             onFailure={access.reportFailure}
           />
         )}
-        {!isUnavailable && <Viewfinder tone={viewfinderTone} hint={isTyping ? undefined : hint} />}
+        {!isUnavailable && !isTyping && <Viewfinder tone={viewfinderTone} hint={hint} />}
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <SafeAreaView style={styles.controls}>
             {header}

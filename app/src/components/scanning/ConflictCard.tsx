@@ -56,6 +56,11 @@ export function ConflictCard({ group, onDiscard }: ConflictCardProps): ReactElem
         </AppText>
       </View>
       <AppText>{message}</AppText>
+      {conflict.outcome === 'duplicate_serial' && (
+        <AppText variant="detail" color="muted">
+          {t('conflicts.duplicate_serial.hint')}
+        </AppText>
+      )}
       <ButtonRow>
         {actions.map((action) => (
           <Button

@@ -84,7 +84,7 @@ export function ScanReportCard({ report, actions }: ScanReportCardProps): ReactE
       <View style={styles.body}>
         <View accessible style={styles.texts}>
           {product ? (
-            <AppText variant="bodyStrong" numberOfLines={2}>
+            <AppText variant="bodyStrong" numberOfLines={3}>
               {product}
             </AppText>
           ) : null}
