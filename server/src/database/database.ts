@@ -16,9 +16,13 @@ const applyScope = prepareStatement(`
     set_config('app.token_hash', $5, true))`);
 
 // Named, so that each connection parses it once. `prepareStatement` would need a transaction.
-const FIND_ACTOR = {
-  name: 'find_actor',
-  text: 'SELECT user_id AS "userId", org_id AS "orgId", role FROM find_actor($1)',
+const FIND_ACTORS = {
+  name: 'find_actors',
+  text: `
+    SELECT (
+      SELECT json_build_object('userId', user_id, 'orgId', org_id, 'role', role)
+      FROM find_actor(token_hash)) AS actor
+    FROM unnest($1::text[]) WITH ORDINALITY AS token (token_hash, position) ORDER BY position`,
 };
 
 /** The only route to the tables. The data source is private, so every query has a scope. */
@@ -57,13 +61,16 @@ export class Database implements OnApplicationShutdown {
     });
   }
 
-  /** Resolves an access token in one round trip; the SQL function sets its own scope. */
-  async findActor(tokenHash: string): Promise<Actor | null> {
+  /** Resolves access tokens, in order, in one round trip. The SQL function sets its own scope. */
+  async findActors(tokenHashes: readonly string[]): Promise<(Actor | null)[]> {
     const queryRunner = this.dataSource.createQueryRunner();
     try {
       const client: pg.PoolClient = await queryRunner.connect();
-      const { rows } = await client.query<Actor>({ ...FIND_ACTOR, values: [tokenHash] });
-      return rows[0] ?? null;
+      const { rows } = await client.query<{ actor: Actor | null }>({
+        ...FIND_ACTORS,
+        values: [tokenHashes],
+      });
+      return rows.map(({ actor }) => actor);
     } finally {
       await queryRunner.release();
     }
