@@ -8,7 +8,7 @@ import {
 } from '../sheet-text';
 import { isEmptyValue, selectFields, type Field } from './fields';
 import { startsWithLabel, stripLabel } from './labels';
-import { parseHeading } from './sections';
+import { parseHeading, type Outline } from './sections';
 
 export type Companies = Pick<SheetFacts, 'manufacturer' | 'brand' | 'otherManufacturers'>;
 
@@ -24,6 +24,10 @@ const LEGAL_FORM =
   'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S)(?![\\p{L}\\d/-])\\.?';
 const NAME_WITH_LEGAL_FORM = new RegExp(
   `^(?!(?:[Tt]he|THE) (?:Company|COMPANY))[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
+  'u',
+);
+const COMPANY_IN_SENTENCE = new RegExp(
+  `(?<=^| )(?!The |THE )(?:\\p{Lu}[\\p{L}\\d&'-]{0,30},? ){1,4}${LEGAL_FORM}`,
   'u',
 );
 const COMPANY_SEPARATOR = /(?<=\b(?:Inc|LLC|Ltd|Corp|GmbH)\.?) ?\/ ?/i;
@@ -104,13 +108,27 @@ function findWebDomains(lines: TextLine[]): string[] {
     .filter((domain) => !EMERGENCY_SERVICE.test(domain));
 }
 
-/** Returns who issued the sheet. The rest of `pages` is used only if `lines` names no company. */
+/** Returns the companies in the first page's footer, in an address on any page, or in the disclaimer. */
+function findCompaniesElsewhere({ closing }: Outline, pages: TextPage[]): string[] {
+  const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
+  const contactLines = pages.flat().filter((line) => isContactDetail(joinCells(line)));
+  const closingText = closing.map(joinCells).join(' ');
+  return [
+    ...findEvidentCompanies(footer),
+    ...findWebDomains(footer),
+    ...findEvidentCompanies(contactLines).slice(0, 1),
+    ...(COMPANY_IN_SENTENCE.exec(closingText) ?? []),
+  ];
+}
+
+/** Returns who issued the sheet. It looks outside section 1 only if that has no evident company. */
 export function findCompanies(
-  lines: TextLine[],
+  outline: Outline,
   pages: TextPage[],
   fields: Field[],
   productName: string | null,
 ): Companies {
+  const lines = outline.identification;
   const brand = selectFields(fields, ['brand']).map(readCompany).find(Boolean) ?? null;
   const companies = [
     ...fields
@@ -118,16 +136,8 @@ export function findCompanies(
       .flatMap((field) => readCompany(field) ?? []),
     ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
   ];
-  if (companies.length === 0) {
-    const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
-    const contactLines = pages.flat().filter((line) => isContactDetail(joinCells(line)));
-    companies.push(
-      ...findNamesAboveAddresses(lines).slice(0, 1),
-      ...findEvidentCompanies(footer),
-      ...findWebDomains(footer),
-      ...findEvidentCompanies(contactLines).slice(0, 1),
-    );
-  }
+  if (companies.length === 0) companies.push(...findNamesAboveAddresses(lines).slice(0, 1));
+  if (!companies.some(isEvidentCompany)) companies.push(...findCompaniesElsewhere(outline, pages));
   const [manufacturer = brand, ...others] = new Set([...companies, ...findWebDomains(lines)]);
   return { manufacturer, brand, otherManufacturers: others.slice(0, MAX_COMPANY_COUNT) };
 }

@@ -97,11 +97,13 @@ export function findFields(section: TextLine[]): Field[] {
   const lines = joinWrappedLabels(section).map((line) =>
     attachColons(dropHazardRating(line)).flatMap(splitAtLabels),
   );
-  return lines.flatMap((line, lineIndex) =>
-    parseHeading(line)?.isNumbered
-      ? []
-      : line.flatMap((cell) => readField(line, cell, lines.slice(lineIndex + 1)) ?? []),
-  );
+  return lines.flatMap((line, lineIndex) => {
+    // A heading may stand in a column of its own, beside the section's first field.
+    const cells = parseHeading(line)?.isNumbered
+      ? line.slice(1).filter(({ text }) => /: ?\S/.test(text))
+      : line;
+    return cells.flatMap((cell) => readField(line, cell, lines.slice(lineIndex + 1)) ?? []);
+  });
 }
 
 /** Returns the fields of section 1, then those of the page header, whose layout is less regular. */

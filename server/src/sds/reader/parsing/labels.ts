@@ -31,12 +31,12 @@ const MIN_UNDELIMITED_LETTERS: Partial<Record<FieldKind, number>> = {
 };
 
 const LIST_MARKER =
-  /^[^\p{L}\d#]*(?:\d{1,2}(?: ?\. ?\d{1,2})*[.)]?\s*(?=\p{L}{2})|[a-e]\)\s*|I )?/u;
+  /^[^\p{L}\d#]*(?:\d{1,2}(?: ?\. ?\d{1,2})*[.)]?\s*(?=\p{L}{2})|[a-e]\)\s*|[A-E]\. |I )?/u;
 /** A symbol font's bullet is extracted as the letter l. */
 const BULLET = /^(?:[:·•\ua78f\s]+|l |\*$)/;
 const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 /** A remark or an alternative label, as in "Name (as on label):" or "Manufacturer/Supplier:". */
-const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d…]*?)\s*(?=[:…]|\.{3}|$)/;
+const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d…]*?)\s*(?=[:…]|\.{3}|-?$)/;
 const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
@@ -72,7 +72,7 @@ function parseKnownLabel(text: string): Label | null {
     if (!kind || endsWithFunctionWord(text.slice(0, endIndex))) continue;
 
     const remainder = text.slice(endIndex).replace(LABEL_QUALIFIER, '');
-    const delimiter = /^[\s.…_]*(?::|$)(?:[\s:…_]|\.{2,})*|^\s*[.…_]{2,}\s*/.exec(remainder);
+    const delimiter = /^[\s.…_]*(?::|[;–-]?$)(?:[\s:…_]|\.{2,})*|^\s*[.…_]{2,}\s*/.exec(remainder);
     if (delimiter) return { kind, inlineValue: remainder.slice(delimiter[0].length) };
 
     const inlineValue = UNDELIMITED_VALUE.exec(remainder)?.[1];
@@ -84,10 +84,12 @@ function parseKnownLabel(text: string): Label | null {
 }
 
 function parseLabelByPattern(text: string): Label | null {
-  const [, labelText = '', inlineValue = ''] = /^([^:.\d]{4,50})\.*:[\s.]*(.*)/.exec(text) ?? [];
+  const [, labelText = '', colon, inlineValue = ''] =
+    /^([^:.\d]{4,50})\.*(?:(:)[\s.]*(.*)|$)/.exec(text) ?? [];
   const foldedLabel = foldText(labelText).trim();
   const kind = LABEL_PATTERNS.find(([pattern]) => pattern.test(foldedLabel))?.[1];
-  return kind ? { kind, inlineValue } : null;
+  // Without a colon, "Industrial use" is a value.
+  return kind && (colon || kind !== 'use') ? { kind, inlineValue } : null;
 }
 
 export function parseLabel(cellText: string): Label | null {
@@ -101,13 +103,17 @@ export function isWrappedLabel(upperText: string, lowerText: string): boolean {
   return halves.every(Boolean) && !upperText.endsWith(':') && kindsByLabel.has(halves.join(''));
 }
 
+/** Tests whether `cellText` starts with a label of the vocabulary. */
+export function isKnownLabel(cellText: string): boolean {
+  return OTHER_LABEL.test(compactText(cellText)) || parseLabel(cellText) !== null;
+}
+
 /** Tests whether `cellText` starts any field, including one that the reader has no use for. */
 export function startsWithLabel(cellText: string): boolean {
   return (
     /^(?![^:]*\([^:)]*:)[^:]{1,60}[^:\d\s] ?:(?!\/)/.test(cellText) ||
     /^[12]\.\d(?:\.?$|\.\d\.?(?: |$))/.test(cellText) ||
-    OTHER_LABEL.test(compactText(cellText)) ||
-    parseLabel(cellText) !== null
+    isKnownLabel(cellText)
   );
 }
 

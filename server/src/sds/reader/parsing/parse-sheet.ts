@@ -31,7 +31,7 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
   const fields = findIdentificationFields(identification);
   const labelledName = findProductNames(fields, []).productName;
   const partNumbers = findPartNumbers(identification, fields, labelledName);
-  const companies = findCompanies(identification, pages, fields, labelledName);
+  const companies = findCompanies(outline, pages, fields, labelledName);
   const isSds = classifyDocument({
     text,
     outline,

@@ -15,7 +15,7 @@ const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\
 /** A CAS, EC, UN, food additive or refrigerant number, or a molecular formula. */
 const CHEMICAL_IDENTIFIER =
   /(?:^|\s)(?:\d+-\d{2}-\d|\d{3}-\d{3}-\d|UN ?\d{4}|[ER][ -]?\d{3}[a-z]?|(?:[A-Z][a-z]?\d{0,2}){2,12})(?:$|[,;])/;
-const PHONE_NUMBER = /\(\d{3}\) ?\d{3}-\d{4}/g;
+const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b1-\d{3}-)\d{3}-\d{4}\b/g;
 const SECTION_REFERENCE = /\b(?:section|rubrique|Abschnitt|sección) \d{1,2}\b/gi;
 const TYPOGRAPHIC_HYPHEN = / ?[\u2010\u2011\u2212](?=\w)|[\u2010\u2011]|\b[\u00ad\u2013]\b/g;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;

@@ -1,5 +1,7 @@
 import { joinCells } from '../sheet-text';
 import type { DateRole } from '../vocabulary/date-words';
+import { SDS_TITLES } from '../vocabulary/document-kinds';
+import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import type { SheetDate } from './date-roles';
 import type { DateOrder } from './dates';
 import type { Outline } from './sections';
@@ -7,6 +9,7 @@ import type { Outline } from './sections';
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
 const CHRONOLOGICAL_ROLES: DateRole[] = ['creation', 'superseded', 'revision', 'print'];
 const MAX_DATE_FIELD_LENGTH = 50;
+const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 
 /** What the holder of a sheet adds after checking it. A maker's label has "on", "date" or a colon. */
 const HOLDER_STAMP = /\breviewed (?!on\b|date\b)[^:]*$/i;
@@ -66,6 +69,24 @@ function selectVersionDate(
   return resolveRole('revision') ?? resolveRole('issue') ?? resolveRole('creation');
 }
 
+/**
+ * Tests for an unlabelled date that stands alone in a margin, and follows the title or spells its
+ * month. A browser's print stamp does neither.
+ */
+function isDateline({
+  role,
+  cell,
+  line,
+  isInPageMargin,
+  startIndex,
+  endIndex,
+}: SheetDate): boolean {
+  const isAlone = endIndex - startIndex === cell.text.length && !cell.text.includes(':');
+  const followsTitle = line.some(({ x, text }) => x < cell.x && SDS_TITLE.test(compactText(text)));
+  const spellsMonth = /^\P{L}*\p{L}{3,}\P{L}*$/u.test(cell.text);
+  return role === 'unlabelled' && isInPageMargin && isAlone && (followsTitle || spellsMonth);
+}
+
 /** Returns the date of this version of the sheet. */
 export function findRevisionDate(
   allDates: SheetDate[],
@@ -84,7 +105,9 @@ export function findRevisionDate(
     (date) => metadataLines.has(date.line) || isInRunningLine(date),
   );
   // Elsewhere, a date inside a sentence belongs to a regulation or a study.
-  const fieldDates = dates.filter(({ cell }) => cell.text.length <= MAX_DATE_FIELD_LENGTH);
+  const fieldDates = dates.filter(
+    ({ cell }) => cell.text.replace(/\.{3,}/g, '').length <= MAX_DATE_FIELD_LENGTH,
+  );
 
   const regionalOrder = getRegionalOrder(outline, language);
   const metadataDate = selectVersionDate(metadataDates, outline, regionalOrder);
@@ -92,5 +115,7 @@ export function findRevisionDate(
     return metadataDate;
   // `metadataDate` is at most a creation date, which a revision must follow.
   const fieldDate = selectVersionDate(fieldDates, outline, regionalOrder);
-  return (fieldDate ?? '') > (metadataDate ?? '') ? fieldDate : metadataDate;
+  const labelledDate = (fieldDate ?? '') > (metadataDate ?? '') ? fieldDate : metadataDate;
+  const dateline = dates.find(isDateline);
+  return labelledDate ?? (dateline ? resolveDate(dateline, dates, regionalOrder) : null);
 }

@@ -48,7 +48,7 @@ const SPACED_SECTION_WORDS = parsePhrases(SECTION_WORDS).map((word) => [...word]
 const NUMBER_WORDS = parsePhrases(SECTION_NUMBER_WORDS);
 const SECTION_NUMBER = new RegExp(
   `^[^a-z0-9]*(?:(?:${SPACED_SECTION_WORDS.join('|')})[^a-z0-9]*)?` +
-    `(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|(?:[ivx]{1,4}|${NUMBER_WORDS.join('|')})\\b)`,
+    `(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|(?:[ivx]{1,4}|${NUMBER_WORDS.join('|')})\\b|[a-p]\\. )`,
 );
 const TOPIC_PATTERNS = Object.entries(SECTION_HEADINGS).map(([topic, phrases]) => ({
   topic: topic as SectionTopic,

@@ -11,17 +11,19 @@ import { isCompanyName, isContactDetail } from './companies';
 import { findDates } from './dates';
 import { NAME_ENDING } from './field-values';
 import { isEmptyValue } from './fields';
-import { startsWithLabel } from './labels';
+import { isKnownLabel, startsWithLabel } from './labels';
 import { parseHeading, type Outline } from './sections';
 
 const MAX_TITLE_LENGTH = 100;
 const LINES_BELOW_HEADING = 3;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 /** What precedes the name in "Safety Data Sheet for: Velox". */
-const TITLE_INTRODUCTION = /^(?:(?:(?:material )?safety data sheet|M?SDS)(?: for)?|for) ?[-–:] ?/i;
+const TITLE_INTRODUCTION =
+  /^(?:(?:(?:material )?safety data sheet|M?SDS)(?: ?[-–:]| for\b ?[-–:]?)|for ?[-–:]) ?/i;
 /** The start of a legal note, a page number or a row of a hazard rating. */
 const BOILERPLATE_START =
   /^\(?(?:acc\b|according|in accordance|conform|compli|prepared|per |this |may be|gemäß|selon|según|de acuerdo|page|seite|página|copyright|©|united states|english|continu|fortsetzung|suite|health$|fire$)/i;
+const SENTENCE_FRAGMENT = /(?:(?:^|,? )\p{Ll}+){6}|(?: \p{Ll}+){3}\.(?: |$)/u;
 const RATING_OR_REGULATION =
   /\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|M?SDS)\b|1907\/2006/i;
 /** On a sheet whose first headings are unreadable, the ingredients follow the header directly. */
@@ -32,6 +34,7 @@ function isPlausibleName(text: string): boolean {
     /\p{L}{3}/u.test(text) &&
     text.length <= MAX_TITLE_LENGTH &&
     !BOILERPLATE_START.test(text) &&
+    !SENTENCE_FRAGMENT.test(text) &&
     !RATING_OR_REGULATION.test(text) &&
     !SDS_TITLE.test(compactText(text)) &&
     findDates(text.toLowerCase()).length === 0 &&
@@ -60,6 +63,15 @@ function findFreeTexts(lines: TextLine[]): string[] {
   );
 }
 
+/** Returns the value of a label that the vocabulary lacks. A name may itself hold a colon. */
+function readUnknownField(line: TextLine): string[] {
+  const text = line.map((cell) => cell.text).join(':');
+  const [label = '', value = ''] = text.split(/ ?:[ :.]*/);
+  return isKnownLabel(label) || value === ''
+    ? []
+    : [value, `${label} ${value}`].filter(isPlausibleName);
+}
+
 /**
  * Returns the unlabelled texts that may name the product, most likely first: under the heading of
  * section 1, then in the running header or footer, then at the top of the first page.
@@ -69,16 +81,17 @@ export function findTitles(
   manufacturer: string | null,
 ): string[] {
   const headingIndex = identification.findIndex((line) => parseHeading(line));
-  const linesBelow = identification
-    .slice(headingIndex + 1, headingIndex + 1 + LINES_BELOW_HEADING)
-    .map((line) => line.slice(0, 1));
+  const linesBelow = identification.slice(headingIndex + 1, headingIndex + 1 + LINES_BELOW_HEADING);
   const headerLines = identification.slice(
     0,
     headingIndex === -1 ? HEADER_LINE_COUNT : headingIndex,
   );
   const tableIndex = headerLines.findIndex((line) => INGREDIENT_TABLE.test(joinCells(line)));
   const linesAbove = tableIndex === -1 ? headerLines : headerLines.slice(0, tableIndex);
-  return [linesBelow, runningLines, linesAbove]
-    .flatMap(findFreeTexts)
-    .filter((title) => title !== manufacturer);
+  const titles = [
+    ...findFreeTexts(linesBelow.map((line) => line.slice(0, 1))),
+    ...[runningLines, linesAbove].flatMap(findFreeTexts),
+    ...linesBelow.flatMap(readUnknownField),
+  ];
+  return titles.filter((title) => title !== manufacturer);
 }

@@ -85,7 +85,7 @@ export const FIELD_LABELS = {
     `manufacturer, manufacturer's, company, supplier, supplier's, distributor, registered company`,
     ', name, address, name and address, name & address, identification, identity, identifier, information, details',
   )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
-    distributed by, imported by, marketed by, importer, vendor, responsible party, name of manufacturer,
+    distributed by, imported by, marketed by, importer, vendor, applicant, registrant, responsible party, name of manufacturer,
     manufacturer/supplier, name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
     société, entreprise, raison sociale, producteur, distributeur, nom de la société,
     nom du fabricant, nom du fournisseur, nom de l'entreprise, fabriqué par, Hersteller, Lieferant,
@@ -110,7 +110,8 @@ export type FieldKind = keyof typeof FIELD_LABELS;
 
 /** The kind of a label that `FIELD_LABELS` lacks, by its folded text before the colon. */
 export const LABEL_PATTERNS: [RegExp, FieldKind][] = [
-  [/(?:product|item|trade|sales|material|label)[a-z /&]*name/, 'genericName'],
+  [/(?:product|item|trade|sales|material|label|sample|goods|article)[a-z /&]*name/, 'genericName'],
+  [/^name of (?:the )?(?:sample|goods|article|material|mixture|preparation)/, 'genericName'],
   [/^(?:product|item)[a-z /&]*(?:ntifier|ntity|title|designation)$/, 'genericName'],
   [
     /^(?!.*(?:against|restri|limit|abgerat|deconseil|desaconsej|\bno[nt]\b)).*(?:\b(?:uses?|usages?|usos?|applications?|emploi)\b|wendung|utilisation)/,
