@@ -81,12 +81,11 @@ const CHEMICAL_TERMS: Record<string, RegExp> = {
 };
 
 /** Endings of chemical names that have none of the terms above. */
-const CHEMICAL_WORD =
-  /^(?:acid[eo]?|salt|\p{L}{3,}(?:[aeiy]ne|ate|[iy]l|ide|ite|ium|ol|one|ose))$/u;
+const CHEMICAL_ENDING = /^\p{L}{3,}(?:[aeiy]ne|ate|[iy]l|ide|ite|ium|ol|one|ose)$/u;
 
 /** Substances whose names look like trade names. Paraffin oil is not paraffin. */
 const SUBSTANCE_WORD =
-  /^(?:antimony|arsenic|bismuth|camphor|carbon|paraffin|platinum|silica|silicon|starch|tungsten|urea)$/;
+  /^(?:acid[eo]?|salt|antimony|arsenic|bismuth|camphor|carbon|paraffin|platinum|silica|silicon|starch|tungsten|urea)$/;
 
 /** The affixes that derive one chemical from another, in English. Each is a pattern. */
 const PREFIXES = `bi di tri tetra penta mon(?=ox) mono poly per hypo meta para pyro thio iso cyclo
@@ -105,10 +104,12 @@ export const findChemicalTerms = memoize((text): string[] => {
   return Object.keys(CHEMICAL_TERMS).filter((term) => CHEMICAL_TERMS[term]?.test(foldedText));
 });
 
+export function isKnownChemicalWord(token: string): boolean {
+  return SUBSTANCE_WORD.test(token) || findChemicalTerms(token).length > 0;
+}
+
 export function isChemicalWord(token: string): boolean {
-  return (
-    CHEMICAL_WORD.test(token) || SUBSTANCE_WORD.test(token) || findChemicalTerms(token).length > 0
-  );
+  return CHEMICAL_ENDING.test(token) || isKnownChemicalWord(token);
 }
 
 /** Returns `token` without its chemical affixes: "chlor" for both chlorite and perchlorate. */

@@ -7,22 +7,29 @@ import {
 } from './numberKeys';
 import { getNameKeys, type ParsedName } from './productName';
 import { getProductNameVariants } from './productNameVariants';
+import { isOfKind } from './productWords';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 import { getSheetNames } from './sheetNames';
 
 const MAX_KEY_LENGTH = 120;
 
-/** A `number` is a labelled part number. A `code` is any other number, or the stem of one. */
-type KeyKind = 'number' | 'code' | 'name';
+/**
+ * A `number` is a labelled part number, and a `code` any other number or the stem of one. A `word`
+ * is one token of a name, or two adjacent ones joined.
+ */
+type KeyKind = 'number' | 'code' | 'name' | 'word';
 
 function formatKeys(kind: KeyKind, values: string[]): string[] {
   const keys = values.map((value) => [...`${kind}:${value}`].slice(0, MAX_KEY_LENGTH).join(''));
   return [...new Set(keys)];
 }
 
-function formatNameKeys(names: { parsed: ParsedName }[]): string[] {
-  const values = names.flatMap(({ parsed }) => getNameKeys(parsed));
-  return formatKeys('name', values);
+/** Returns the distinctive tokens of `name`, and each two adjacent tokens joined. */
+function listWords({ tokens }: ParsedName): string[] {
+  return [
+    ...tokens.filter((token) => isOfKind(token, 'other', 'number', 'chemical')),
+    ...tokens.slice(1).map((token, index) => tokens[index] + token),
+  ];
 }
 
 /** Returns the keys to store for `sheet`. Every product that it matches looks up one of them. */
@@ -34,20 +41,24 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
     ...getSheetNumbers(sheet).flatMap(getKeys),
     ...sheet.partNumbers.map(getPrintedStemKey),
   ].filter((code) => !numbers.includes(code));
+  const names = getSheetNames(sheet).map(({ parsed }) => parsed);
   return [
     ...formatKeys('number', numbers),
     ...formatKeys('code', codes),
-    ...formatNameKeys(getSheetNames(sheet)),
+    ...formatKeys('name', names.flatMap(getNameKeys)),
+    ...formatKeys('word', names.flatMap(listWords)),
   ];
 }
 
 /** Returns the keys that select candidate sheets for `product`. `matchSheet` then decides. */
 export function getProductLookupKeys(product: MatchableProduct): string[] {
   const numbers = [...getExactNumberKeys(product), ...getStemKeys(product.partNumber ?? '')];
+  const names = getProductNameVariants(product);
   return [
     ...formatKeys('number', numbers),
     ...formatKeys('code', numbers),
-    ...formatNameKeys(getProductNameVariants(product)),
+    ...formatKeys('name', names.flatMap(getNameKeys)),
+    ...formatKeys('word', names.flatMap(listWords)),
   ];
 }
 
@@ -56,8 +67,6 @@ export function getProductLookupKeys(product: MatchableProduct): string[] {
  * nothing if many sheets share it, as they do a year or a postal code.
  */
 export function getExactLookupKeys(product: MatchableProduct): string[] {
-  const wholeNames = getProductNameVariants(product).filter(
-    ({ leadingTokens, trailingTokens }) => leadingTokens.length + trailingTokens.length === 0,
-  );
-  return [...formatKeys('number', getExactNumberKeys(product)), ...formatNameKeys(wholeNames)];
+  const nameKeys = getProductNameVariants(product).flatMap(getNameKeys);
+  return [...formatKeys('number', getExactNumberKeys(product)), ...formatKeys('name', nameKeys)];
 }

@@ -1,14 +1,64 @@
+import { getCompanyWords } from './manufacturer';
+import { compareNames, type NameComparison } from './nameComparison';
 import { areOmittedWordsDescriptive } from './omittedWords';
-import { getNameKeys, haveDifferentPurities, isIdenticalName, isSameName } from './productName';
+import {
+  getTokens,
+  haveDifferentPurities,
+  haveSameQualifiers,
+  type ParsedName,
+} from './productName';
 import { getProductNameVariants } from './productNameVariants';
-import type { MatchableProduct, SheetFacts } from './sheetFacts';
-import { getSheetNames } from './sheetNames';
+import { isOfKind, isSignificantWord } from './productWords';
+import { getSheetCompanies, type MatchableProduct, type SheetFacts } from './sheetFacts';
+import { getSheetNames, type SheetName } from './sheetNames';
 
 export interface NameMatch {
   /** The name as the sheet prints it. */
   printed: string;
   /** True if either name has descriptive words that the other lacks. */
   isPartial: boolean;
+}
+
+/** Removes neutral words and the names of `companies`. The zinc of "Zinc Products Ltd" stays. */
+function selectMeaningfulTokens(tokens: string[], companies: string[]): string[] {
+  const companyTokens = companies.flatMap((company) => {
+    const words = getTokens(getCompanyWords(company).join(' '));
+    const isWholeName = words.length > 1 && words.every((word) => tokens.includes(word));
+    return [words.join(''), ...words].filter(
+      (word) =>
+        isWholeName || isOfKind(word, 'other') || (word === words[0] && !isSignificantWord(word)),
+    );
+  });
+  return tokens.filter(
+    (token) => !isOfKind(token, 'function', 'neutral') && !companyTokens.includes(token),
+  );
+}
+
+function matchNames(
+  productName: ParsedName,
+  { parsed, printed, isShortened }: SheetName,
+  product: MatchableProduct,
+  sheet: SheetFacts,
+): NameMatch | null {
+  const fullComparison = compareNames(productName, parsed);
+  if (!fullComparison) return null;
+  if (fullComparison.productOnlyTokens.length + fullComparison.sheetOnlyTokens.length === 0) {
+    return { printed, isPartial: isShortened };
+  }
+
+  const companies = [product.manufacturer, ...getSheetCompanies(sheet)];
+  const printedTokens = [printed, sheet.productName ?? '', ...sheet.partNumbers].flatMap(getTokens);
+  const comparison: NameComparison = {
+    sharedTokens: selectMeaningfulTokens(fullComparison.sharedTokens, companies),
+    productOnlyTokens: selectMeaningfulTokens(fullComparison.productOnlyTokens, companies).filter(
+      (token) => !printedTokens.includes(token),
+    ),
+    sheetOnlyTokens: selectMeaningfulTokens(fullComparison.sheetOnlyTokens, companies),
+  };
+  if (comparison.sharedTokens.length === 0 || !areOmittedWordsDescriptive(comparison, sheet))
+    return null;
+  const omittedCount = comparison.productOnlyTokens.length + comparison.sheetOnlyTokens.length;
+  return { printed, isPartial: isShortened || omittedCount > 0 };
 }
 
 /**
@@ -24,30 +74,16 @@ export function findMatchingName(
 
   const hasPartNumber = /\d/.test(product.partNumber ?? '');
   const hasOtherNumbers = hasPartNumber && sheet.partNumbers.length > 0;
-  const isMatch = hasOtherNumbers ? isIdenticalName : isSameName;
-  const sheetNames = getSheetNames(sheet)
-    // The product's part number did not match, so an item code in the name is another article's.
-    .filter(({ lacksItemCode }) => !(hasPartNumber && lacksItemCode))
-    .filter(({ isShortened }) => !(hasOtherNumbers && isShortened));
-
-  const sheetKeys = new Set(sheetNames.flatMap(({ parsed }) => getNameKeys(parsed)));
-  const variants = getProductNameVariants(product).filter(({ parsed }) =>
-    getNameKeys(parsed).some((key) => sheetKeys.has(key)),
+  // The product's part number did not match, so an item code in the name is another article's.
+  const sheetNames = getSheetNames(sheet).filter(
+    ({ lacksItemCode }) => !(hasPartNumber && lacksItemCode),
   );
 
-  for (const variant of variants) {
-    const sheetName = sheetNames.find(
-      (name) =>
-        isMatch(variant.parsed, name.parsed) &&
-        // Two descriptions after one trade name may be two products: its lubricant and its cleaner.
-        !(name.isShortened && variant.trailingTokens.length > 0) &&
-        areOmittedWordsDescriptive(variant, product, sheet, name.printed),
-    );
-    if (!sheetName) continue;
-    return {
-      printed: sheetName.printed,
-      isPartial: sheetName.isShortened || variant.trailingTokens.length > 0,
-    };
-  }
-  return undefined;
+  const matches = getProductNameVariants(product).flatMap((productName) =>
+    sheetNames
+      .filter(({ parsed }) => !hasOtherNumbers || haveSameQualifiers(productName, parsed))
+      .flatMap((sheetName) => matchNames(productName, sheetName, product, sheet) ?? []),
+  );
+  const completeMatch = matches.find(({ isPartial }) => !isPartial);
+  return hasOtherNumbers ? completeMatch : (completeMatch ?? matches[0]);
 }

@@ -10,7 +10,7 @@ import {
   stripLeadingZeros,
 } from './numberKeys';
 import { getArticleKey, getPartNumberKey, getPartNumberStem } from './partNumber';
-import { haveCommonWord } from './productName';
+import { hasWordOfKind, haveCommonWord } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
 import { isCompanionSheet, mayNameVariants } from './variantWords';
 
@@ -123,10 +123,25 @@ function getProductLineCode(partNumber: string): string | undefined {
  * Tests whether `sheet` lists numbers of the product's line (12-XL for 128-XL). A manufacturer
  * that numbers this way sells the aerosol and the liquid under one name, with separate sheets.
  */
-export function listsSameProductLine(product: MatchableProduct, sheet: SheetFacts): boolean {
-  const lineCode = getProductLineCode(product.partNumber ?? '');
+function listsSameProductLine(partNumber: string, sheet: SheetFacts): boolean {
+  const lineCode = getProductLineCode(partNumber);
   return (
     lineCode !== undefined &&
     sheet.partNumbers.some((printed) => getProductLineCode(printed) === lineCode)
   );
+}
+
+function maskDigits(partNumber: string): string {
+  return getArticleKey('', partNumber).replace(/\d/g, '#');
+}
+
+/**
+ * Tests whether the numbers on `sheet`, none of which matched, belong to a sibling of the product.
+ * Siblings of one name are grades of a pure chemical, but may be different formulas of a mixture.
+ */
+export function listsSiblingNumbers(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const partNumber = product.partNumber ?? '';
+  const isPureChemical = !sheet.isMixture && hasWordOfKind(product.name, 'chemical');
+  const hasSameFormat = sheet.partNumbers.map(maskDigits).includes(maskDigits(partNumber));
+  return listsSameProductLine(partNumber, sheet) || (hasSameFormat && !isPureChemical);
 }

@@ -4,7 +4,7 @@ import { findMatchingName } from './matchName';
 import {
   findMatchingPartNumber,
   listsOnlyBaseNumber,
-  listsSameProductLine,
+  listsSiblingNumbers,
 } from './matchPartNumber';
 import { hasNameConflict } from './nameConflict';
 import { hasWordOfKind } from './productName';
@@ -30,7 +30,7 @@ function matchByPartNumber(product: MatchableProduct, sheet: SheetFacts): Match 
 }
 
 function matchByName(product: MatchableProduct, sheet: SheetFacts, company: string): Match | null {
-  if (listsSameProductLine(product, sheet)) return null;
+  if (listsSiblingNumbers(product, sheet)) return null;
   if (mayBeUnrelatedCompanies(product.manufacturer, company)) return null;
   const name = findMatchingName(product, sheet);
   return name ? { matchedBy: 'name', value: name.printed, isPartialName: name.isPartial } : null;

@@ -20,6 +20,12 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/\bgrey\b/g, 'gray'],
   [/(col|flav|od|vap)our/g, '$1or'],
   [/\b(?:solutions|soln)\b/g, 'solution'],
+  [/\bdisinfecting\b/g, 'disinfectant'],
+  [/\bsaniti[sz](?:ing|er)\b/g, 'sanitizer'],
+  [/\bflavoring\b/g, 'flavor'],
+  [/\bpreventative\b/g, 'preventive'],
+  [/\brepellant\b/g, 'repellent'],
+  [/\bfully(?= synthetic)/g, 'full'],
   [/\bready[ -]to[ -]use\b/g, 'rtu'],
   [/\bper ?cent\b/g, '%'],
   [/(\d ?)(?:(m)olar|(n)ormal)\b/g, '$1$2$3'],
@@ -42,12 +48,12 @@ export const NAME_ANNOTATIONS = [
   // The regulation, region and language of the sheet: (US GHS 2012 - EN).
   /\((?:[a-z]{2,3}[ -]+)?(?:ghs|clp|whmis|osha|hazcom)(?:[ -]+(?:[a-z]{2}|\d{4}))*\)/g,
   // The market that the sheet is for.
-  /[(-] ?(?:usa?|canada|eu|uk|na)\)?$/g,
+  /(?:[(-] ?(?:canada|na)|[ (-] ?(?:usa?|eu|uk))\)?$/g,
   // Packaging: 5 gal pail, 6/12 oz, 12PK.
   /\b(?:\d+(?:\.\d+)? ?(?:gal|gl|g|l|kg|lbs?) (?:pail|drum|tote|bottle|can|jug|bag)|\d+ ?[/x] ?\d+(?:[.,]\d+)? ?(?:oz|qt|gal|ml|l|g)|\d+ ?(?:pk|pack|ct|count))\b/g,
   // A registration or document number.
   /\b(?:epa(?: reg(?:istration)?)?|m?sds|din(?= ?#))\b[ .]*(?:no|number)?[ .:#]*\d[\d-]*/g,
-  /\ball (?:scents|fragrances|colors|sizes|grades|variants)\b|\b(?:grades|series)(?=$| \(| +\d)/g,
+  /\b(?:all|various|assorted) (?:[a-z-]+ )?(?:scents|fragrances|flavors|colors|shades|sizes|grades|types|variants|varieties|products)\b|\b(?:grades|series)(?=$| \(| +\d)/g,
   /\b(?:and|et|und|the)\b|\bn[or]\.? ?(?=\d)/g,
   // The usual state of a gas in its cylinder. "Refrigerated liquid" is significant.
   /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|gas|verdichtet|comprime|comprimido)\)?$/gu,

@@ -1,133 +1,130 @@
-import { areDisjoint } from './areDisjoint';
-import { findChemicalTerms } from './chemicalTerms';
-import { getTokens } from './productName';
-import type { ProductNameVariant } from './productNameVariants';
-import { classifyWord, getCategory } from './productWords';
-import {
-  getSheetCompanies,
-  getAllSheetNames,
-  type MatchableProduct,
-  type SheetFacts,
-} from './sheetFacts';
+import { findChemicalTerms, isKnownChemicalWord } from './chemicalTerms';
+import type { NameComparison } from './nameComparison';
+import { getTokens, isNumber } from './productName';
+import { getCategory, isOfKind, isSignificantWord } from './productWords';
+import type { SheetFacts } from './sheetFacts';
+import { statesAnyCategory, statesCategoryOf, statesWord } from './statedWords';
 
-/** Makes "penetrant" equal "penetrating". */
-const STEM_LENGTH = 6;
+/** A trade name of this many words leaves little room for a sibling that adds one. */
+const MIN_LONG_NAME_LENGTH = 4;
+/** "Velox Cleaner" may be what cleans Velox. */
+const CATEGORIES_NAMED_BY_OBJECT = ['cleaner', 'polish', 'treatment'];
 
-function toStem(token: string): string {
-  return token.slice(0, STEM_LENGTH);
-}
-
-/** Returns the words of a use up to its first preposition: "hardener" of "hardener for resins". */
-function getHeadTokens(use: string): string[] {
-  const tokens = getTokens(use);
-  const endIndex = tokens.findIndex((token) => classifyWord(token) === 'function');
-  return endIndex === -1 ? tokens : tokens.slice(0, endIndex);
-}
-
-function getDescriptionTokens(sheet: SheetFacts): string[] {
-  return [...getAllSheetNames(sheet), ...sheet.uses].flatMap(getTokens);
-}
-
-function statesCategoryOf(token: string, sheet: SheetFacts): boolean {
-  const category = getCategory(token);
-  const statedWords = getDescriptionTokens(sheet).filter((word) => getCategory(word) === category);
-  const isLubricantForm = (word: string): boolean => ['oil', 'grease'].includes(word);
-  return (
-    category !== undefined &&
-    statedWords.length > 0 &&
-    !areDisjoint([token].filter(isLubricantForm), statedWords.filter(isLubricantForm))
+/** In the name of a mixture, a word that only ends like a chemical is a trade word too. */
+function hasTradeWord(tokens: string[], { isMixture }: SheetFacts): boolean {
+  return tokens.some(
+    (token) =>
+      isOfKind(token, 'other') ||
+      (isMixture && isOfKind(token, 'chemical') && !isKnownChemicalWord(token)),
   );
 }
 
-/** Tests whether `sheet` says `token` of its own product. */
-function statesWord(token: string, sheet: SheetFacts): boolean {
-  switch (classifyWord(token)) {
-    case 'function':
-      return true;
-    case 'number':
-      return false;
-    case 'preparation':
-      return sheet.isMixture && getDescriptionTokens(sheet).includes(token);
-    case 'variant':
-    case 'companion': {
-      const tokens = [...sheet.uses.flatMap(getHeadTokens), ...getTokens(sheet.appearance)];
-      return tokens.includes(token) && !tokens.includes('non');
-    }
-    default:
-      return (
-        statesCategoryOf(token, sheet) ||
-        getDescriptionTokens(sheet).map(toStem).includes(toStem(token))
-      );
-  }
+/** Tests for a number that identifies one product: "Velox 2210" or "K67", but not "Gear oil 220". */
+function hasModelNumber(tokens: string[], sheet: SheetFacts): boolean {
+  const isCodeOnly = tokens.every((token) => isOfKind(token, 'number', 'variant'));
+  const minDigitCount = isCodeOnly ? 2 : 1;
+  return (
+    !tokens.some(isKnownChemicalWord) &&
+    (isCodeOnly || hasTradeWord(tokens, sheet)) &&
+    tokens.some(
+      (token, index) =>
+        isNumber(token) && token.length >= minDigitCount && tokens[index + 1] !== '%',
+    )
+  );
 }
 
-function isCategoryOrApplication(token: string): boolean {
-  return ['category', 'application'].includes(classifyWord(token));
+function isDescriptiveWord(token: string): boolean {
+  return isOfKind(token, 'category', 'application', 'description');
 }
 
 /**
  * Tests for "Velox floor finish", where the sheet of "Velox" states no category to contradict it.
  * Without an application, as in "Velox cleaner", the product may be one that is used on Velox.
  */
-function describesTradeName(
-  { parsed, trailingTokens }: ProductNameVariant,
-  sheet: SheetFacts,
-  companyTokens: string[],
-): boolean {
+function describesTradeName(comparison: NameComparison, sheet: SheetFacts): boolean {
+  const { sharedTokens, productOnlyTokens } = comparison;
   return (
-    !getDescriptionTokens(sheet).some(getCategory) &&
-    parsed.tokens.some(
-      (token) => classifyWord(token) === 'other' && !companyTokens.join('').includes(token),
-    ) &&
-    !parsed.tokens.some((token) => ['chemical', 'companion'].includes(classifyWord(token))) &&
-    classifyWord(trailingTokens[0] ?? '') === 'application' &&
-    trailingTokens.some(getCategory) &&
-    trailingTokens.every(isCategoryOrApplication)
+    !statesAnyCategory(sheet) &&
+    hasTradeWord(sharedTokens, sheet) &&
+    !sharedTokens.some((token) => isKnownChemicalWord(token) || isOfKind(token, 'companion')) &&
+    isOfKind(productOnlyTokens[0] ?? '', 'application') &&
+    productOnlyTokens.some(getCategory) &&
+    productOnlyTokens.every(isDescriptiveWord)
   );
 }
 
-/** Tests for "Velox 220 slideway oil": a grade number ends the trade name, and its category follows. */
-function describesGrade(
-  { parsed, trailingTokens }: ProductNameVariant,
-  sheet: SheetFacts,
-  companyTokens: string[],
-): boolean {
-  const lastToken = parsed.tokens.at(-1) ?? '';
+/** Tests for "Velox 220 slideway oil". A model needs no confirmation of the words that describe it. */
+function describesModel(comparison: NameComparison, sheet: SheetFacts): boolean {
+  const { sharedTokens, productOnlyTokens } = comparison;
+  const categoryTokens = productOnlyTokens.filter(getCategory);
+  const namesAnotherCategory =
+    categoryTokens.length > 0 &&
+    statesAnyCategory(sheet) &&
+    !categoryTokens.some((token) => statesCategoryOf(token, sheet));
+  const isIngredient = (token: string): boolean =>
+    isOfKind(token, 'chemical') && getTokens(sheet.keywords).includes(token);
   return (
-    /^\d{2,}$/.test(lastToken) &&
-    !companyTokens.includes(lastToken) &&
-    trailingTokens.some((token) => statesCategoryOf(token, sheet)) &&
-    trailingTokens.every(isCategoryOrApplication)
+    hasModelNumber(sharedTokens, sheet) &&
+    !namesAnotherCategory &&
+    productOnlyTokens.every(
+      (token) => isDescriptiveWord(token) || isIngredient(token) || statesWord(token, sheet),
+    )
   );
 }
 
-/** Tests whether the words that `variant` omits only describe the product that `printedName` names. */
-export function areOmittedWordsDescriptive(
-  variant: ProductNameVariant,
-  product: MatchableProduct,
-  sheet: SheetFacts,
-  printedName: string,
-): boolean {
-  const printedTokens = [printedName, ...sheet.partNumbers].flatMap(getTokens);
-  const companyTokens = [product.manufacturer, ...getSheetCompanies(sheet)].flatMap(getTokens);
-  const kinds = variant.parsed.tokens.map(classifyWord);
+function confirmsProductWords(comparison: NameComparison, sheet: SheetFacts): boolean {
+  const { sharedTokens, productOnlyTokens } = comparison;
   // Any further word makes "Thinner" or "Glass cleaner" the name of another product.
   const isGenericName =
-    kinds.some((kind) => ['category', 'companion'].includes(kind)) &&
-    !kinds.some((kind) => ['other', 'number', 'chemical'].includes(kind));
-
-  const isDescriptive = (token: string): boolean => {
-    if (token === 'original' || printedTokens.includes(token)) return true;
+    sharedTokens.some((token) => isOfKind(token, 'category', 'companion', 'description')) &&
+    !sharedTokens.some((token) => isOfKind(token, 'other', 'number', 'chemical'));
+  const isChemicalName = sharedTokens.some(
+    (token) => isOfKind(token, 'chemical') && !hasTradeWord([token], sheet),
+  );
+  return productOnlyTokens.every((token) => {
     // The sheet of ethylene may give "ethylene oxide" as its use.
     const namesAnotherChemical =
-      kinds.includes('chemical') &&
-      (classifyWord(token) === 'chemical' || findChemicalTerms(token).length > 0);
+      isChemicalName && (isOfKind(token, 'chemical') || findChemicalTerms(token).length > 0);
     return !isGenericName && !namesAnotherChemical && statesWord(token, sheet);
-  };
+  });
+}
+
+/** A second category makes another product: a soap is not an antibacterial soap. */
+function canOmitCategory(token: string, comparison: NameComparison, isModel: boolean): boolean {
+  const category = getCategory(token) ?? '';
+  const sharedCategories = comparison.sharedTokens.flatMap((shared) => getCategory(shared) ?? []);
+  if (sharedCategories.length > 0) return sharedCategories.includes(category);
+  const mayFollowItsObject =
+    CATEGORIES_NAMED_BY_OBJECT.includes(category) && comparison.sheetOnlyTokens.length === 1;
+  return isModel || !mayFollowItsObject;
+}
+
+/** Tests whether the words that only the sheet's name has merely describe the shared trade name. */
+function canOmitSheetWords(comparison: NameComparison, sheet: SheetFacts): boolean {
+  const { sharedTokens, sheetOnlyTokens } = comparison;
+  const isModel = hasModelNumber(sharedTokens, sheet);
+  const isTradeName = hasTradeWord(sharedTokens, sheet) && !sharedTokens.some(isKnownChemicalWord);
+  if (!isModel && !isTradeName) return false;
+
+  const isLongName = sharedTokens.length >= MIN_LONG_NAME_LENGTH;
+  const useTokens = sharedTokens.some(getCategory) ? [] : sheet.uses.flatMap(getTokens);
+  return sheetOnlyTokens.every((token) => {
+    if (isOfKind(token, 'category')) return canOmitCategory(token, comparison, isModel);
+    if (isOfKind(token, 'description') && (isModel || isLongName)) return true;
+    if (isOfKind(token, 'application') && isModel && sheetOnlyTokens.some(getCategory)) return true;
+    return useTokens.includes(token) && !isSignificantWord(token);
+  });
+}
+
+/** Tests whether the words that either name omits only describe the product that both name. */
+export function areOmittedWordsDescriptive(comparison: NameComparison, sheet: SheetFacts): boolean {
+  if (comparison.sheetOnlyTokens.length > 0) {
+    // Two descriptions of one trade name may be two products: its enamel and its lacquer.
+    return comparison.productOnlyTokens.length === 0 && canOmitSheetWords(comparison, sheet);
+  }
   return (
-    variant.leadingTokens.every((token) => companyTokens.includes(token) || isDescriptive(token)) &&
-    (variant.trailingTokens.every(isDescriptive) ||
-      describesTradeName(variant, sheet, companyTokens) ||
-      describesGrade(variant, sheet, companyTokens))
+    confirmsProductWords(comparison, sheet) ||
+    describesModel(comparison, sheet) ||
+    describesTradeName(comparison, sheet)
   );
 }

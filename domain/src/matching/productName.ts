@@ -31,14 +31,15 @@ const PURITY = /(?:^|[\s(≥>=]|,\s)(?:min\.? ?)?(9[5-9](?:[.,]\d+)?) ?\+? ?%/;
 const CONCENTRATION_BASIS = /\b([wvm]\/[wvm])\b/;
 /** Grams and liters count only at the end. Without a space, 5L and 500g are sizes, and 316L a grade. */
 const PACK_SIZE =
-  /(?:^|[\s,(])(\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)(?![\w/])|(?: |(?<=[ .,]\d|0))[gl](?=\.?\)?$)))/;
+  /(?:^|[\s,(])(\d+(?:[.,]\d+)?(?: ?(?:ml|kg|oz|lbs?|gal|qt)(?![\w/])|(?: |(?<=[ .,]\d|0))[gl](?=\.?(?: [a-z]{3,9})?\)?$)))/;
 /** Details that one name may omit, but on which two names must not disagree. */
 const OPTIONAL_DETAILS = [PACK_SIZE, PURITY, CONCENTRATION_BASIS];
 
 const CONCENTRATION = /\d ?(?:%|(?:m?[mn]|ppm|mol|x)\b|m?g\/)/;
 const ABBREVIATION = /^(.+?) \(([A-Z]{2,6})\)/;
-/** A ™ or ® that is drawn as raised letters is extracted as text. */
-const SUPERSCRIPT_TRADEMARK = /(?<=\p{Ll} ?|\p{Lu}{4})TM\b|(?<=\p{L}{3}) \(R\)(?= )/gu;
+/** A ™ or ® that is drawn as raised letters or in a symbol font is extracted as text. */
+const SUPERSCRIPT_TRADEMARK =
+  /(?<=\p{Ll} ?|\p{Lu}{4})TM\b|(?<=\p{L}{3}) \(R\)(?= )|\(R\*\)|(?<=[a-z\d])[ÒÔ]/gu;
 /** A number, a word, or a sign that tells products apart: %, +, the prime of 2', (-). */
 const TOKEN = /\d+(?:[.,]\d+)*|\.\d+|\p{L}+|[%+±<]|(?<=\d)'|\(-\)/gu;
 
@@ -111,10 +112,11 @@ export function getNameKeys({ tokens }: ParsedName): string[] {
     .join(' ')
     .replace(/\bph (?=\d)/, 'ph')
     .split(' ');
-  const locantCount = terms.filter((term, index) => isLocant(term, terms[index - 1])).length;
+  const locants = terms.filter((term, index) => isLocant(term, terms[index - 1]));
   const isOrderSignificant =
-    locantCount > 1 || tokens.some((token) => ORDERING_WORDS.includes(token));
-  return isOrderSignificant ? [orderedKey] : [orderedKey, terms.sort().join(' ')];
+    (locants.length > 1 && tokens.some((token) => classifyWord(token) === 'chemical')) ||
+    tokens.some((token) => ORDERING_WORDS.includes(token));
+  return isOrderSignificant ? [orderedKey] : [orderedKey, [...terms.sort(), ...locants].join(' ')];
 }
 
 /** Tests for the same name. There is no tolerance, because a near name is another product. */
@@ -136,10 +138,10 @@ export function haveDifferentPurities(first: string, second: string): boolean {
   return areDisjoint(getPurities(first), getPurities(second));
 }
 
-/** Tests for the same name, with the same grades and details. */
-export function isIdenticalName(first: ParsedName, second: ParsedName): boolean {
+/** Tests for the same grades and details. */
+export function haveSameQualifiers(first: ParsedName, second: ParsedName): boolean {
   const getQualifiers = ({ details, grades }: ParsedName): string => [...details, ...grades].join();
-  return isSameName(first, second) && getQualifiers(first) === getQualifiers(second);
+  return getQualifiers(first) === getQualifiers(second);
 }
 
 /** Tests whether one name contains every token of the other. Never a match by itself. */

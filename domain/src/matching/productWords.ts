@@ -1,53 +1,15 @@
 import { isChemicalWord } from './chemicalTerms';
 import { foldText, foldUmlautDigraphs } from './foldText';
 import { memoize } from './memoize';
-
-/** Words that say what kind of product a name denotes, by category. */
-const CATEGORY_WORDS = {
-  cleaner: `cleaner cleaning cleanser detergent degreaser soap wash shampoo Reiniger Reinigungsmittel
-    Seife nettoyant dégraissant savon limpiador desengrasante detergente jabón`,
-  disinfectant: `disinfectant disinfecting sanitizer sanitiser sanitizing antiseptic germicidal biocide
-    antimicrobial antibacterial Desinfektionsmittel désinfectant desinfectante`,
-  lubricant: `lubricant lubricating lubrication lube oil grease fluid coolant Öl Fett Schmierstoff
-    Schmiermittel huile graisse lubrifiant aceite grasa lubricante`,
-  adhesive: `adhesive glue cement sealant caulk threadlocker Klebstoff Kleber Dichtstoff colle adhésif
-    mastic adhesivo pegamento sellador`,
-  coating: `paint coating enamel lacquer varnish finish Farbe Lack peinture vernis pintura barniz
-    esmalte`,
-  pesticide: 'pesticide herbicide insecticide fungicide algaecide algicide rodenticide killer',
-  freshener: 'freshener deodorizer deodorant',
-  polish: 'polish wax',
-  ink: 'ink toner cartridge',
-  preparation: 'reagent standard buffer indicator stain medium kit réactif Reagenz reactivo',
-  refrigerant: 'refrigerant',
-  photoresist: 'photoresist resist',
-  flux: 'flux',
-  release: 'release Trennmittel',
-  treatment: 'treatment compound agent conditioner',
-};
-
-/** Words for what a product is applied to, which precede its category. */
-const APPLICATION_WORDS = `air all multi general purpose multipurpose bathroom bearing bowl brake carpet chain
-  coil compressor contact cutting dish drain engine fabric floor furniture gear glass hand hydraulic
-  kitchen laundry machine metal motor oven penetrating pipe pump restroom slideway spindle surface thread tile toilet
-  transmission turbine vacuum window wood`;
-
-/** Words for a companion that is sold under a product's name, such as its thinner. */
-const COMPANION_WORDS = `accelerator activator additive base catalyst component curing developer
-  diluent hardener neutralizer part primer reducer remover resin rinse solidifier solvent stripper thinner
-  Aktivator Entferner Entwickler Grundierung Harz Härter Komponente Verdünner Verdünnung apprêt
-  décapant diluant durcisseur résine catalizador diluyente endurecedor imprimación resina`;
-
-/** Words for one of the forms, formulas or colors in which a product is sold. */
-const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foaming cream wipe tablet
-  pellet bead pad flake granule granular crystal stick solid gas solution suspension emulsion dry wet
-  concentrate concentrated diluted dilution rtu fuming glacial denatured anhydrous compressed
-  refrigerated non not free low high heavy light extra ultra super plus max pro lite new advanced
-  premium synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
-  brown cyan magenta silver gold clear flüssig Pulver Schaum Lösung Konzentrat schwarz weiss liquide poudre
-  mousse concentré sans noir blanc líquido polvo espuma solución concentrado sin negro blanco`;
-
-const FUNCTION_WORDS = 'as by for from in of on to with für mit avec de du en pour con para';
+import {
+  APPLICATION_WORDS,
+  CATEGORY_WORDS,
+  COMPANION_WORDS,
+  DESCRIPTION_WORDS,
+  NEUTRAL_WORDS,
+  PREPOSITIONS,
+  VARIANT_WORDS,
+} from './productVocabulary';
 
 /** Joins the parts of a compound, as in Desinfektions-Spray. */
 const GERMAN_LINKING_S = /(?:ion|ung|[hk]eit)s$/;
@@ -55,9 +17,11 @@ const GERMAN_LINKING_S = /(?:ion|ung|[hk]eit)s$/;
 export type WordKind =
   | 'number'
   | 'function'
+  | 'neutral'
   | 'category'
   | 'preparation'
   | 'application'
+  | 'description'
   | 'companion'
   | 'variant'
   | 'chemical'
@@ -72,10 +36,22 @@ const categoriesByWord = new Map(
     parseWords(words).map((word) => [word, category] as const),
   ),
 );
-const applicationWords = new Set(parseWords(APPLICATION_WORDS));
-const companionWords = new Set(parseWords(COMPANION_WORDS));
-const variantWords = new Set(parseWords(VARIANT_WORDS));
-const functionWords = new Set(parseWords(FUNCTION_WORDS));
+const wordListsByKind: [WordKind, string][] = [
+  ['function', PREPOSITIONS],
+  ['neutral', NEUTRAL_WORDS],
+  ['category', Object.values(CATEGORY_WORDS).join(' ')],
+  // "Arsenic standard" and "Tris buffer" are not arsenic and Tris.
+  ['preparation', CATEGORY_WORDS.preparation],
+  ['application', APPLICATION_WORDS],
+  ['description', DESCRIPTION_WORDS],
+  ['companion', COMPANION_WORDS],
+  ['variant', VARIANT_WORDS],
+];
+const kindsByWord = new Map(
+  wordListsByKind.flatMap(([kind, words]) =>
+    parseWords(words).map((word) => [word, kind] as const),
+  ),
+);
 
 export function getCategory(token: string): string | undefined {
   return categoriesByWord.get(token);
@@ -83,7 +59,7 @@ export function getCategory(token: string): string | undefined {
 
 /** A chemical keeps its plural: hexanes is not hexane. */
 export function toSingular(token: string): string {
-  if (GERMAN_LINKING_S.test(token)) return token;
+  if (GERMAN_LINKING_S.test(token) || kindsByWord.has(token)) return token;
   const singular = token.replace(/(?<=\p{L}{3})(?:ies|(?<![isu])s)$/u, (ending) =>
     ending === 'ies' ? 'y' : '',
   );
@@ -92,20 +68,18 @@ export function toSingular(token: string): string {
 
 export const classifyWord = memoize((token): WordKind => {
   if (/\d/.test(token)) return 'number';
-  if (functionWords.has(token)) return 'function';
-  // "Arsenic standard" and "Tris buffer" are not arsenic and Tris.
-  if (getCategory(token) === 'preparation') return 'preparation';
-  if (categoriesByWord.has(token)) return 'category';
-  if (applicationWords.has(token)) return 'application';
-  if (companionWords.has(token)) return 'companion';
+  const listedKind = kindsByWord.get(token);
+  if (listedKind) return listedKind;
   // One or two characters are a sign or a code, as in "25WB+" or "Primer LV".
-  if (variantWords.has(token) || token.length <= 2) return 'variant';
+  if (token.length <= 2) return 'variant';
   return isChemicalWord(token) ? 'chemical' : 'other';
 });
 
 /** Tests whether `token` can turn a name into that of a near product. */
 export function isSignificantWord(token: string): boolean {
-  return ['number', 'preparation', 'companion', 'variant', 'chemical'].includes(
-    classifyWord(token),
-  );
+  return isOfKind(token, 'number', 'preparation', 'companion', 'variant', 'chemical');
+}
+
+export function isOfKind(token: string, ...kinds: WordKind[]): boolean {
+  return kinds.includes(classifyWord(token));
 }

@@ -8,7 +8,7 @@ import {
   parseName,
   type ParsedName,
 } from './productName';
-import { classifyWord, getCategory, isSignificantWord } from './productWords';
+import { classifyWord, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
 
 /** Bounds the work for a sheet whose many names each list many grades. */
@@ -20,7 +20,7 @@ export interface SheetName {
   printed: string;
   parsed: ParsedName;
   lacksItemCode: boolean;
-  /** True if a remark or a description was dropped, so that the rest may fit other products. */
+  /** True if a remark was dropped, so that the rest may fit other products. */
   isShortened: boolean;
 }
 
@@ -69,35 +69,15 @@ function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   });
 }
 
-/** Returns the trade name in `name` without the description after it: "Velox 90 adhesive". */
-function dropDescription(name: ParsedName, sheet: SheetFacts): ParsedName[] {
-  const useTokens = sheet.uses.flatMap(getTokens);
-  const isDescriptive = (token: string): boolean =>
-    classifyWord(token) === 'category' || (useTokens.includes(token) && !isSignificantWord(token));
-  const endIndex = name.tokens.findLastIndex((token) => !isDescriptive(token)) + 1;
-  const tokens = name.tokens.slice(0, endIndex);
-  const companyTokens = getSheetCompanies(sheet).flatMap(getTokens);
-  const hasTradeName = tokens.some(
-    (token) => ['other', 'number'].includes(classifyWord(token)) && !companyTokens.includes(token),
-  );
-  const endsInChemical = classifyWord(tokens.at(-1) ?? '') === 'chemical';
-  const nextToken = name.tokens[endIndex];
-  if (nextToken === undefined || !hasTradeName || endsInChemical) return [];
-  // "Stainless Steel Cleaner" is not the sheet of stainless steel.
-  const namesItsObject = ['cleaner', 'polish', 'treatment'].includes(getCategory(nextToken) ?? '');
-  return namesItsObject ? [] : [{ ...name, tokens }];
-}
-
 function listForms(
   spelling: string,
   sheet: SheetFacts,
 ): Pick<SheetName, 'parsed' | 'isShortened'>[] {
   const fullName = parseName(spelling);
   const plainName = parseName(stripRemarks(spelling));
-  const shortenedNames = [plainName, ...dropDescription(plainName, sheet)].filter(
-    (name) => name.tokens.length < fullName.tokens.length,
-  );
-  return [fullName, ...shortenedNames].flatMap((name) =>
+  const names =
+    plainName.tokens.length < fullName.tokens.length ? [fullName, plainName] : [fullName];
+  return names.flatMap((name) =>
     [name, ...dropCompanyWords(name, sheet)].map((parsed) => ({
       parsed,
       isShortened: name !== fullName,

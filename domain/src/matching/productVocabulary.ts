@@ -1,0 +1,89 @@
+// Words are singular, and separated by white space. A word in none of these lists is a trade word.
+
+/** Words that say what kind of product a name denotes, by category. */
+export const CATEGORY_WORDS = {
+  cleaner: `cleaner cleaning cleanser cleansing clnr detergent degreaser descaler delimer soap wash
+    shampoo Reiniger Reinigungsmittel Entfetter Spülmittel Waschmittel Seife nettoyant nettoyeur
+    nettoyage dégraissant détartrant savon limpiador desengrasante detergente jabón`,
+  disinfectant: `disinfectant sanitizer antiseptic germicidal biocide
+    antimicrobial antibacterial virucide Desinfektionsmittel désinfectant desinfectante`,
+  lubricant: `lubricant lubricating lubrication lube oil grease fluid coolant antifreeze atf Öl Fett
+    Schmierstoff Schmiermittel Schmierfett Schmieröl Hydrauliköl Motoröl Motorenöl Getriebeöl
+    Kühlschmierstoff huile graisse fluide lubrifiant aceite grasa lubricante`,
+  adhesive: `adhesive glue cement sealant sealing caulk caulking threadlocker Klebstoff Kleber
+    Dichtstoff colle adhésif mastic adhesivo pegamento sellador`,
+  coating: `paint coating enamel lacquer varnish finish sealer topcoat Farbe Lack Beschichtung
+    Versiegelung peinture vernis pintura barniz esmalte`,
+  filler: 'filler putty spackling mortar grout Spachtel Mörtel enduit mortier masilla mortero',
+  pesticide: `pesticide herbicide insecticide fungicide algaecide algicide rodenticide termiticide
+    miticide fumigant killer insecticida herbicida fungicida`,
+  fertilizer: 'fertilizer fertiliser Dünger engrais fertilizante',
+  freshener: 'freshener deodorizer deodoriser deodorant Lufterfrischer désodorisant ambientador',
+  flavor: 'flavor arôme Aroma',
+  polish: 'polish polishing wax Politur Poliermittel Wachs cire cera',
+  ink: 'ink toner cartridge Tinte encre tinta',
+  absorbent: 'absorbent sorbent desiccant absorbant absorbente',
+  deicer: 'deicer melter',
+  preparation: 'reagent standard buffer indicator stain medium kit réactif Reagenz reactivo',
+  refrigerant: 'refrigerant',
+  photoresist: 'photoresist resist',
+  flux: 'flux',
+  release: 'release Trennmittel',
+  treatment: 'treatment compound agent conditioner',
+};
+
+/** Words for what a product is applied to. A product line may have one product for each. */
+export const APPLICATION_WORDS = `air all multi general purpose multipurpose universal aircraft ant
+  appliance asphalt auto automatic automotive aviation bar bath bathroom battery bearing belt bike
+  boat body boiler bowl brake brick bug cable car carb carburetor carpet ceiling chain coffee coil
+  compressor concrete contact cooktop cutting deck dental diesel dish dishwasher dishwashing drain
+  driveway drywall electrical electronic engine exhaust exterior fabric fiberglass fireplace flea
+  floor fly food fryer fuel furniture garden gasket gasoline gear glass graffiti granite grass grill
+  grinding gum gun hair hand heating hornet household hvac hydraulic ice indoor injector inkjet insect
+  interior kitchen laminate laundry lawn leather lens machine manual marble marine masonry metal
+  metalworking mildew mirror mold mosquito motor motorcycle nail outboard outdoor oven penetrating
+  pet pipe plastic pool pump radiator refrigeration restroom roach roof rubber rug screen shower skin
+  slideway spa spindle spot stainless steel steering stone surface tapping termite textile thread
+  tick tile tire toilet tool tractor trailer transmission trim truck tub turbine upholstery urinal
+  vacuum vehicle wall washroom wasp weed weld welding wheel window windshield wood hydraulique
+  Kunststoff Metall Holz Glas Leder meuble vitre vaisselle`;
+
+/** Words for a product's material, shape or effect, which a shorter name for it often omits. */
+export const DESCRIPTION_WORDS = `abrasive acrylic action aid alkaline alkyd alloy anti antistatic
+  applicator assembly bait barrier based binder bio biodegradable blend bonding casting ceramic
+  chemical clay color commercial compression control corrosion curable cure cyanoacrylate detailer
+  digester dispersion dressing drying duster duty dye elastomer electrode electrolyte eliminator
+  emulsion enzymatic enzyme epoxy extinguisher extinguishing fiber film fire graphite heat
+  industrial inhibitor instant institutional insulating insulation latex leak lotion maintenance
+  marker marking material melt mineral mix mixture moistener odor paper performance permanent
+  petroleum pigment polyester polyethylene polymer polypropylene polyurethane pressure
+  preventive printing professional protectant protection protective protector quaternary repair
+  repellent resistant retardant rod rust screening seal seize sheet silicone sink solder soluble
+  spill static surfactant system tape temperature test thermal towel towelette transfer urethane
+  vinyl water waterborne waterproof wire Silikon`;
+
+/** Words that tell no product from another. */
+export const NEUTRAL_WORDS = `brand genuine original product type series line
+  bag bottle box bucket can canister carton case cylinder drum gallon jar jug pack packet pail pint
+  pouch quart refill syringe tote tube Dose Eimer Flasche Kanister Kartusche bidon flacon seringue
+  botella garrafa`;
+
+/** Words for a companion that is sold under a product's name, such as its thinner. */
+export const COMPANION_WORDS = `accelerator activator additive base catalyst component curing developer
+  diluent hardener neutralizer part primer reducer remover resin rinse solidifier solvent stripper thinner
+  Aktivator Entferner Entwickler Grundierung Harz Härter Komponente Verdünner Verdünnung apprêt
+  décapant diluant durcisseur résine catalizador diluyente endurecedor imprimación resina`;
+
+/** Words for one of the forms, formulas, colors or scents in which a product is sold. */
+export const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foaming cream wipe tablet
+  pellet bead pad flake granule granular crystal stick solid gas solution suspension dry wet
+  concentrate concentrated diluted dilution rtu fuming glacial denatured anhydrous compressed
+  refrigerated non not free low high heavy light extra ultra super plus max pro lite new advanced
+  premium synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
+  brown cyan magenta silver gold clear pink purple beige apple berry cherry cinnamon citrus coconut
+  floral grapefruit lavender lemon lime linen mango mint pine strawberry vanilla
+  flüssig Pulver Schaum Lösung Konzentrat schwarz weiss liquide poudre
+  mousse concentré sans noir blanc líquido polvo espuma solución concentrado sin negro blanco`;
+
+/** Words that end the head of a phrase, as in "hardener for resins". */
+export const PREPOSITIONS = 'as by for from in of on to with für mit avec de du en pour con para';
