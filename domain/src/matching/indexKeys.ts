@@ -1,7 +1,7 @@
 import {
   getExactNumberKeys,
   getPrintedNumberKeys,
-  getPrintedStemKey,
+  getPrintedStemKeys,
   getSheetNumbers,
   getStemKeys,
 } from './numberKeys';
@@ -39,7 +39,7 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
   const numbers = sheet.partNumbers.flatMap(getKeys);
   const codes = [
     ...getSheetNumbers(sheet).flatMap(getKeys),
-    ...sheet.partNumbers.map(getPrintedStemKey),
+    ...getSheetNumbers(sheet).flatMap(getPrintedStemKeys),
   ].filter((code) => !numbers.includes(code));
   const names = getSheetNames(sheet).map(({ parsed }) => parsed);
   return [

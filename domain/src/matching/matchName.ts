@@ -57,6 +57,8 @@ function matchNames(
   };
   if (comparison.sharedTokens.length === 0 || !areOmittedWordsDescriptive(comparison, sheet))
     return null;
+  // Two subtitles of one trade name may be two products.
+  if (isShortened && comparison.productOnlyTokens.length > 0) return null;
   const omittedCount = comparison.productOnlyTokens.length + comparison.sheetOnlyTokens.length;
   return { printed, isPartial: isShortened || omittedCount > 0 };
 }

@@ -3,7 +3,7 @@ import { doNamesAgree, isPlausibleName } from './nameAgreement';
 import {
   getExactNumberKeys,
   getPrintedNumberKeys,
-  getPrintedStemKey,
+  getPrintedStemKeys,
   getSheetArticleKey,
   getSheetNumbers,
   getStemKeys,
@@ -84,7 +84,7 @@ function findStemNumber(product: NumberedProduct, sheet: SheetFacts): string | u
   const exactKey = stripLeadingZeros(getPartNumberKey(product.partNumber));
   const number =
     findNumberByKeys(getStemKeys(product.partNumber), sheet) ??
-    sheet.partNumbers.find((printed) => getPrintedStemKey(printed) === exactKey);
+    getSheetNumbers(sheet).find((printed) => getPrintedStemKeys(printed).includes(exactKey));
   return number && doNamesAgree(product, sheet) && !mayNameVariants(product, sheet)
     ? number
     : undefined;

@@ -3,7 +3,7 @@ import { namesAnotherChemical } from './chemicalConflict';
 import { toSystematicName, withSystematicNames } from './commonNames';
 import { haveDifferentConcentrations } from './concentration';
 import { CONTRASTING_MARKERS, CONTRASTING_TERMS, USE_DILUTION } from './contrastingTerms';
-import { getTokens, hasWordOfKind, isNumber } from './productName';
+import { getTokens, hasWordOfKind, isNumber, isSameName, parseName } from './productName';
 import { classifyWord } from './productWords';
 import { getAllSheetNames, type SheetFacts } from './sheetFacts';
 
@@ -72,6 +72,7 @@ function namesAnotherGrade(name: string, sheetName: string, allSheetNames: strin
 
 /** Tests whether the sheet is for a near product, such as 10% for 1%, or Part B for Part A. */
 export function hasNameConflict(productName: string, printedSheet: SheetFacts): boolean {
+  if (isSameName(parseName(productName), parseName(printedSheet.productName ?? ''))) return false;
   const name = toSystematicName(productName);
   const sheet = withSystematicNames(printedSheet);
   const sheetName = sheet.productName ?? '';

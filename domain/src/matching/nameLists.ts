@@ -3,14 +3,16 @@ import { getIdentifyingWords, startsWithManufacturer } from './manufacturer';
 import { getTokens, hasWordOfKind } from './productName';
 import { getCategory, isOfKind } from './productWords';
 import type { SheetFacts } from './sheetFacts';
+import { hasTradeWord } from './tradeNames';
 
 const MIN_LIST_LENGTH = 3;
-const PRODUCT_SEPARATOR = / ?, | [/–-] | or /i;
+/** Never inside parentheses. */
+const PRODUCT_SEPARATOR = /(?: ?[,;] | [/–-] | or )(?![^()]*\))/i;
 /** A grade number or a viscosity: 220, EP2, 10W-30. */
 const GRADE = '[A-Z]{0,3}\\d{1,4}(?:\\.\\d)?(?:W-?\\d{2,3}|[A-Z]{0,2})';
 /** Two or more grades that no unit follows. */
 const GRADE_LIST = new RegExp(
-  `(?<=[ (,-])${GRADE}(?:(?:, |,(?=\\d{2,3}[ ,])| ?/ ?|,? (?:&|and|or) )${GRADE})+(?=,?$|\\)| (?![%MN]\\b|[mµ]?[gl]\\b))`,
+  `(?<=[ (,-])${GRADE}(?:(?:, |,(?=\\d{2,3}[ ,])| ?/ ?|,? (?:&|and|or) )${GRADE})+(?=[,.]?$|\\)| (?![%MN]\\b|[mµ]?[gl]\\b))`,
   'i',
 );
 const COLOR =
@@ -41,6 +43,17 @@ function areOfOneCategory(items: string[]): boolean {
   );
 }
 
+function countTradeNames(items: string[], sheet: SheetFacts): number {
+  return items.filter((item) => hasTradeWord(getTokens(item), sheet) && !namesChemical(item))
+    .length;
+}
+
+/** Tests for "Velox / Solvex". */
+function areAlternativeNames(name: string, sheet: SheetFacts): boolean {
+  const items = name.split(' / ');
+  return items.length > 1 && countTradeNames(items, sheet) === items.length;
+}
+
 /** Splits a list of products. A list of chemicals or qualities describes one product. */
 function splitProductList(name: string, sheet: SheetFacts): string[] {
   const items = name.split(PRODUCT_SEPARATOR);
@@ -50,15 +63,19 @@ function splitProductList(name: string, sheet: SheetFacts): string[] {
   const isListOfOneKind =
     lastTokens.every((token) => token === lastTokens[0]) && !hasWordOfKind(name, 'chemical');
   const isLongList = items.length >= MIN_LIST_LENGTH && !/ [–-] /.test(name);
+  // A chemical in a list is an ingredient, unless each item has the brand.
+  if (items.every((item) => startsWithManufacturer(item, brand))) return items;
   const isProductList =
     isListOfOneKind ||
+    areAlternativeNames(name, sheet) ||
     repeatsTradeWord(items) ||
     areOfOneCategory(items) ||
-    (isLongList && getTokens(name).every((token) => isOfKind(token, 'other'))) ||
+    (isLongList && countTradeNames(items, sheet) >= MIN_LIST_LENGTH) ||
     (isLongList && items.every((item) => /^\p{L}\S*\d\S*$/u.test(item))) ||
-    items.every((item) => /[®™]/.test(item)) ||
-    items.every((item) => startsWithManufacturer(item, brand));
-  return isProductList ? items : [];
+    items.every((item) => /[®™]/.test(item));
+  return isProductList
+    ? items.filter((item) => !namesChemical(item) || hasWordOfKind(item, 'other'))
+    : [];
 }
 
 /** Expands "Gear Oil 150, 220, 320" to one name for each grade. "50/50" is a ratio. */

@@ -2,8 +2,9 @@ import { isSameManufacturer, startsWithManufacturer } from './manufacturer';
 import { listProductNames } from './nameLists';
 import { getPartNumberKey } from './partNumber';
 import { getTokens, hasWordOfKind } from './productName';
-import { isSignificantWord } from './productWords';
+import { isOfKind, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
+import { hasTradeWord } from './tradeNames';
 
 /** A spaced dash, bar or bullet; a comma or a colon between a code and a word; or "by". */
 const SEGMENT_SEPARATOR = / (?:--?|[–—|•]) |(?<=\d)[,:] (?=\p{L}{3})| by (?=\p{L})/iu;
@@ -14,6 +15,7 @@ const LABELLED_ITEM_CODES =
   /[\s,(-]+(?:(?:item|part|cat|art|code|model|sku|p[/.]?n)[.-]? ?(?:#|n[or]s?\.?|numbers?)?:? ?[a-z-]*\d{3}|#\d{4})[\w.-]*(?:(?:[,;]| &| and)+ #?[a-z-]*\d{3}[\w.-]*)*\)?/i;
 /** Captures the text between the parentheses. */
 const REMARK = / ?\(([^()]*)\)/g;
+const TITLE_AND_SUBTITLE = /^(.+?)(?: (?:--?|[–—|•]) |[,:;] | (?=for ))(.+)/i;
 /** With fewer words ("T4410 - Ink"), the code is what identifies the product. */
 const MIN_DESCRIPTIVE_WORD_COUNT = 3;
 
@@ -65,13 +67,35 @@ export function getNameSpellings(name: string, sheet: SheetFacts): string[] {
   return [...new Set([name, productName, ...listProductNames(productName, sheet)])];
 }
 
+/** Tests whether `remark` may tell a variant from the product that `name` denotes without it. */
+function mayMarkVariant(remark: string, name: string): boolean {
+  return (
+    /scent|fragrance|^\P{L}*$/iu.test(remark) ||
+    getTokens(remark).some((token) => isSignificantWord(token) && !getTokens(name).includes(token))
+  );
+}
+
 /** Returns `name` without its parenthesized remarks, except those that may mark a variant. */
-export function stripRemarks(name: string): string {
-  return name.replace(REMARK, (remark, content: string) => {
-    const otherTokens = getTokens(name.replace(remark, ''));
-    const mayMarkVariant =
-      /scent|fragrance|^\P{L}*$/iu.test(content) ||
-      getTokens(content).some((token) => isSignificantWord(token) && !otherTokens.includes(token));
-    return mayMarkVariant ? remark : '';
-  });
+function stripRemarks(name: string): string {
+  return name.replace(REMARK, (remark, content: string) =>
+    mayMarkVariant(content, name.replace(remark, '')) ? remark : '',
+  );
+}
+
+/** Returns a trade name without the subtitle after it: "Velox Plus - for hard surfaces". */
+function stripSubtitle(name: string, sheet: SheetFacts): string {
+  const [, title = '', subtitle = ''] = TITLE_AND_SUBTITLE.exec(name) ?? [];
+  const saysWhatItIs =
+    /^for /i.test(subtitle) ||
+    getTokens(subtitle).some((token) => isOfKind(token, 'category', 'description'));
+  const canStrip =
+    hasTradeWord(getTokens(title), sheet) && saysWhatItIs && !mayMarkVariant(subtitle, title);
+  return canStrip ? title : name;
+}
+
+/** Returns the forms of `name` that lack a remark or a subtitle. Each may also fit a sibling. */
+export function getShortenedNames(name: string, sheet: SheetFacts): string[] {
+  const plainName = stripRemarks(name);
+  const names = new Set([plainName, stripSubtitle(plainName, sheet)]);
+  return [...names].filter((shortName) => getTokens(shortName).length < getTokens(name).length);
 }

@@ -21,7 +21,8 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/(col|flav|od|vap)our/g, '$1or'],
   [/\b(?:solutions|soln)\b/g, 'solution'],
   [/\bdisinfecting\b/g, 'disinfectant'],
-  [/\bsaniti[sz](?:ing|er)\b/g, 'sanitizer'],
+  [/(?<=\p{L}{4})is(?=ed\b|ers?\b|ing\b)/gu, 'iz'],
+  [/\bsanitizing\b/g, 'sanitizer'],
   [/\bflavoring\b/g, 'flavor'],
   [/\bpreventative\b/g, 'preventive'],
   [/\brepellant\b/g, 'repellent'],
@@ -47,13 +48,15 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
 export const NAME_ANNOTATIONS = [
   // The regulation, region and language of the sheet: (US GHS 2012 - EN).
   /\((?:[a-z]{2,3}[ -]+)?(?:ghs|clp|whmis|osha|hazcom)(?:[ -]+(?:[a-z]{2}|\d{4}))*\)/g,
+  // A statement of conformity: (NSF listed).
+  /\([^()]* (?:compliant|listed|approved|registered)\)/g,
   // The market that the sheet is for.
   /(?:[(-] ?(?:canada|na)|[ (-] ?(?:usa?|eu|uk))\)?$/g,
   // Packaging: 5 gal pail, 6/12 oz, 12PK.
   /\b(?:\d+(?:\.\d+)? ?(?:gal|gl|g|l|kg|lbs?) (?:pail|drum|tote|bottle|can|jug|bag)|\d+ ?[/x] ?\d+(?:[.,]\d+)? ?(?:oz|qt|gal|ml|l|g)|\d+ ?(?:pk|pack|ct|count))\b/g,
   // A registration or document number.
-  /\b(?:epa(?: reg(?:istration)?)?|m?sds|din(?= ?#))\b[ .]*(?:no|number)?[ .:#]*\d[\d-]*/g,
-  /\b(?:all|various|assorted) (?:[a-z-]+ )?(?:scents|fragrances|flavors|colors|shades|sizes|grades|types|variants|varieties|products)\b|\b(?:grades|series)(?=$| \(| +\d)/g,
+  /\b(?:(?:epa|apvma|pcp)(?: reg(?:istration)?| approval)?|m?sds|din(?= ?#))\b[ .]*(?:no|number)?[ .:#]*\d[\d-]*/g,
+  /\b(?:all|various|assorted) (?:[a-z-]+ )?(?:scents|fragrances|flavors|colors|shades|sizes|grades|types|variants|varieties|products)(?: +and +(?:sizes|colors|grades))?\b|\b(?:grades|series)(?=$| \(| +\d)/g,
   /\b(?:and|et|und|the)\b|\bn[or]\.? ?(?=\d)/g,
   // The usual state of a gas in its cylinder. "Refrigerated liquid" is significant.
   /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|gas|verdichtet|comprime|comprimido)\)?$/gu,
@@ -64,7 +67,8 @@ export const NAME_ANNOTATIONS = [
 ];
 
 /** Words that add nothing to a name that states a concentration. */
-export const SOLUTION_WORDS = /\b(?:aqueous|solution|losung|loesung|solucion|disolucion)\b/g;
+export const SOLUTION_WORDS =
+  /\b(?:acidity|aqueous|fuming|solution|losung|loesung|solucion|disolucion)\b/g;
 
 /** Words after which order matters: "methanol in water" is not "water in methanol". */
 export const ORDERING_WORDS = [

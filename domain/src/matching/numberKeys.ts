@@ -9,6 +9,7 @@ const CODE_IN_NAME =
 const SERIES_PREFIX = /^[A-Z]{1,4}(?: (?=.*\d{3})|-?(?=\d{4}))/;
 /** Stands for any pack code, as in S2026XXX. */
 const PACK_PLACEHOLDER = /(?<=\d[A-Z]?)[-. /]*(?:[X*]{2}[-X* ]*|\*)$/i;
+const PACK_UNIT = /[- ](?:gal|qt|pt|ea|cs)$/i;
 const MAX_PACK_CODE_LENGTH = 5;
 const MIN_STEM_LENGTH = 4;
 
@@ -48,8 +49,14 @@ export function getPrintedNumberKeys(sheet: SheetFacts, partNumber: string): str
   return keys.map(stripLeadingZeros).filter(Boolean);
 }
 
-export function getPrintedStemKey(partNumber: string): string {
-  return stripLeadingZeros(getPartNumberStem(partNumber));
+/** Returns the keys of a printed number without a pack code: its last segment, a unit or two digits. */
+export function getPrintedStemKeys(partNumber: string): string[] {
+  const keys = [
+    getPartNumberStem(partNumber),
+    getPartNumberKey(partNumber.replace(PACK_UNIT, '')),
+    getPartNumberKey(partNumber).replace(/(?<=\d{5})\d{2}$/, ''),
+  ];
+  return keys.map(stripLeadingZeros);
 }
 
 /** Returns the keys that `partNumber` has if its last characters are a pack code of an unknown scheme. */

@@ -1,37 +1,15 @@
 import { findChemicalTerms, isKnownChemicalWord } from './chemicalTerms';
 import type { NameComparison } from './nameComparison';
-import { getTokens, isNumber } from './productName';
+import { getTokens } from './productName';
 import { getCategory, isOfKind, isSignificantWord } from './productWords';
 import type { SheetFacts } from './sheetFacts';
 import { statesAnyCategory, statesCategoryOf, statesWord } from './statedWords';
+import { hasModelNumber, hasTradeWord } from './tradeNames';
 
-/** A trade name of this many words leaves little room for a sibling that adds one. */
-const MIN_LONG_NAME_LENGTH = 4;
+/** A trade name with three more words leaves little room for a sibling that adds a description. */
+const MIN_SPECIFIC_NAME_LENGTH = 4;
 /** "Velox Cleaner" may be what cleans Velox. */
 const CATEGORIES_NAMED_BY_OBJECT = ['cleaner', 'polish', 'treatment'];
-
-/** In the name of a mixture, a word that only ends like a chemical is a trade word too. */
-function hasTradeWord(tokens: string[], { isMixture }: SheetFacts): boolean {
-  return tokens.some(
-    (token) =>
-      isOfKind(token, 'other') ||
-      (isMixture && isOfKind(token, 'chemical') && !isKnownChemicalWord(token)),
-  );
-}
-
-/** Tests for a number that identifies one product: "Velox 2210" or "K67", but not "Gear oil 220". */
-function hasModelNumber(tokens: string[], sheet: SheetFacts): boolean {
-  const isCodeOnly = tokens.every((token) => isOfKind(token, 'number', 'variant'));
-  const minDigitCount = isCodeOnly ? 2 : 1;
-  return (
-    !tokens.some(isKnownChemicalWord) &&
-    (isCodeOnly || hasTradeWord(tokens, sheet)) &&
-    tokens.some(
-      (token, index) =>
-        isNumber(token) && token.length >= minDigitCount && tokens[index + 1] !== '%',
-    )
-  );
-}
 
 function isDescriptiveWord(token: string): boolean {
   return isOfKind(token, 'category', 'application', 'description');
@@ -93,7 +71,7 @@ function confirmsProductWords(comparison: NameComparison, sheet: SheetFacts): bo
 function canOmitCategory(token: string, comparison: NameComparison, isModel: boolean): boolean {
   const category = getCategory(token) ?? '';
   const sharedCategories = comparison.sharedTokens.flatMap((shared) => getCategory(shared) ?? []);
-  if (sharedCategories.length > 0) return sharedCategories.includes(category);
+  if (sharedCategories.length > 0) return isModel || sharedCategories.includes(category);
   const mayFollowItsObject =
     CATEGORIES_NAMED_BY_OBJECT.includes(category) && comparison.sheetOnlyTokens.length === 1;
   return isModel || !mayFollowItsObject;
@@ -106,13 +84,15 @@ function canOmitSheetWords(comparison: NameComparison, sheet: SheetFacts): boole
   const isTradeName = hasTradeWord(sharedTokens, sheet) && !sharedTokens.some(isKnownChemicalWord);
   if (!isModel && !isTradeName) return false;
 
-  const isLongName = sharedTokens.length >= MIN_LONG_NAME_LENGTH;
-  const useTokens = sharedTokens.some(getCategory) ? [] : sheet.uses.flatMap(getTokens);
+  const isSpecific = isModel || sharedTokens.length >= MIN_SPECIFIC_NAME_LENGTH;
+  const statesKind = sharedTokens.some((token) => isOfKind(token, 'category', 'description'));
+  const useTokens = sheet.uses.flatMap(getTokens);
   return sheetOnlyTokens.every((token) => {
     if (isOfKind(token, 'category')) return canOmitCategory(token, comparison, isModel);
-    if (isOfKind(token, 'description') && (isModel || isLongName)) return true;
-    if (isOfKind(token, 'application') && isModel && sheetOnlyTokens.some(getCategory)) return true;
-    return useTokens.includes(token) && !isSignificantWord(token);
+    if (isSpecific && isOfKind(token, 'description')) return true;
+    const isStatedUse = useTokens.includes(token) && !isSignificantWord(token);
+    if (isOfKind(token, 'application') && (isModel || (isSpecific && isStatedUse))) return true;
+    return isStatedUse && !statesKind;
   });
 }
 

@@ -2,7 +2,7 @@
 
 /** Words that say what kind of product a name denotes, by category. */
 export const CATEGORY_WORDS = {
-  cleaner: `cleaner cleaning cleanser cleansing clnr detergent degreaser descaler delimer soap wash
+  cleaner: `cleaner cleaning cleanser cleansing clnr detergent degreaser descaler delimer soap wash handwash
     shampoo Reiniger Reinigungsmittel Entfetter Spülmittel Waschmittel Seife nettoyant nettoyeur
     nettoyage dégraissant détartrant savon limpiador desengrasante detergente jabón`,
   disinfectant: `disinfectant sanitizer antiseptic germicidal biocide
@@ -17,8 +17,8 @@ export const CATEGORY_WORDS = {
   filler: 'filler putty spackling mortar grout Spachtel Mörtel enduit mortier masilla mortero',
   pesticide: `pesticide herbicide insecticide fungicide algaecide algicide rodenticide termiticide
     miticide fumigant killer insecticida herbicida fungicida`,
-  fertilizer: 'fertilizer fertiliser Dünger engrais fertilizante',
-  freshener: 'freshener deodorizer deodoriser deodorant Lufterfrischer désodorisant ambientador',
+  fertilizer: 'fertilizer Dünger engrais fertilizante',
+  freshener: 'freshener deodorizer deodorant Lufterfrischer désodorisant ambientador',
   flavor: 'flavor arôme Aroma',
   polish: 'polish polishing wax Politur Poliermittel Wachs cire cera',
   ink: 'ink toner cartridge Tinte encre tinta',

@@ -1,15 +1,17 @@
 import { getCompanyWords } from './manufacturer';
-import { getNameSpellings, stripItemCodes, stripRemarks } from './nameSpellings';
+import { getNameSpellings, getShortenedNames, stripItemCodes } from './nameSpellings';
 import {
   areNamesRelated,
   getTokens,
   hasWordOfKind,
+  haveCommonWord,
   isPreparationName,
   parseName,
   type ParsedName,
 } from './productName';
 import { classifyWord, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
+import { hasModelNumber, hasTradeWord } from './tradeNames';
 
 /** Bounds the work for a sheet whose many names each list many grades. */
 const MAX_SPELLING_COUNT = 120;
@@ -20,7 +22,7 @@ export interface SheetName {
   printed: string;
   parsed: ParsedName;
   lacksItemCode: boolean;
-  /** True if a remark was dropped, so that the rest may fit other products. */
+  /** True if a remark or a subtitle was dropped, so that the rest may fit other products. */
   isShortened: boolean;
 }
 
@@ -48,7 +50,16 @@ function getPrintedNames(sheet: SheetFacts): string[] {
   const { productName, otherNames, synonyms, isMixture } = sheet;
   if (!productName) return otherNames;
   // The sheet of "Acetic acid 10%" lists "Ethanoic acid", which is the undiluted product.
-  if (isPreparationName(productName)) return [productName, ...otherNames.filter(isPreparationName)];
+  if (isPreparationName(productName)) {
+    const isTradeName = (name: string): boolean =>
+      hasWordOfKind(name, 'other') &&
+      !hasWordOfKind(name, 'chemical') &&
+      !haveCommonWord(name, productName);
+    return [
+      productName,
+      ...otherNames.filter((name) => isPreparationName(name) || isTradeName(name)),
+    ];
+  }
   const ownSynonyms = synonyms
     .filter((synonym) => !namesBroaderOrVariant(synonym, productName))
     .filter((synonym) => !isDescription(synonym, sheet))
@@ -69,14 +80,26 @@ function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   });
 }
 
+/** Returns "Velox 20" for "Solvex® Velox 20". A shorter rest could belong to several brands. */
+function dropLeadingTrademark(spelling: string, sheet: SheetFacts): string[] {
+  const rest = /^[\p{L}-]+ ?[®™] ?(.+)/u.exec(spelling)?.[1] ?? '';
+  const tokens = getTokens(rest);
+  return hasTradeWord(tokens.slice(0, 1), sheet) &&
+    (hasModelNumber(tokens, sheet) || /^\S+[®™]/.test(rest))
+    ? [rest]
+    : [];
+}
+
 function listForms(
   spelling: string,
   sheet: SheetFacts,
 ): Pick<SheetName, 'parsed' | 'isShortened'>[] {
   const fullName = parseName(spelling);
-  const plainName = parseName(stripRemarks(spelling));
-  const names =
-    plainName.tokens.length < fullName.tokens.length ? [fullName, plainName] : [fullName];
+  const shortNames = [
+    ...getShortenedNames(spelling, sheet),
+    ...dropLeadingTrademark(spelling, sheet),
+  ];
+  const names = [fullName, ...shortNames.map(parseName)];
   return names.flatMap((name) =>
     [name, ...dropCompanyWords(name, sheet)].map((parsed) => ({
       parsed,

@@ -32,6 +32,10 @@ export function statesCategoryOf(token: string, sheet: SheetFacts): boolean {
   );
 }
 
+function isAerosol({ productName, uses, appearance }: SheetFacts): boolean {
+  return /(?<!non.?)aerosol/i.test([productName, ...uses, appearance].join());
+}
+
 /** Tests whether `sheet` says `token` of its own product. */
 export function statesWord(token: string, sheet: SheetFacts): boolean {
   switch (classifyWord(token)) {
@@ -42,8 +46,7 @@ export function statesWord(token: string, sheet: SheetFacts): boolean {
     case 'variant':
     case 'companion': {
       const tokens = [...sheet.uses.flatMap(getHeadTokens), ...getTokens(sheet.appearance)];
-      const isSpray =
-        token === 'spray' && [...tokens, ...getTokens(sheet.productName ?? '')].includes('aerosol');
+      const isSpray = token === 'spray' && isAerosol(sheet);
       return (tokens.includes(token) || isSpray) && !tokens.includes('non');
     }
     case 'description':

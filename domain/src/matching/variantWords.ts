@@ -1,15 +1,17 @@
 import { findSheetTerms } from './chemicalConflict';
-import { findChemicalTerms } from './chemicalTerms';
+import { findChemicalTerms, isKnownChemicalWord } from './chemicalTerms';
 import { toSystematicName, withSystematicNames } from './commonNames';
 import { createWordTest, getSpecificTokens } from './nameAgreement';
 import { getTokens, isPreparationName } from './productName';
 import { classifyWord } from './productWords';
 import { getAllSheetNames, type MatchableProduct, type SheetFacts } from './sheetFacts';
+import { hasTradeWord } from './tradeNames';
 
 /** A single letter or sign, a unit or a grade, which `classifyWord` takes for a variant's code. */
 const INSIGNIFICANT_CODE = /^(?:.|ar|bp|ep|gr|kg|lb|lr|mg|ml|nf|oz|ph)$/;
 /** Companion words that are as often in the name of the main product. */
 const AMBIGUOUS_COMPANIONS = ['base', 'component', 'part'];
+const SEPARATE_FORMS = getTokens('aerosol bulk concentrate RTU activator hardener primer thinner');
 
 function marksVariant(token: string): boolean {
   return (
@@ -48,6 +50,25 @@ function hasOwnSheetWord(productName: string, sheetName: string): boolean {
   );
 }
 
+/** Tests whether `sheetName` alone has a word for which one trade name has separate sheets. */
+function hasOwnSheetForm(productName: string, sheetName: string): boolean {
+  return getTokens(sheetName).some(
+    (token) => SEPARATE_FORMS.includes(token) && !getTokens(productName).includes(token),
+  );
+}
+
+function shareTradeWord(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const sheetTokens = getTokens(sheet.productName ?? '');
+  const tokens = getSpecificTokens(product.name, product, sheet);
+  return (
+    !tokens.some(isKnownChemicalWord) &&
+    hasTradeWord(
+      tokens.filter((token) => sheetTokens.includes(token)),
+      sheet,
+    )
+  );
+}
+
 /** Tests whether the names end in two categories: brake fluid and brake cleaner, oil and grease. */
 function endInDifferentCategories(first: string, second: string): boolean {
   const [firstWord, secondWord] = [first, second].map((name) =>
@@ -65,7 +86,9 @@ export function mayNameVariants(product: MatchableProduct, sheet: SheetFacts): b
   const sheetName = toSystematicName(sheet.productName ?? '');
   return (
     hasOwnProductWord({ ...product, name }, withSystematicNames(sheet)) ||
-    hasOwnSheetWord(`${product.partNumber} ${name}`, sheetName) ||
+    (shareTradeWord(product, sheet)
+      ? hasOwnSheetForm(name, sheetName)
+      : hasOwnSheetWord(`${product.partNumber} ${name}`, sheetName)) ||
     isPreparationName(name) !== isPreparationName(sheetName) ||
     endInDifferentCategories(name, sheetName)
   );
