@@ -24,6 +24,18 @@ describe('document classification', () => {
       Flash point:   Extinguishing media:   Incompatibility:   Polymerization:   Inhalation:
       Ingestion:   Spill:   Ventilation:   Gloves:`,
     ],
+    [
+      'an old French form without headings',
+      `Fiche signalétique${IDENTIFICATION}
+      Point d'ébullition: N/A
+      Tension de vapeur:   Densité de vapeur:   Densité relative:   Solubilité:   Point d'éclair:
+      Moyens d'extinction:   Incompatibilité:   Inhalation:   Ingestion:   Déversement:
+      Ventilation:   Gants:   Lunettes:`,
+    ],
+    [
+      'lettered sections',
+      `Safety Data Sheet${IDENTIFICATION}\nB. Composition\nD. First Aid\nN. Transport information`,
+    ],
     ['letter-spaced headings', IDENTIFICATION + LATER_SECTIONS.replace(/[a-z](?=[a-z])/gi, '$& ')],
   ])('accepts %s', (_, text) => {
     expect(classifyText(text)).toBe(true);

@@ -1,9 +1,9 @@
 import { joinCells, type TextLine } from '../sheet-text';
 import {
   CITATION_WORDS,
-  FORM_FIELDS,
   GUIDE_PHRASES,
   LOOK_ALIKE_TITLES,
+  SDS_SUBJECTS,
   SDS_TITLES,
 } from '../vocabulary/document-kinds';
 import {
@@ -26,22 +26,23 @@ export interface DocumentEvidence {
 const TITLE_LINE_COUNT = 16;
 const MAX_TITLE_LETTERS = 70;
 const MAX_GUIDE_PHRASE_COUNT = 3;
-const MIN_FORM_FIELD_COUNT = 14;
 const MIN_LETTERS_PER_PAGE = 10;
 const MIN_GARBLED_LENGTH = 1000;
 const MIN_WORD_SHARE = 0.1;
 const MAX_VOWELLESS_SHARE = 0.2;
 
 /** How many of the sixteen topics a document must cover, by the strength of the other evidence. */
-const MIN_TOPIC_COUNTS = { titledAndNumbered: 3, titled: 6, numbered: 8, untitled: 12 };
+const MIN_TOPIC_COUNTS = { form: 3, titled: 6, numbered: 8, untitled: 12 };
+/** How many of `SDS_SUBJECTS` a document with fewer readable headings must mention. */
+const MIN_SUBJECT_COUNTS = { titled: 14, untitled: 20 };
 
 const SDS_TITLE = compilePrefixPattern(SDS_TITLES);
 const SDS_TITLE_AFTER_NAME = compileSearchPattern(SDS_TITLES);
 const LOOK_ALIKE_TITLE = compileSearchPattern(LOOK_ALIKE_TITLES);
 /** A value that only a filled-in sheet has: a measured property, a CAS number or a stated absence. */
 const FIELD_VALUE =
-  /(?:flash ?point|boiling point|specific gravity|density)[^\n]{0,30}\d{2}|\b\d{2,7}-\d{2}-\d\b|(?:^|: )not (?:applicable|available)$/im;
-const FORM_FIELD = new RegExp(compileSearchPattern(FORM_FIELDS), 'g');
+  /(?:flash ?point|boiling point|specific gravity|density)[^\n]{0,30}\d{2}|\b\d{2,7}-\d{2}-\d\b|(?:^|: )(?:not applicable|not available|none|n\/?a)\.?$/im;
+const SUBJECT_PATTERNS = SDS_SUBJECTS.map(compileSearchPattern);
 const GUIDE_PHRASE = new RegExp(compileSearchPattern(GUIDE_PHRASES), 'g');
 const citationWords = parsePhrases(CITATION_WORDS);
 
@@ -88,7 +89,8 @@ function classifyTitle(lines: TextLine[]): 'sds' | 'lookAlike' | null {
 }
 
 function countTopics(headings: Heading[]): number {
-  return new Set(headings.map(({ topic }) => topic)).size;
+  return new Set(headings.filter(({ hasKnownTitle }) => hasKnownTitle).map(({ topic }) => topic))
+    .size;
 }
 
 /** Tests for a company or its address inside section 1, which a poster about sheets lacks. */
@@ -118,20 +120,19 @@ function hasSdsStructure(evidence: DocumentEvidence): boolean {
     hasLabelledProduct ||
     hasSupplierContact(outline.identification) ||
     (title === 'sds' && hasAddressOrCasNumber(outline.identification) && FIELD_VALUE.test(text));
+  const hasSubjects = (minCount: number): boolean =>
+    SUBJECT_PATTERNS.filter((pattern) => pattern.test(compactedText)).length >= minCount &&
+    FIELD_VALUE.test(text);
+  const isNumberedForm =
+    hasLabelledProduct && hasManufacturer && numberedTopicCount >= MIN_TOPIC_COUNTS.form;
   if (title === null) {
-    return (
-      isIdentified &&
-      (numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled)
-    );
+    const hasTopics =
+      numberedTopicCount >= MIN_TOPIC_COUNTS.numbered || topicCount >= MIN_TOPIC_COUNTS.untitled;
+    return hasTopics ? isIdentified : isNumberedForm && hasSubjects(MIN_SUBJECT_COUNTS.untitled);
   }
-  const isFilledInForm =
-    new Set(compactedText.match(FORM_FIELD)).size >= MIN_FORM_FIELD_COUNT && FIELD_VALUE.test(text);
-  if (topicCount >= MIN_TOPIC_COUNTS.titled || isFilledInForm) return isIdentified;
-  return (
-    hasLabelledProduct &&
-    hasManufacturer &&
-    numberedTopicCount >= MIN_TOPIC_COUNTS.titledAndNumbered
-  );
+  const hasContent =
+    topicCount >= MIN_TOPIC_COUNTS.titled || hasSubjects(MIN_SUBJECT_COUNTS.titled);
+  return hasContent ? isIdentified : isNumberedForm;
 }
 
 /** Returns whether the document is an SDS, or null if its text is too garbled to tell. */

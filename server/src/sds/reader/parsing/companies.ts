@@ -6,7 +6,8 @@ import {
   type TextLine,
   type TextPage,
 } from '../sheet-text';
-import { isEmptyValue, selectFields, type Field } from './fields';
+import { isFormText } from '../vocabulary/form-words';
+import { isEmptyValue, selectFields, SUPPLIER_KINDS, type Field } from './fields';
 import { startsWithLabel, stripLabel } from './labels';
 import { parseHeading, type Outline } from './sections';
 
@@ -21,7 +22,7 @@ const MIN_EVIDENT_ALIAS_LENGTH = 7;
 const LEGAL_FORM =
   '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|Ltée|Limitée|Limited|LIMITED|Corp|CORP|Corporation|' +
   'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|SE|PLC|plc|ULC|BVBA|SARL|' +
-  'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S)(?![\\p{L}\\d/-])\\.?';
+  'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S|b\\.v|s\\.r\\.[lo]|SDN BHD|Sdn\\.? Bhd)(?![\\p{L}\\d/-])\\.?';
 const NAME_WITH_LEGAL_FORM = new RegExp(
   `^(?!(?:[Tt]he|THE) (?:Company|COMPANY))[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
   'u',
@@ -34,7 +35,8 @@ const COMPANY_SEPARATOR = /(?<=\b(?:Inc|LLC|Ltd|Corp|GmbH)\.?) ?\/ ?/i;
 const INTRODUCTION =
   /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\binformation,? (?:please )?contact\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
 const ADDRESS =
-  /^(?:(?:\d[\w/-]*|one),? .*\b(?:plaza|st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d|(?:[A-Z]{1,2}-)?\d{4,5} \p{L})|\b[A-Z]{2},? \d{5}\b/iu;
+  /^(?:(?:\d[\w/-]*|one),? .*\b(?:plaza|st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d)|\b[A-Z]{2},? \d{5}\b/iu;
+const POSTAL_CODE_AND_TOWN = /^(?:[A-Z]{1,2}-)?\d{4,5} \p{L}/iu;
 const PHONE_OR_LINK = /\d{3}[ .)-]+\d{3}[ .-]\d{4}|\+ ?\d{2}|^(?:tel|fax|ph)\b|@|www\.|https?:/i;
 const WEB_DOMAIN = /(?:@|www\.|https?:\/\/(?:www\.)?)((?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,6})\b/gi;
 const SENTENCE = /(?: \p{Ll}+){4}/u;
@@ -42,8 +44,13 @@ const SUBSECTION_NUMBER = /^\d\.[\d ]/;
 const EMERGENCY_SERVICE =
   /chemtrec|chem-?tel|canutec|infotrac|carechem|verisk|\b3E\b|echa\.europa|poison|giftinfo|giftnotruf|emergenc|urgence/i;
 
+function isAddress(text: string): boolean {
+  // The name of a company may also start with a number.
+  return ADDRESS.test(text) || (POSTAL_CODE_AND_TOWN.test(text) && !isCompanyName(text));
+}
+
 export function isContactDetail(text: string): boolean {
-  return ADDRESS.test(text) || PHONE_OR_LINK.test(text);
+  return isAddress(text) || PHONE_OR_LINK.test(text);
 }
 
 export function isCompanyName(text: string): boolean {
@@ -52,11 +59,12 @@ export function isCompanyName(text: string): boolean {
 
 /** Returns the company's name that `text` starts with, without the address after it. */
 function parseCompany(text: string): string | null {
-  const content = text.replace(/^: ?/, '').replace(INTRODUCTION, '');
+  const content = text.replace(/^[:. ]+|\*+$/g, '').replace(INTRODUCTION, '');
   const name = NAME_WITH_LEGAL_FORM.exec(content)?.[0] ?? content.split(/,| [-–•·|] | \d{2,} /)[0];
   if (!name || name.length > MAX_COMPANY_LENGTH || !/\p{L}/u.test(name)) return null;
   const isOtherText =
     isEmptyValue(name) ||
+    isFormText(name) ||
     isContactDetail(name) ||
     startsWithLabel(name) ||
     SUBSECTION_NUMBER.test(name) ||
@@ -74,12 +82,16 @@ function readCompany({ kind, rows }: Field): string | null {
   const texts = rows
     .slice(0, MAX_BLOCK_ROWS)
     .flat()
-    .map(({ text }) => text);
+    .map(({ text }) => text)
+    .filter((text) => !isFormText(text));
   const [firstName = null, ...otherNames] = texts.map(parseCompany);
+  const isSentence = SENTENCE.test(firstName ?? '');
   // Under a subheading, a country or a department may precede the company.
-  const isLabelledName = kind !== 'supplierHeading' && !SENTENCE.test(firstName ?? '');
+  const isLabelledName = kind !== 'supplierHeading' && !isSentence;
   if (firstName && (isLabelledName || isEvidentCompany(firstName))) return firstName;
-  return otherNames.find((name) => name && isEvidentCompany(name)) ?? firstName;
+  return (
+    otherNames.find((name) => name && isEvidentCompany(name)) ?? (isSentence ? null : firstName)
+  );
 }
 
 function findEvidentCompanies(lines: TextLine[]): string[] {
@@ -94,9 +106,10 @@ function findEvidentCompanies(lines: TextLine[]): string[] {
 function findNamesAboveAddresses(lines: TextLine[]): string[] {
   return lines.flatMap((line, lineIndex) =>
     line
-      .filter(({ text }) => ADDRESS.test(text))
+      .filter(({ text }) => isAddress(text))
       .flatMap(
-        (cell) => parseCompany(findCellInColumn(lines[lineIndex - 1], cell)?.text ?? '') ?? [],
+        (cell) =>
+          parseCompany(stripLabel(findCellInColumn(lines[lineIndex - 1], cell)?.text ?? '')) ?? [],
       ),
   );
 }
@@ -132,7 +145,7 @@ export function findCompanies(
   const brand = selectFields(fields, ['brand']).map(readCompany).find(Boolean) ?? null;
   const companies = [
     ...fields
-      .filter(({ kind }) => kind === 'manufacturer' || kind === 'supplierHeading')
+      .filter(({ kind }) => SUPPLIER_KINDS.includes(kind))
       .flatMap((field) => readCompany(field) ?? []),
     ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
   ];

@@ -38,6 +38,17 @@ describe('product name', () => {
     ['after a remark and a dotted leader', ['Trade Name (Synonym) ……… Zinc Primer']],
     ['under a label beside a hazard rating', ['Product name:        Health - 1', 'Zinc Primer']],
     ['without a label', ['Zinc Primer']],
+    ['after a lettered label', ['A. Product name: Zinc Primer']],
+    ['beside a label that ends in a dash', ['Product name -     Zinc Primer']],
+    ['beside an unknown label without a colon', ['Name of Sample     Zinc Primer']],
+    ['after a label that matches no pattern', ['Sold as: Zinc Primer']],
+    ['beside the second row of its label', ['GHS product', 'identifier     Zinc Primer']],
+    ['beside the first row of a short label', ['PRODUCT        Zinc Primer', 'IDENTIFIER']],
+    ['under the label of an OSHA form', ['Identification (As Used on Label)', 'Zinc Primer']],
+    ['above and beside a centered label', ['                 Zinc', 'Product name     Primer']],
+    ['under a raised trademark symbol', ['Product name:', '    ®', 'Zinc Primer']],
+    ['above a trademark notice', ['Product name   Zinc Primer', '               ™ Trademark']],
+    ['after a cross-reference', ['Product name: See section 3', 'Product: Zinc Primer']],
   ])('is read %s', (_, lines) => {
     const facts = parseIdentification([...lines, 'Company: Northfield Inc.']);
     expect(facts.productName).toBe('Zinc Primer');
@@ -51,6 +62,68 @@ describe('product name', () => {
   it('keeps a wrapped concentration that is not indented', () => {
     const facts = parseIdentification(['Product name: Nitric acid', '10% v/v', IDENTIFICATION]);
     expect(facts.productName).toBe('Nitric acid 10% v/v');
+  });
+
+  it.each([
+    [['Product name:     Velox: Zinc Primer'], 'Velox: Zinc Primer'],
+    [['Product name:     Primers:', '                  Zinc Gray'], 'Primers: Zinc Gray'],
+    [['Product name:     Emergency Eyewash'], 'Emergency Eyewash'],
+  ])('is not mistaken for a label in %j', (lines, expected) => {
+    expect(parseIdentification([...lines, 'Company: Northfield Inc.']).productName).toBe(expected);
+  });
+
+  it('is read beside the heading of its section', () => {
+    const text = `Safety Data Sheet\n1. Identification     Product name: Zinc Primer${LATER_SECTIONS}`;
+    expect(parseSheet([toPage(text)]).productName).toBe('Zinc Primer');
+  });
+
+  it.each(['Safety Data Sheet for Velox Primer', 'Velox Primer MSDS'])(
+    'is read from the title "%s"',
+    (header) => {
+      const facts = parseParts({ header, identification: 'Company: Northfield Inc.' });
+      expect(facts.productName).toBe('Velox Primer');
+    },
+  );
+
+  it('continues under its label when its column is full', () => {
+    const facts = parseIdentification(['Product name: Velox Marine  Use: Paint', 'Hardener']);
+    expect(facts.productName).toBe('Velox Marine Hardener');
+  });
+
+  it('sets a subtitle apart with a dash', () => {
+    const facts = parseIdentification([
+      'Trade name:   Velox',
+      '              Heavy Duty Degreaser',
+    ]);
+    expect(facts.productName).toBe('Velox - Heavy Duty Degreaser');
+  });
+
+  it('restores a trademark symbol that is extracted as letters', () => {
+    expect(parseIdentification(['Trade name: VELOXTM Primer']).productName).toBe('VELOX™ Primer');
+  });
+
+  it('appends the marker of a list to each of its rows', () => {
+    const rows = ['Velox', 'Solvex 20', 'Brightline', 'Talcast'].map((row) => ' '.repeat(15) + row);
+    const { productName, otherNames } = parseIdentification(['Product name   Part A:', ...rows]);
+    expect([productName, ...otherNames]).toEqual([
+      'Velox Part A',
+      'Solvex 20 Part A',
+      'Brightline Part A',
+      'Talcast Part A',
+    ]);
+  });
+
+  it('does not take a wrapped name that repeats its first word for a list', () => {
+    const facts = parseIdentification([
+      'Trade name:   Velox Hardener for',
+      '              Velox Primer',
+    ]);
+    expect(facts).toMatchObject({ productName: 'Velox Hardener for Velox Primer', otherNames: [] });
+  });
+
+  it('is not read from a table of contacts', () => {
+    const facts = parseIdentification([IDENTIFICATION, 'Emergency: 112', 'Name', 'Dayton Clinic']);
+    expect(facts.otherNames).toEqual([]);
   });
 
   it('records the current and the former name of a renamed product', () => {
@@ -93,6 +166,11 @@ describe('part numbers', () => {
     [['Trade name: TX-10,TX-20,TX-30 Toner'], ['TX-10', 'TX-20', 'TX-30']],
     [['Product code: NF\u20102040; NF \u20102041'], ['NF-2040', 'NF-2041']],
     [['Synonyms: 7664\u201093\u20109'], []],
+    [['Item #441 07 200 00 - Case of 12'], ['441 07 200 00']],
+    [['Product code   : Article/SKU: 44100; 44101'], ['44100', '44101']],
+    [['Item # 44100 VELOX 60 DAY PRIMER'], ['44100']],
+    [['Product code: 4410', '1-555-010-0100'], ['4410']],
+    [['Emergency telephone   Day 555-010-0100', 'number                Night 555 010 0101'], []],
     [['Part number: see Section 16'], []],
     [['Product code: Not available'], []],
     [['CAS No.: 67-64-1', 'Zip code: 45400'], []],
@@ -114,6 +192,11 @@ describe('manufacturer', () => {
       'Northfield, LLC',
     ],
     [['Website: www.northfield.com'], 'northfield.com'],
+    [['Applicant: Northfield Labs'], 'Northfield Labs'],
+    [['Company: 2040 Northfield Pty Ltd'], '2040 Northfield Pty Ltd'],
+    [['Manufacturer:', 'United States', 'Northfield Labs'], 'Northfield Labs'],
+    [['1.3 Details of the supplier', 'Name: Northfield Labs'], 'Northfield Labs'],
+    [['Contact: Northfield Labs', '12 Mill Road'], 'Northfield Labs'],
   ])('reads %j as %s', (lines, expected) => {
     const facts = parseIdentification(['Product name: Zinc Primer', ...lines]);
     expect(facts.manufacturer).toBe(expected);
@@ -124,6 +207,13 @@ describe('manufacturer', () => {
       identification: 'Product name: Zinc Primer',
       closing: '© 2021 Northfield Inc. All rights reserved.',
     });
+    expect(facts.manufacturer).toBe('Northfield Inc.');
+  });
+
+  it('falls back to the disclaimer', () => {
+    const closing =
+      'To the best of our knowledge, and without any warranty, this is what Northfield Inc. knows.';
+    const facts = parseParts({ identification: 'Product name: Zinc Primer', closing });
     expect(facts.manufacturer).toBe('Northfield Inc.');
   });
 

@@ -1,7 +1,15 @@
 import { findCellInColumn, type TextCell, type TextLine } from '../sheet-text';
 import { EMPTY_VALUES, type FieldKind } from '../vocabulary/field-labels';
+import { isFormText } from '../vocabulary/form-words';
 import { compactText, parsePhrases } from '../vocabulary/phrases';
-import { attachColons, isWrappedLabel, parseLabel, splitAtLabels, startsWithLabel } from './labels';
+import {
+  attachColons,
+  isKnownLabel,
+  isWrappedLabel,
+  parseLabel,
+  splitAtLabels,
+  startsWithLabel,
+} from './labels';
 import { parseHeading } from './sections';
 
 export interface Field {
@@ -9,13 +17,21 @@ export interface Field {
   label: TextCell;
   /** The text beside and below the label, up to the next label. The value may end earlier. */
   rows: TextLine[];
+  /** Where the next column starts, or infinity. */
+  columnEndX: number;
 }
 
 /** In points. Cells whose starts differ by less are in one column. */
 export const ALIGNMENT_TOLERANCE = 12;
 const MAX_VALUE_INDENT = 220;
-const HAZARD_RATING = /^(?:health|fire|flammability|reactivity|special|hazard rating)[ :=-]*\d?$/i;
-const PLACEHOLDER = /^[[<][^\]>]*[\]>]$/;
+const HAZARD_RATING =
+  /^(?:health|fire|flammability|reactivity|special|hazard rating)[ :=-]*\d?$|^[0-4] ?[-=] ?(?:least|minimal|insignificant|slight|moderate|high|serious|severe|extreme)$/i;
+const BARE_NAME_LABEL = /^(?:name|nom|nombre) ?(?::|$)/i;
+export const SUPPLIER_KINDS: FieldKind[] = ['manufacturer', 'supplierHeading'];
+const NAME_KINDS: FieldKind[] = ['productName', 'tradeName', 'identifier', 'manufacturer'];
+const PLACEHOLDER = /^[[<][^\]>]*[\]>]$|^(?:see|refer to) .*\b(?:section|above|below|product)\b/i;
+/** A raised symbol is extracted as a line of its own. */
+const TRADEMARK_SYMBOL = /^(?:[®™]|TM)$/;
 
 const emptyValues = new Set(parsePhrases(EMPTY_VALUES));
 
@@ -28,6 +44,18 @@ export function isEmptyValue(text: string): boolean {
 function takeValueCells(cells: TextCell[]): TextLine {
   const labelIndex = cells.findIndex(({ text }) => startsWithLabel(text));
   return labelIndex === -1 ? cells : cells.slice(0, labelIndex);
+}
+
+/** Tests whether the cell beside `label` only resembles a label: "Velox: Base", "Emergency Eyewash". */
+function isLabelLikeName(
+  label: TextCell,
+  [cell, nextCell]: TextCell[],
+  nextLine: TextLine | undefined,
+): boolean {
+  if (!cell || !startsWithLabel(cell.text)) return false;
+  if (isKnownLabel(cell.text) && (/[:\d]/.test(cell.text) || isFormText(cell.text))) return false;
+  const otherValues = [nextCell, findCellInColumn(nextLine, label)];
+  return otherValues.every((other) => !other || startsWithLabel(other.text));
 }
 
 /** Returns the rows under `label` that start left of `columnEndX`, up to the next label. */
@@ -46,16 +74,36 @@ function takeRowsBelow(label: TextCell, columnEndX: number, linesBelow: TextLine
   return rows;
 }
 
-function readField(line: TextLine, label: TextCell, linesBelow: TextLine[]): Field | null {
+/** Returns the rows above a label that is centered vertically beside its value. */
+function takeRowsAbove(
+  label: TextCell,
+  value: TextCell | undefined,
+  linesAbove: TextLine[],
+): TextLine[] {
+  const isInValueColumn = ({ x }: TextCell): boolean =>
+    x > label.endX && Math.abs(x - (value?.x ?? 0)) < 1;
+  const labelIndex = linesAbove.findLastIndex(
+    ([cell]) => !cell || !isInValueColumn(cell) || startsWithLabel(cell.text),
+  );
+  // After a field, such rows continue that field.
+  const followsHeading = parseHeading(linesAbove[labelIndex] ?? [])?.isNumbered;
+  return followsHeading ? linesAbove.slice(labelIndex + 1).map((line) => line.slice(0, 1)) : [];
+}
+
+function readField(label: TextCell, lines: TextLine[], lineIndex: number): Field | null {
   const parsedLabel = parseLabel(label.text);
   if (!parsedLabel) return null;
   const { kind, inlineValue } = parsedLabel;
 
+  const [line = [], ...linesBelow] = lines.slice(lineIndex);
   const cellsBeside = line.filter(({ x }) => x > label.x);
-  const valuesBeside = takeValueCells(cellsBeside);
+  const hasLabelLikeName =
+    !inlineValue && NAME_KINDS.includes(kind) && isLabelLikeName(label, cellsBeside, linesBelow[0]);
+  const valuesBeside = hasLabelLikeName ? cellsBeside.slice(0, 1) : takeValueCells(cellsBeside);
   const firstRow = inlineValue ? [{ ...label, text: inlineValue }, ...valuesBeside] : valuesBeside;
-  const nextLabelX = cellsBeside.find(({ text }) => startsWithLabel(text))?.x ?? Infinity;
-  const rowsBelow = takeRowsBelow(label, nextLabelX - ALIGNMENT_TOLERANCE, linesBelow);
+  const nextLabelX = cellsBeside[valuesBeside.length]?.x ?? Infinity;
+  const columnEndX = nextLabelX - ALIGNMENT_TOLERANCE;
+  const rowsBelow = takeRowsBelow(label, columnEndX, linesBelow);
 
   // In a table, text under the label is the next label, even if the vocabulary lacks it.
   const isTable = !inlineValue && firstRow.length > 0 && kind !== 'manufacturer';
@@ -63,8 +111,17 @@ function readField(line: TextLine, label: TextCell, linesBelow: TextLine[]): Fie
   const endIndex = rowsBelow.findIndex(
     (row) => (isTable && findCellInColumn(row, label)) || row.every(({ x }) => x > maxRowX),
   );
-  const rows = [firstRow, ...(endIndex === -1 ? rowsBelow : rowsBelow.slice(0, endIndex))];
-  return { kind, label, rows: rows.filter((row) => row.length > 0) };
+  const rowsAbove = takeRowsAbove(
+    label,
+    firstRow[0] ?? rowsBelow[0]?.[0],
+    lines.slice(0, lineIndex),
+  );
+  const rows = [
+    ...rowsAbove,
+    firstRow,
+    ...(endIndex === -1 ? rowsBelow : rowsBelow.slice(0, endIndex)),
+  ];
+  return { kind, label, rows: rows.filter((row) => row.length > 0), columnEndX };
 }
 
 /** Joins each label that wraps in a table's first column, such as "Other means of identification". */
@@ -73,7 +130,7 @@ function joinWrappedLabels(section: TextLine[]): TextLine[] {
   lines.forEach((line, lineIndex) => {
     const nextLine = lines[lineIndex + 1] ?? [];
     const [upper, lower] = [line[0], nextLine[0]];
-    if (!upper || !lower || line.length === 1) return;
+    if (!upper || !lower || (line.length === 1 && parseLabel(upper.text))) return;
 
     if (
       Math.abs(upper.x - lower.x) < ALIGNMENT_TOLERANCE &&
@@ -94,7 +151,10 @@ function dropHazardRating(line: TextLine): TextLine {
 
 /** Returns the labelled fields of `section`, in reading order. */
 export function findFields(section: TextLine[]): Field[] {
-  const lines = joinWrappedLabels(section).map((line) =>
+  const textLines = section.filter(
+    (line) => !line.every(({ text }) => TRADEMARK_SYMBOL.test(text)),
+  );
+  const lines = joinWrappedLabels(textLines).map((line) =>
     attachColons(dropHazardRating(line)).flatMap(splitAtLabels),
   );
   return lines.flatMap((line, lineIndex) => {
@@ -102,7 +162,19 @@ export function findFields(section: TextLine[]): Field[] {
     const cells = parseHeading(line)?.isNumbered
       ? line.slice(1).filter(({ text }) => /: ?\S/.test(text))
       : line;
-    return cells.flatMap((cell) => readField(line, cell, lines.slice(lineIndex + 1)) ?? []);
+    return cells.flatMap((cell) => readField(cell, lines, lineIndex) ?? []);
+  });
+}
+
+/** After the supplier's label, a bare "Name" is that of the company, and later that of a contact. */
+function resolveBareNames(fields: Field[]): Field[] {
+  const supplierIndex = fields.findIndex(({ kind }) => SUPPLIER_KINDS.includes(kind));
+  return fields.flatMap((field, index): Field[] => {
+    if (!BARE_NAME_LABEL.test(field.label.text)) return [field];
+    const previous = fields[index - 1];
+    if (previous && SUPPLIER_KINDS.includes(previous.kind) && previous.rows.length === 0)
+      return [{ ...field, kind: 'manufacturer' }];
+    return supplierIndex > 0 && index > supplierIndex ? [] : [field];
   });
 }
 
@@ -112,9 +184,9 @@ export function findIdentificationFields(identification: TextLine[]): Field[] {
     identification.findIndex((line) => parseHeading(line)?.isNumbered),
     0,
   );
-  return [identification.slice(headingIndex), identification.slice(0, headingIndex)].flatMap(
-    findFields,
-  );
+  return [identification.slice(headingIndex), identification.slice(0, headingIndex)]
+    .map(findFields)
+    .flatMap(resolveBareNames);
 }
 
 /** Returns the fields of the given `kinds`, ordered by kind and then by position. */

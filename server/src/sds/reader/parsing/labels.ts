@@ -21,6 +21,7 @@ export interface Label {
 }
 
 const MAX_LABEL_LENGTH = 100;
+const MIN_OVERLONG_VALUE_LENGTH = 20;
 /** A shorter label ("Product", "Compagnie") needs a colon or a gap to be told from a value. */
 const DEFAULT_UNDELIMITED_LETTERS = 9;
 const MIN_UNDELIMITED_LETTERS: Partial<Record<FieldKind, number>> = {
@@ -37,7 +38,8 @@ const BULLET = /^(?:[:·•\ua78f\s]+|l |\*$)/;
 const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 /** A remark or an alternative label, as in "Name (as on label):" or "Manufacturer/Supplier:". */
 const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d…]*?)\s*(?=[:…]|\.{3}|-?$)/;
-const UNDELIMITED_VALUE = /^\s+(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
+const UNDELIMITED_VALUE =
+  /^(?:\s+|(?=\d))(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
 const otherLabels = new Set(parsePhrases(OTHER_LABELS));
@@ -100,7 +102,12 @@ export function parseLabel(cellText: string): Label | null {
 /** Tests whether the two texts are the two halves of one known label. */
 export function isWrappedLabel(upperText: string, lowerText: string): boolean {
   const halves = [upperText, lowerText].map(compactText);
-  return halves.every(Boolean) && !upperText.endsWith(':') && kindsByLabel.has(halves.join(''));
+  const isOtherNumber = /^number:?$/i.test(lowerText) && OTHER_LABEL.test(halves.join(''));
+  return (
+    halves.every(Boolean) &&
+    !upperText.endsWith(':') &&
+    (isOtherNumber || kindsByLabel.has(halves.join('')))
+  );
 }
 
 /** Tests whether `cellText` starts with a label of the vocabulary. */
@@ -125,9 +132,10 @@ export function splitAtLabels(cell: TextCell): TextCell[] {
       const phrase = compactText(labelText);
       if (index > text.indexOf(':')) return kindsByLabel.has(phrase) || otherLabels.has(phrase);
       // A long value can run into the label of the next column.
-      return (
-        labelText.includes(' ') && kindsByLabel.get(phrase) === 'partNumber' && !parseLabel(text)
-      );
+      const isNextColumn =
+        kindsByLabel.get(phrase) === 'partNumber' ||
+        (otherLabels.has(phrase) && index > MIN_OVERLONG_VALUE_LENGTH);
+      return labelText.trim().includes(' ') && isNextColumn && !parseLabel(text);
     },
   );
   if (!nextLabel) return [cell];

@@ -5,7 +5,6 @@ import { classifyDocument, hasText } from './classify-document';
 import { orderColumns } from './columns';
 import { findCompanies } from './companies';
 import { describesMixture } from './composition';
-import { findSheetDates } from './date-roles';
 import { readValues } from './field-values';
 import { findFields, findIdentificationFields } from './fields';
 import { computeFingerprint } from './fingerprint';
@@ -57,7 +56,7 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
     appearance: appearances.join('; '),
     keywords: findKeywords(outline),
     isMixture: describesMixture(outline.composition),
-    revisionDate: findRevisionDate(findSheetDates(pages), outline, language),
+    revisionDate: findRevisionDate(pages, outline, language),
     signalWord: findSignalWord(outline.summary),
   };
 }

@@ -6,18 +6,21 @@ const MAX_NUMBER_COUNT = 500;
 const MIN_MODEL_LIST_LENGTH = 3;
 /** Punctuation, a conjunction, or a slash between two long numbers. "4410 - LV" is one number. */
 const LIST_SEPARATOR =
-  /[,;|•*()]|\s[/&]\s|\s[–-]\s(?![A-Z]{1,4}$)|\s(?:and|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
+  /[,;|•*()]|\s[/&]\s|\s[–-]\s(?![A-Z]{1,4}$)|\s(?:and|AND|et|und|y|or)\s|(?<=\w{4})\/(?=\w*\d{4})/;
 /** A pack size or a concentration: 500 ml, 4 x 1 gal, 37%. */
 const QUANTITY =
-  /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])/gi;
+  /(?<![\w.-])(?:\d+ ?x ?)?\d{1,3}(?:\.\d+)? ?(?:ml|l|k?g|(?:fl\.? ?|wt\.? ?)?oz|lbs?|gal\w*|%)(?![\w-])|\b(?:case|box|pack) of \d+/gi;
 /** A labelled number from a register, such as "CAS No. 67-64-1". */
 const FOREIGN_IDENTIFIER = /\b(?:CAS|UN|EC|EPA|UFI|EINECS)\b[\s#:.-]*(?:No\.?)?\s*[\w-]+/g;
 /** A CAS, EC, UN, food additive or refrigerant number, or a molecular formula. */
 const CHEMICAL_IDENTIFIER =
   /(?:^|\s)(?:\d+-\d{2}-\d|\d{3}-\d{3}-\d|UN ?\d{4}|[ER][ -]?\d{3}[a-z]?|(?:[A-Z][a-z]?\d{0,2}){2,12})(?:$|[,;])/;
-const PHONE_NUMBER = /(?:\(\d{3}\) ?|\b1-\d{3}-)\d{3}-\d{4}\b/g;
+const PHONE_NUMBER =
+  /(?:\(\d{3}\) ?|\b1-\d{3}-|\b8(?:00|66|77|88)-)\d{3}-\d{4}\b|(?<!\w)\+\d[\d ()-]{8,20}/g;
 const SECTION_REFERENCE = /\b(?:section|rubrique|Abschnitt|sección) \d{1,2}\b/gi;
 const TYPOGRAPHIC_HYPHEN = / ?[\u2010\u2011\u2212](?=\w)|[\u2010\u2011]|\b[\u00ad\u2013]\b/g;
+/** The words after a number, unless another number follows them. */
+const TRAILING_DESCRIPTION = /(?<=\d{4}) (?=.{0,30}\p{L}{5})(?!.*\d{3}).*/u;
 const CODE = /^[A-Z\d][\w./+-]{1,39}$/i;
 /** A part number without digits, such as Triple-D. */
 const WORD_CODE = /^[A-Z][A-Za-z]*[A-Z-][A-Za-z-]+$/;
@@ -42,6 +45,7 @@ function isCode(word: string): boolean {
 /** Parses one item of a list. A space separates two numbers, or the groups of one ("0893 140"). */
 function parseListItem(item: string): string[] {
   const words = item
+    .replace(TRAILING_DESCRIPTION, '')
     .split(' ')
     .map((word) => word.replace(/^(?:part|item|cat)?#|[.:*]+$/gi, ''))
     .filter((word) => isCode(word) || /^\d$/.test(word) || LETTER_CODE.test(word));
@@ -51,7 +55,8 @@ function parseListItem(item: string): string[] {
 
 function parseNumberList(text: string): string[] {
   if (isEmptyValue(text)) return [];
-  if (isCode(text) && !LIST_SEPARATOR.test(text)) return parseListItem(text);
+  if (isCode(text) && !LIST_SEPARATOR.test(text))
+    return parseListItem(text.replace(PHONE_NUMBER, ''));
   return text
     .replace(FOREIGN_IDENTIFIER, ',')
     .replace(PHONE_NUMBER, ',')

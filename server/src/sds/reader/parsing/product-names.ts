@@ -17,15 +17,22 @@ function isName(text: string): boolean {
   return !isCompanyName(text) && (!isNumberList(text) || REFRIGERANT.test(text));
 }
 
-/** Tests whether `title` is another spelling of `name`. A mere part of it is one wrapped row. */
-function isRespelling(title: string, name: string): boolean {
-  const [titleWords = [], nameWords = []] = [title, name].map(
-    (text): string[] => foldText(text).match(/\w+/g) ?? [],
-  );
-  const sharedWords = nameWords.filter((word) => titleWords.includes(word));
-  return (
-    sharedWords.length * 2 >= nameWords.length &&
-    titleWords.some((word) => !nameWords.includes(word))
+function getWords(text: string): string[] {
+  return foldText(text).match(/\w+/g) ?? [];
+}
+
+/** Returns the `titles` that are another spelling of `name`, and not just one wrapped row of it. */
+function selectRespellings(titles: string[], name: string): string[] {
+  const nameWords = getWords(name);
+  const countSharedWords = (title: string): number =>
+    nameWords.filter((word) => getWords(title).includes(word)).length;
+  return titles.filter(
+    (title) =>
+      countSharedWords(title) * 2 >= nameWords.length &&
+      getWords(title).some((word) => !nameWords.includes(word)) &&
+      !titles.some(
+        (other) => other.startsWith(title) && countSharedWords(other) > countSharedWords(title),
+      ),
   );
 }
 
@@ -49,7 +56,7 @@ export function findProductNames(fields: Field[], titles: string[]): ProductName
     ...readValues(fields, ['grades'])
       .flatMap((grades) => grades.split(/[,;] ?/))
       .map((grade) => `${productName} ${grade}`),
-    ...titles.filter((title) => !tradeName || isRespelling(title, tradeName)),
+    ...(tradeName ? selectRespellings(titles, tradeName) : titles),
   ];
   const synonyms = [
     ...readNames(['chemicalName']),

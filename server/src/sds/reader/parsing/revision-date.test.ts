@@ -24,6 +24,19 @@ describe('revision date', () => {
     'Print date        Revision date\n    2022-01-01        2020-03-04',
     'Revision: 3     Date: 2020-03-04',
     'Stand: 04.03.2020',
+    'Safety Data Sheet dated 4/3/2020, version 2',
+    'Fiche du 4/3/2020, révision 3',
+    'Preparation date: Mar04/20',
+    'Revised: 04/03-2020',
+    'Revised: 20200304',
+    'Revised: 04.0 3.2020',
+    'Revision date:   March\n                     4, 2020',
+    'Revision date:   March   4,   2020',
+    'Date       2020-03-04     Printed 2022-01-01\n    Prepared',
+    'Revision     3     2020-03-04     Printed 2022-01-01',
+    'Date entered: 2020-03-04     Printed 2022-01-01',
+    'March 4, 2020',
+    'Issued 2020-03-04\n    The following sections were revised: 1.2.16',
     'Reviewed QA 2024-01-01, exp date 2027-01-01    Revision date: 2020-03-04',
     'Erstellt am: 01.01.2011    Überarbeitet am: 04.03.20',
     "Date d'impression 01/01/2022    Mise à jour : 04/03/2020",
@@ -50,6 +63,7 @@ describe('revision date', () => {
     'Print date: 2022-01-01',
     'Revision date: 31/02/2020',
     'Revision date: March 2020',
+    '1/25/22, 9:05 AM     Safety Data Sheet',
     'according to Federal Register / Vol. 77, No. 58 / Monday, March 26, 2012',
   ])('is null for "%s"', (header) => {
     expect(readRevisionDate({ header })).toBeNull();
@@ -57,6 +71,19 @@ describe('revision date', () => {
 
   it('is read from section 16', () => {
     expect(readRevisionDate({ closing: 'Last updated: July 1st, 2019' })).toBe('2019-07-01');
+  });
+
+  it('is the only date of a sheet that labels none', () => {
+    expect(readRevisionDate({ closing: 'Page 1     25/03/2020' })).toBe('2020-03-25');
+  });
+
+  it('is not the date beside the address that a browser prints', () => {
+    expect(readRevisionDate({ closing: 'https://example.com/sds?id=1     25/03/2020' })).toBeNull();
+  });
+
+  it('is the issue date if section 16 has only an earlier revision', () => {
+    const parts = { header: 'Issue date: 2020-03-04', closing: 'Form revision 3, 2015-01-01' };
+    expect(readRevisionDate(parts)).toBe('2020-03-04');
   });
 
   it('is the latest entry of a revision history', () => {

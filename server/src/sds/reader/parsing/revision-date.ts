@@ -1,9 +1,10 @@
-import { joinCells } from '../sheet-text';
+import { joinCells, type TextPage } from '../sheet-text';
 import type { DateRole } from '../vocabulary/date-words';
 import { SDS_TITLES } from '../vocabulary/document-kinds';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import type { SheetDate } from './date-roles';
 import type { DateOrder } from './dates';
+import { findAllDates } from './irregular-dates';
 import type { Outline } from './sections';
 
 const DATE_ORDERS: DateOrder[] = ['dayFirst', 'monthFirst'];
@@ -13,6 +14,9 @@ const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 
 /** What the holder of a sheet adds after checking it. A maker's label has "on", "date" or a colon. */
 const HOLDER_STAMP = /\breviewed (?!on\b|date\b)[^:]*$/i;
+const DATE_WORD = /\b(?:dated?|datum|fecha)\b/i;
+const TIME_OF_DAY = /\d:\d{2}/;
+const DOCUMENT_ADDRESS = /file:\/\/|https?:\/\/[^/ ]+\/\S|\.(?:html?|aspx?|php)\b/i;
 const EUROPEAN_REGULATION = /1907\/2006|2020\/878|2015\/830|453\/2010|91\/155/;
 const US_REFERENCE = /\b[A-Z]{2},? +\d{5}\b|\bU\.?S\.?A\b|United States|OSHA|1910\.1200|HazCom/;
 const NORTH_AMERICAN_PHONE = /\(\d{3}\) ?\d{3}-\d{4}|\b\d{3}[-.]\d{3}[-.]\d{4}\b/;
@@ -66,34 +70,46 @@ function selectVersionDate(
     );
     return readings.sort().at(-1) ?? null;
   };
-  return resolveRole('revision') ?? resolveRole('issue') ?? resolveRole('creation');
+  const [revisionDate, issueDate] = [resolveRole('revision'), resolveRole('issue')];
+  // A revision in section 16 that is not called a date may be an earlier one, or the template's.
+  const hasOnlyHistory = dates
+    .filter(({ role }) => role === 'revision')
+    .every(({ line }) => outline.closing.includes(line) && !DATE_WORD.test(joinCells(line)));
+  if (hasOnlyHistory && (issueDate ?? '') > (revisionDate ?? '')) return issueDate;
+  return revisionDate ?? issueDate ?? resolveRole('creation');
+}
+
+/** Tests whether a page starts or ends with the address of a document, as a browser prints it. */
+function isBrowserPrint(pages: TextPage[]): boolean {
+  return pages
+    .flatMap((page) => [page[0] ?? [], page.at(-1) ?? []])
+    .some((line) => DOCUMENT_ADDRESS.test(joinCells(line)));
 }
 
 /**
- * Tests for an unlabelled date that stands alone in a margin, and follows the title or spells its
- * month. A browser's print stamp does neither.
+ * Returns an unlabelled date that follows the title or the word "date", else the only date of the
+ * sheet, unless that may be a print stamp.
  */
-function isDateline({
-  role,
-  cell,
-  line,
-  isInPageMargin,
-  startIndex,
-  endIndex,
-}: SheetDate): boolean {
-  const isAlone = endIndex - startIndex === cell.text.length && !cell.text.includes(':');
-  const followsTitle = line.some(({ x, text }) => x < cell.x && SDS_TITLE.test(compactText(text)));
-  const spellsMonth = /^\P{L}*\p{L}{3,}\P{L}*$/u.test(cell.text);
-  return role === 'unlabelled' && isInPageMargin && isAlone && (followsTitle || spellsMonth);
+function findDateline(dates: SheetDate[], pages: TextPage[]): SheetDate | undefined {
+  const candidates = dates.filter(
+    ({ role, cell }) => role === 'unlabelled' && !TIME_OF_DAY.test(cell.text),
+  );
+  const introducedDate = candidates.find(({ cell, line }) => {
+    const text = joinCells(line.filter(({ x }) => x <= cell.x));
+    return DATE_WORD.test(text) || (SDS_TITLE.test(compactText(text)) && !isBrowserPrint(pages));
+  });
+  const isOnlyDate = new Set(candidates.map(getAnyReading)).size === 1;
+  const isPrintDate = dates.some(({ role }) => role === 'print') || isBrowserPrint(pages);
+  return introducedDate ?? (isOnlyDate && !isPrintDate ? candidates[0] : undefined);
 }
 
 /** Returns the date of this version of the sheet. */
 export function findRevisionDate(
-  allDates: SheetDate[],
+  pages: TextPage[],
   outline: Outline,
   language: string | null,
 ): string | null {
-  const dates = allDates.filter(
+  const dates = findAllDates(pages).filter(
     ({ role, cell }) => role !== 'unrelated' && !HOLDER_STAMP.test(cell.text),
   );
   const metadataLines = new Set([...outline.identification, ...outline.closing]);
@@ -116,6 +132,11 @@ export function findRevisionDate(
   // `metadataDate` is at most a creation date, which a revision must follow.
   const fieldDate = selectVersionDate(fieldDates, outline, regionalOrder);
   const labelledDate = (fieldDate ?? '') > (metadataDate ?? '') ? fieldDate : metadataDate;
-  const dateline = dates.find(isDateline);
-  return labelledDate ?? (dateline ? resolveDate(dateline, dates, regionalOrder) : null);
+  if (labelledDate) return labelledDate;
+
+  const dateline = findDateline(
+    fieldDates.filter(({ isInPageMargin, line }) => isInPageMargin || metadataLines.has(line)),
+    pages,
+  );
+  return dateline ? resolveDate(dateline, dates, regionalOrder) : null;
 }

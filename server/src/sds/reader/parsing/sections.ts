@@ -19,6 +19,8 @@ import {
 export interface Heading {
   topic: SectionTopic;
   isNumbered: boolean;
+  /** False if the section's number alone gives its topic. */
+  hasKnownTitle: boolean;
 }
 
 export interface Outline {
@@ -50,6 +52,13 @@ const SECTION_NUMBER = new RegExp(
   `^[^a-z0-9]*(?:(?:${SPACED_SECTION_WORDS.join('|')})[^a-z0-9]*)?` +
     `(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|(?:[ivx]{1,4}|${NUMBER_WORDS.join('|')})\\b|[a-p]\\. )`,
 );
+/** Whatever their titles, section 1 identifies the product and section 2 follows it. */
+const NUMBER_PATTERNS: { topic: SectionTopic; pattern: RegExp }[] = [
+  { topic: 'identification', pattern: /^(?:section|rubrique|abschnitt|seccion)(?:0?1|i|one)$/ },
+  { topic: 'hazards', pattern: /^(?:section|rubrique|abschnitt|seccion)(?:0?2|ii|two)$/ },
+];
+/** What follows the number where a sentence cites a section. */
+const CROSS_REFERENCE = /^\p{Ll}|[\dI][.,)]* \p{Ll}|[.,)]$/u;
 const TOPIC_PATTERNS = Object.entries(SECTION_HEADINGS).map(([topic, phrases]) => ({
   topic: topic as SectionTopic,
   pattern: compilePrefixPattern(phrases),
@@ -63,7 +72,13 @@ export function parseHeading(line: TextLine): Heading | null {
   const compactTitle = compactText(title);
   if (compactTitle.length > MAX_HEADING_LETTERS) return null;
   const topic = TOPIC_PATTERNS.find(({ pattern }) => pattern.test(compactTitle))?.topic;
-  return topic ? { topic, isNumbered: title !== text } : null;
+  if (topic) return { topic, isNumbered: title !== text, hasKnownTitle: true };
+
+  const number = text.slice(0, text.length - title.length).replace(/[^a-z\d]/g, '');
+  const numberTopic = NUMBER_PATTERNS.find(({ pattern }) => pattern.test(number))?.topic;
+  return numberTopic && !CROSS_REFERENCE.test(joinCells(line))
+    ? { topic: numberTopic, isNumbered: true, hasKnownTitle: false }
+    : null;
 }
 
 function findSecondColumnHeadings(lines: TextLine[]): Heading[] {
@@ -126,7 +141,8 @@ export function buildOutline(pages: TextPage[]): Outline {
   const sections = skipContentsList(numberedHeadings.length >= 3 ? numberedHeadings : headings);
 
   // A cover letter may precede the page on which the sheet starts.
-  const opening = sections[0]?.topic === 'identification' ? sections[0] : undefined;
+  const opening =
+    sections[0]?.topic === 'identification' && sections[0].hasKnownTitle ? sections[0] : undefined;
   const openingPageIndex = opening ? pages.findIndex((page) => page.includes(opening.line)) : 0;
   const startIndex = pages.slice(0, openingPageIndex).flat().length;
   const sliceUntil = (topics: SectionTopic[], maxLineCount: number): TextLine[] => {

@@ -94,7 +94,34 @@ it('reads a page whose sections stand in two columns', () => {
   });
 });
 
+it('drops the first row of a title that wraps', () => {
+  const text = buildSheetText({ header: 'Brightline Bench\n    Cleaner' });
+  expect(parseSheet([toPage(text)]).otherNames).toEqual(['Brightline Bench Cleaner']);
+});
+
 describe('unlabelled names', () => {
+  it.each([
+    'U.S. Department of Labor',
+    'Street Address',
+    '4 - Extreme',
+    'keep it out of the reach of children',
+  ])('exclude the preprinted text "%s"', (header) => {
+    const text = buildSheetText({ header, identification: 'Company: Northfield Inc.' });
+    expect(parseSheet([toPage(text)]).productName).toBeNull();
+  });
+
+  it('exclude the text of a second section whose title is unknown', () => {
+    const text = `Safety Data Sheet     Velox Guide Coat
+      Section I
+      Company: Northfield Inc.
+      Section II - Contents
+      Acetone${LATER_SECTIONS}`;
+    expect(parseSheet([toPage(text)])).toMatchObject({
+      productName: 'Velox Guide Coat',
+      otherNames: [],
+    });
+  });
+
   it('exclude the ingredients above the first readable heading', () => {
     const text = `Safety Data Sheet
       Velox Guide Coat

@@ -6,6 +6,7 @@ import {
   type TextLine,
 } from '../sheet-text';
 import { SDS_TITLES } from '../vocabulary/document-kinds';
+import { isFormText } from '../vocabulary/form-words';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName, isContactDetail } from './companies';
 import { findDates } from './dates';
@@ -17,15 +18,17 @@ import { parseHeading, type Outline } from './sections';
 const MAX_TITLE_LENGTH = 100;
 const LINES_BELOW_HEADING = 3;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
-/** What precedes the name in "Safety Data Sheet for: Velox". */
-const TITLE_INTRODUCTION =
-  /^(?:(?:(?:material )?safety data sheet|M?SDS)(?: ?[-–:]| for\b ?[-–:]?)|for ?[-–:]) ?/i;
+/** What surrounds the name in "Safety Data Sheet for: Velox" and "Velox MSDS". */
+const TITLE_AFFIX =
+  /^(?:(?:material )?safety data sheet|M?SDS)(?: ?[-–:]| for\b ?[-–:]?) ?|^for ?[-–:] ?|(?: [-–])? (?:(?:material )?safety data sheet|M?SDS)$/i;
 /** The start of a legal note, a page number or a row of a hazard rating. */
 const BOILERPLATE_START =
-  /^\(?(?:acc\b|according|in accordance|conform|compli|prepared|per |this |may be|gemäß|selon|según|de acuerdo|page|seite|página|copyright|©|united states|english|continu|fortsetzung|suite|health$|fire$)/i;
-const SENTENCE_FRAGMENT = /(?:(?:^|,? )\p{Ll}+){6}|(?: \p{Ll}+){3}\.(?: |$)/u;
+  /^\(?(?:acc\b|according|in accordance|conform|compli|prepared|per |this |may be|consulted|standard must|gemäß|selon|según|de acuerdo|page|seite|página|copyright|©|united states|english|continu|fortsetzung|suite|health$|fire$)/i;
+const SENTENCE_FRAGMENT =
+  /(?:(?:^|,? )\p{Ll}+){6}|(?: \p{Ll}+){3}\.(?: |$)|^(?:\S+ ){5}.*\.$|^\p{Ll}+ .*\.$|^(?:and|der|die|et) /u;
 const RATING_OR_REGULATION =
-  /\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|M?SDS)\b|1907\/2006/i;
+  /\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|regulation|M?SDS)\b|1907\/2006|2020\/878|^[0-4] ?[-=] ?\p{L}+$|^OMB|\.(?:docx?|pdf|txt)$/iu;
+const ADDRESS_LABEL = /\b(?:street|city|state|country|postal|contact)\b/i;
 /** On a sheet whose first headings are unreadable, the ingredients follow the header directly. */
 const INGREDIENT_TABLE = /\bCAS\b|hazardous (?:components|ingredients)/i;
 
@@ -38,7 +41,7 @@ function isPlausibleName(text: string): boolean {
     !RATING_OR_REGULATION.test(text) &&
     !SDS_TITLE.test(compactText(text)) &&
     findDates(text.toLowerCase()).length === 0 &&
-    ![isEmptyValue, startsWithLabel, isCompanyName, isContactDetail].some((predicate) =>
+    ![isEmptyValue, isFormText, startsWithLabel, isCompanyName, isContactDetail].some((predicate) =>
       predicate(text),
     )
   );
@@ -46,7 +49,7 @@ function isPlausibleName(text: string): boolean {
 
 /** Returns the text of `cell`, and that text with the cell below it, onto which a title may wrap. */
 function readTitle(cell: TextCell, nextLine: TextLine | undefined): string[] {
-  const text = cell.text.replace(TITLE_INTRODUCTION, '');
+  const text = cell.text.replace(TITLE_AFFIX, '');
   if (!isPlausibleName(text)) return [];
   const nextText = findCellInColumn(nextLine, cell)?.text ?? '';
   if (NAME_ENDING.test(nextText)) return [`${text} ${nextText}`];
@@ -58,7 +61,12 @@ function findFreeTexts(lines: TextLine[]): string[] {
   const textLines = lines.map((line) => (parseHeading(line) ? [] : line));
   return textLines.flatMap((line, lineIndex) =>
     line
-      .filter((cell, index) => !cell.text.startsWith(':') && !line[index - 1]?.text.endsWith(':'))
+      .filter(
+        (cell, index) =>
+          !cell.text.startsWith(':') &&
+          !line[index - 1]?.text.endsWith(':') &&
+          !line[index + 1]?.text.startsWith(':'),
+      )
       .flatMap((cell) => readTitle(cell, textLines[lineIndex + 1])),
   );
 }
@@ -67,7 +75,7 @@ function findFreeTexts(lines: TextLine[]): string[] {
 function readUnknownField(line: TextLine): string[] {
   const text = line.map((cell) => cell.text).join(':');
   const [label = '', value = ''] = text.split(/ ?:[ :.]*/);
-  return isKnownLabel(label) || value === ''
+  return isKnownLabel(label) || ADDRESS_LABEL.test(label) || !isPlausibleName(value)
     ? []
     : [value, `${label} ${value}`].filter(isPlausibleName);
 }

@@ -1,5 +1,5 @@
 export const SDS_TITLES = `safety data sheet, material safety, product safety data,
-  chemical safety data, GHS safety data, health and safety data, MSDS, fiche de données de, fiche de donnée de,
+  chemical safety data, GHS safety data, health and safety data, saftey data, safty data, safety date sheet, MSDS, fiche de données de, fiche de donnée de,
   fiche signalétique, fiche de sécurité, fiche technique santé, fiche santé, Sicherheitsdatenblatt,
   EG-Sicherheitsdatenblatt, EU-Sicherheitsdatenblatt, ficha de datos de seguridad,
   fichas de datos de seguridad, hoja de datos de seguridad, hoja de seguridad, ficha de seguridad`;
@@ -19,11 +19,34 @@ export const LOOK_ALIKE_TITLES = `standard operating, operating procedure, certi
   Betriebsanweisung, Analysenzertifikat, Gefährdungsbeurteilung, Leitfaden, ficha técnica,
   hoja técnica, certificado de análisis, cómo leer`;
 
-/** The fields of OSHA Form 174 and its imitations, some of which have no section headings. */
-export const FORM_FIELDS = `boiling point, vapor pressure, vapor density, specific gravity, solubility,
-  evaporation rate, flash point, extinguishing, incompatib, decomposition, polymerization,
-  conditions to avoid, inhalation, ingestion, first aid, carcinogen, overexposure, spill,
-  waste disposal, respirator, ventilation, gloves, eye protection`;
+/** What a sheet of any format covers, whatever its headings. Each entry words one subject. */
+export const SDS_SUBJECTS = [
+  'boiling, ébullition, Siedepunkt, ebullición',
+  'vapor pressure, vapour pressure, pression de vapeur, tension de vapeur, Dampfdruck, presión de vapor',
+  'vapor density, vapour density, densité de vapeur, Dampfdichte, densidad de vapor',
+  'gravity, relative density, densité relative, densité spécifique, relative Dichte, densidad relativa, gravedad',
+  'solubili, Löslichkeit',
+  'evaporation, Verdampfung, evaporación',
+  "flash point, point d'éclair, point éclair, Flammpunkt, punto de inflama",
+  'extinguish, extinction, Löschmittel, extinción',
+  'fire fight, pompiers, Brandbekämpfung, bomberos',
+  'incompatib, unverträglich, zu vermeidende Stoffe',
+  'decomposition, Zersetzung, descomposición',
+  'polymerization, polymerisation, polimerización',
+  'conditions to avoid, conditions à éviter, zu vermeidende Bedingungen, condiciones a evitar',
+  'inhalation, Einatmen, inhalación',
+  'ingestion, swallow, Verschlucken',
+  'first aid, premiers soins, premiers secours, Erste Hilfe, primeros auxilios',
+  'carcinogen, cancérogén, cancerígen, karzinogen',
+  'overexposure, surexposition, sobreexposición',
+  "ACGIH, exposure limit, limites d'exposition, Grenzwert, límites de exposición",
+  'spill, déversement, Freisetzung, derrame',
+  'disposal, élimination, Entsorgung, eliminación',
+  'respirator, respiratoire, Atemschutz',
+  'ventilation, Lüftung, ventilación',
+  'gloves, gants, Handschuhe, guantes',
+  'eye protection, goggles, lunettes, Augenschutz, gafas',
+];
 
 /** Wording of guides and templates, which describe the sections and do not fill them in. */
 export const GUIDE_PHRASES = `this section identifies, this section describes, this section lists,

@@ -17,7 +17,7 @@ export const FIELD_LABELS = {
     nombre comercial, denominación comercial, nombre comercial o denominación de la mezcla,
     nombre de la sustancia química peligrosa o mezcla`,
   /** The name on most sheets, and the number on some. */
-  identifier: `product identifier, product identifiers, GHS product identifier, product identity, material identification,
+  identifier: `product identifier, product identifiers, GHS product identifier, product identity, material identification, material identifier,
     ${combinePhrases('product identifier, primary identifier, identifier', 'used on the label')},
     primary identifier, product identification, identificateur de produit,
     identificateur du produit, identificateurs de produit, identificateur SGH du produit,
@@ -63,7 +63,7 @@ export const FIELD_LABELS = {
   partNumber: `${combinePhrases(
     `product, prod, catalog, catalogue, cat, part, item, article, art, stock, material, order,
       reorder, sales, model, SKU, IDH, product identification, product catalog, product part,
-      product item, manufacturer product, manufacturer's product, kit, UPC, Artikel, Produkt, Katalog,
+      product item, product code, product code identification, trade, alternative, manufacturer product, manufacturer's product, kit, UPC, Artikel, Produkt, Katalog,
       Bestell`,
     NUMBER_WORDS,
   )}, ${combinePhrases(
@@ -72,9 +72,9 @@ export const FIELD_LABELS = {
       de catalogue, de pièce, de stock, IDH, d'identification du produit, de producto, del producto,
       producto, de artículo, del artículo, de catálogo, de parte, de pieza,
       de identificación del producto`,
-  )}, SKU, SKUs, P/N, REF, number, code, codes, code no, Code-Nr, código, référence, referencia, product reference`,
+  )}, SKU, SKUs, article/SKU, P/N, P/N no, manufacturer's code, numéro de la matière, REF, number, code, codes, code no, Code-Nr, código, référence, referencia, product reference`,
   /** A number on some sheets, and the name on others. */
-  material: 'material, product ID',
+  material: 'material, product ID, item',
   documentNumber: `${combinePhrases('SDS, MSDS, MSDS code, SDB, FDS, safety data sheet, document', NUMBER_WORDS)},
     ${combinePhrases(ROMANCE_NUMBER_WORDS, 'FDS, de FDS, de la FDS, HDS, de HDS')}`,
   grades: 'grade, grades, product grade, product grades, viscosity grade, viscosity grades',
@@ -84,7 +84,7 @@ export const FIELD_LABELS = {
   manufacturer: `${combinePhrases(
     `manufacturer, manufacturer's, company, supplier, supplier's, distributor, registered company`,
     ', name, address, name and address, name & address, identification, identity, identifier, information, details',
-  )}, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
+  )}, identification de la société, identification du fournisseur initial, identificación de la empresa, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
     distributed by, imported by, marketed by, importer, vendor, applicant, registrant, responsible party, name of manufacturer,
     manufacturer/supplier, name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
     société, entreprise, raison sociale, producteur, distributeur, nom de la société,
@@ -94,7 +94,7 @@ export const FIELD_LABELS = {
     nombre de la empresa, nombre del fabricante, nombre del proveedor, fabricado por,
     nombre de la compañía, nom de société du fournisseur, company and address`,
   supplierHeading: `details of the supplier of the safety data sheet, details of the supplier,
-    details of the manufacturer or supplier, details of manufacturer or importer,
+    details of the manufacturer or supplier, manufacturer or supplier's details, details of manufacturer or importer,
     renseignements concernant le fournisseur de la fiche de données de sécurité,
     données relatives au fournisseur, détails du fournisseur, Angaben zum Hersteller, Angaben zum Lieferanten,
     Einzelheiten zum Lieferanten der das Sicherheitsdatenblatt bereitstellt,
@@ -111,6 +111,8 @@ export type FieldKind = keyof typeof FIELD_LABELS;
 /** The kind of a label that `FIELD_LABELS` lacks, by its folded text before the colon. */
 export const LABEL_PATTERNS: [RegExp, FieldKind][] = [
   [/(?:product|item|trade|sales|material|label|sample|goods|article)[a-z /&]*name/, 'genericName'],
+  [/^(?:details?|renseignements?|datos) .*(?:supplier|fournisseur|proveedor)/, 'supplierHeading'],
+  [/used on (?:the )?label/, 'genericName'],
   [/^name of (?:the )?(?:sample|goods|article|material|mixture|preparation)/, 'genericName'],
   [/^(?:product|item)[a-z /&]*(?:ntifier|ntity|title|designation)$/, 'genericName'],
   [
@@ -122,7 +124,7 @@ export const LABEL_PATTERNS: [RegExp, FieldKind][] = [
 /** How the labels of other fields begin. Such a label ends the value before it. */
 export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no CAS, numéro CAS,
   EC no, EC number, EG-Nr, EG-Nummer, index no, index number, index Nr, REACH, EINECS, UN no,
-  UN number, GTIN, EPA reg, unique formula, registration number, Registrierungsnummer, molecular formula,
+  UN number, GTIN, EPA reg, unique formula, UFI, registration number, Registrierungsnummer, molecular formula,
   molecular weight, chemical formula, chemical family, product type, product form, product use,
   product class, product group, recommended, relevant identified, identified use, intended use,
   uses advised, use of the, restriction, other means of, additional identification, emergency,

@@ -2,7 +2,7 @@ import { foldText } from '@reagentry/domain';
 
 const FUNCTION_WORDS = new Set('and of the s et de du des d l la le del el der'.split(' '));
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   const spelledText = foldText(text)
     .replaceAll('#', ' no')
     .replaceAll('°', 'o')
