@@ -1,10 +1,11 @@
 import type { OnApplicationShutdown } from '@nestjs/common';
 import type pg from 'pg';
-import { DataSource, type EntityManager } from 'typeorm';
+import { DataSource, type EntityManager, type QueryRunner } from 'typeorm';
 import { prepareConnection } from './connection';
 import * as entities from './entities';
 import { migrateDatabase } from './migrate';
-import { prepareStatement, waitForPipeline } from './prepared-statement';
+import { runPipelinedTransaction, waitForPipeline } from './pipeline';
+import { prepareStatement } from './prepared-statement';
 import type { Actor, Scope } from './scope';
 import { SnakeCaseNamingStrategy } from './snake-case-naming-strategy';
 
@@ -53,27 +54,26 @@ export class Database implements OnApplicationShutdown {
     scope: Scope,
     work: (manager: EntityManager) => Promise<Result>,
   ): Promise<Result> {
-    return this.dataSource.transaction(async (manager) => {
-      const values = [scope.orgId, scope.userId, scope.role, scope.loginEmail, scope.tokenHash];
-      const settings = values.map((value) => value ?? '');
-      const [, result] = await waitForPipeline([applyScope(manager, settings), work(manager)]);
-      return result;
-    });
+    const values = [scope.orgId, scope.userId, scope.role, scope.loginEmail, scope.tokenHash];
+    const settings = values.map((value) => value ?? '');
+    return this.useQueryRunner((queryRunner) =>
+      runPipelinedTransaction(queryRunner, async (manager) => {
+        const [, result] = await waitForPipeline([applyScope(manager, settings), work(manager)]);
+        return result;
+      }),
+    );
   }
 
   /** Resolves access tokens, in order, in one round trip. The SQL function sets its own scope. */
-  async findActors(tokenHashes: readonly string[]): Promise<(Actor | null)[]> {
-    const queryRunner = this.dataSource.createQueryRunner();
-    try {
+  findActors(tokenHashes: readonly string[]): Promise<(Actor | null)[]> {
+    return this.useQueryRunner(async (queryRunner) => {
       const client: pg.PoolClient = await queryRunner.connect();
       const { rows } = await client.query<{ actor: Actor | null }>({
         ...FIND_ACTORS,
         values: [tokenHashes],
       });
       return rows.map(({ actor }) => actor);
-    } finally {
-      await queryRunner.release();
-    }
+    });
   }
 
   close(): Promise<void> {
@@ -82,5 +82,16 @@ export class Database implements OnApplicationShutdown {
 
   onApplicationShutdown(): Promise<void> {
     return this.close();
+  }
+
+  private async useQueryRunner<Result>(
+    work: (queryRunner: QueryRunner) => Promise<Result>,
+  ): Promise<Result> {
+    const queryRunner = this.dataSource.createQueryRunner();
+    try {
+      return await work(queryRunner);
+    } finally {
+      await queryRunner.release();
+    }
   }
 }

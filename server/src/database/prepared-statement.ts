@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import type pg from 'pg';
 import type { EntityManager } from 'typeorm';
+import { batchWrites, requireQueryRunner } from './pipeline';
 
 export type PreparedStatement<Row> = (manager: EntityManager, values: unknown[]) => Promise<Row[]>;
 
@@ -16,16 +17,9 @@ export function prepareStatement<Row extends pg.QueryResultRow>(
 ): PreparedStatement<Row> {
   const name = createHash('sha256').update(text).digest('base64url');
   return async (manager, values) => {
-    if (!manager.queryRunner?.isTransactionActive) {
-      throw new Error('A prepared statement requires the manager of an open transaction');
-    }
-    const client: pg.PoolClient = await manager.queryRunner.connect();
-    // Statements issued in one tick share a write, which costs more than building any of them.
+    const client: pg.PoolClient = await requireQueryRunner(manager).connect();
     const { stream } = client.connection;
-    if (!stream.writableCorked) {
-      stream.cork();
-      process.nextTick(() => stream.uncork());
-    }
+    batchWrites(client);
     const result = client.query<Row>({ name, text, values });
     // A large statement is sent at once, so that PostgreSQL runs it while the next is built.
     if (stream.writableNeedDrain) stream.uncork();
@@ -42,16 +36,4 @@ export function prepareJsonQuery<Row>(text: string): PreparedStatement<JsonRow<R
     `SELECT to_json(result) AS row FROM (${text}) AS result`,
   );
   return async (manager, values) => (await selectRows(manager, values)).map(({ row }) => row);
-}
-
-/**
- * Waits for statements that were issued together and so share one round trip. PostgreSQL runs them
- * in the order issued, each with a snapshot taken after the previous one has finished. Throws the
- * error of the first that failed, as the later ones report only the aborted transaction.
- */
-export async function waitForPipeline<Results extends unknown[]>(
-  statements: [...{ [Index in keyof Results]: Promise<Results[Index]> }],
-): Promise<Results> {
-  await Promise.allSettled(statements);
-  return Promise.all(statements) as Promise<Results>;
 }

@@ -1,7 +1,8 @@
 import type { RosterEntry, ScanResult } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
 import { saveContainerChanges } from '../../containers/container-changes';
-import { prepareStatement, waitForPipeline } from '../../database/prepared-statement';
+import { commitPipeline, waitForPipeline } from '../../database/pipeline';
+import { prepareStatement } from '../../database/prepared-statement';
 import type { Actor } from '../../database/scope';
 import { findEntriesById } from '../roster/roster-queries';
 import { deriveEntries } from './derive-entries';
@@ -16,12 +17,13 @@ const insertAppliedScans = prepareStatement(`
 
 /**
  * The one path that counts scans, with the same statements for one scan as for a thousand.
- * Returns one result per scan, in the order sent.
+ * Returns one result per scan, in the order sent. With `commit`, the writes end the transaction.
  */
 export async function countScans(
   manager: EntityManager,
   actor: Actor,
   batch: ScanBatch,
+  { commit = false } = {},
 ): Promise<ScanResult[]> {
   const state = await loadBatchState(manager, actor, batch);
   const plan = planBatch(state);
@@ -29,14 +31,16 @@ export async function countScans(
   const missingIds = plan.results
     .flatMap((result) => result.containerId ?? [])
     .filter((id) => !entryById.has(id));
-  const [, , , missingEntries] = await waitForPipeline([
+  const writes = [
     insertAppliedScans(manager, [actor.orgId, JSON.stringify(plan.newlyAppliedScans)]),
     saveContainerChanges(manager, actor, plan.changes),
     saveRepeatScans(manager, actor, plan.repeatScans),
-    findEntriesById(manager, state.session, missingIds),
-  ]);
+  ];
+  const missingEntries = findEntriesById(manager, state.session, missingIds);
+  const statements: Promise<unknown>[] = [...writes, missingEntries];
+  await (commit ? commitPipeline(manager, statements) : waitForPipeline(statements));
 
-  for (const entry of missingEntries) entryById.set(entry.containerId, entry);
+  for (const entry of await missingEntries) entryById.set(entry.containerId, entry);
   return plan.results.map((result) => {
     const entry = result.containerId && entryById.get(result.containerId);
     return entry ? addContainerDetails(result, entry) : result;

@@ -62,7 +62,7 @@ export class ScansService {
     for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt++) {
       try {
         return await this.database.runTransaction(actor, (manager) =>
-          countScans(manager, actor, batch),
+          countScans(manager, actor, batch, { commit: true }),
         );
       } catch (error) {
         if (!isInsertRace(error)) throw error;

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { setUpTestServer } from '../../test/test-server';
+import { Database } from './database';
+import { commitPipeline, waitForPipeline } from './pipeline';
+import { prepareJsonQuery, prepareStatement } from './prepared-statement';
+
+const server = setUpTestServer();
+const divideOne = prepareStatement('SELECT 1 / $1::int AS quotient');
+const selectOrgId = prepareJsonQuery(`SELECT current_setting('app.org_id') AS "orgId"`);
+
+function runTransaction(work, scope = {}) {
+  return server.app.get(Database).runTransaction(scope, work);
+}
+
+it('applies the scope before the first statement', async () => {
+  const scope = { orgId: randomUUID() };
+  expect(await runTransaction((manager) => selectOrgId(manager, []), scope)).toEqual([scope]);
+});
+
+it('throws the error of the first failed statement, even if it is reported last', async () => {
+  const result = runTransaction((manager) => {
+    const first = divideOne(manager, [0]);
+    const second = selectOrgId(manager, []);
+    return waitForPipeline([first.finally(() => Promise.allSettled([second])), second]);
+  });
+  await expect(result).rejects.toThrow('division by zero');
+});
+
+it('prepares a statement again if it was first sent in an aborted transaction', async () => {
+  const selectOne = prepareStatement('SELECT 1 AS value');
+  await expect(
+    runTransaction((manager) => waitForPipeline([divideOne(manager, [0]), selectOne(manager, [])])),
+  ).rejects.toThrow();
+
+  expect(await runTransaction((manager) => selectOne(manager, []))).toEqual([{ value: 1 }]);
+});
+
+describe('a transaction that renames a location in its first statement', () => {
+  const updateName = prepareStatement(`UPDATE locations SET name = 'Renamed' WHERE id = $1`);
+
+  /** Passes the pending update to `finish`, and returns whether it was committed. */
+  async function renameLocation(finish) {
+    const { admin, shelf } = await server.createOrganization();
+    const scope = { orgId: admin.user.orgId, role: 'admin' };
+    const [{ status }] = await Promise.allSettled([
+      runTransaction((manager) => finish(manager, updateName(manager, [shelf.id])), scope),
+    ]);
+    const [{ name }] = await server.query('SELECT name FROM locations WHERE id = $1', [shelf.id]);
+    return { status, isCommitted: name === 'Renamed' };
+  }
+
+  it('is rolled back if the work throws afterwards', async () => {
+    const outcome = await renameLocation(async (_manager, update) => {
+      await update;
+      throw new Error('Expected failure');
+    });
+    expect(outcome).toEqual({ status: 'rejected', isCommitted: false });
+  });
+
+  it('is committed by commitPipeline', async () => {
+    const outcome = await renameLocation((manager, update) => commitPipeline(manager, [update]));
+    expect(outcome).toEqual({ status: 'fulfilled', isCommitted: true });
+  });
+
+  it('is not committed by commitPipeline if PostgreSQL refuses a later statement', async () => {
+    const outcome = await renameLocation((manager, update) =>
+      commitPipeline(manager, [update, divideOne(manager, [0])]),
+    );
+    expect(outcome).toEqual({ status: 'rejected', isCommitted: false });
+  });
+
+  it('is not committed by commitPipeline if a later statement cannot be built', async () => {
+    const outcome = await renameLocation((manager, update) =>
+      commitPipeline(manager, [update, Promise.reject(new Error('Expected failure'))]),
+    );
+    expect(outcome).toEqual({ status: 'rejected', isCommitted: false });
+  });
+});
