@@ -25,6 +25,7 @@ const WEB_ADDRESS =
 const DOTTED_INITIALS = /\b(?:[a-z]\.)+[a-z]\b/g;
 /** Makes "Labs" equal "Laboratories", and "Chemie" equal "Chemicals". */
 const TRADE_STEM_LENGTH = 3;
+const MIN_STEM_LENGTH = 5;
 
 function splitWords(text: string): string[] {
   const foldedText = foldText(text)
@@ -127,6 +128,24 @@ export function isFirstWordOf(shortName: string, name: string): boolean {
   return (
     !findKnownManufacturer(shortName) &&
     getCompanyWords(shortName).join(' ') === getCompanyWords(name)[0]
+  );
+}
+
+/**
+ * Tests whether the first word of `name` is `shortName` with a suffix that names no other company:
+ * "NorthTech" for "NorthTechnology", or "Northfield" for "northfieldusa.com".
+ */
+export function isStemOf(shortName: string, name: string): boolean {
+  const stem = getCompanyWords(shortName).join('');
+  const [firstWord = ''] = getCompanyWords(name);
+  return (
+    stem.length >= MIN_STEM_LENGTH &&
+    !commonLeadingWords.has(stem) &&
+    !findKnownManufacturer(shortName) &&
+    firstWord.startsWith(stem) &&
+    [...descriptiveWords, ...jurisdictionsByLegalForm.keys()].some(
+      (suffix) => firstWord.endsWith(suffix) && firstWord.length - suffix.length <= stem.length,
+    )
   );
 }
 

@@ -2,6 +2,7 @@ import {
   containsLettersOf,
   isFirstWordOf,
   isSameManufacturer,
+  isStemOf,
   startsWithManufacturer,
 } from './manufacturer';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
@@ -29,7 +30,10 @@ export function findMatchingManufacturer(
 ): string | undefined {
   if (PLACEHOLDER.test(manufacturer)) return undefined;
   const company = getSheetCompanies(sheet).find(
-    (name) => isSameManufacturer(name, manufacturer) || isFirstWordOf(manufacturer, name),
+    (name) =>
+      isSameManufacturer(name, manufacturer) ||
+      isFirstWordOf(manufacturer, name) ||
+      isStemOf(manufacturer, name),
   );
   if (company) return company;
   const texts = [

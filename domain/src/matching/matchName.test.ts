@@ -27,6 +27,11 @@ describe('matching by name', () => {
     ['1M Tris, pH 8.5', 'Tris, pH8.5 [1M]'],
     ['Ant Killer', '240ml ANT KILLER'],
     ['Bench wipe', 'Bench Wipes'],
+    ['Oxidised starch', 'Oxidized Starch'],
+    ['X-6 paint sealant', 'X-6 Northfield Paint Sealant'],
+    ['Velox Soap, 500 g jar', 'Velox Soap'],
+    ['Velox R414B', 'R-414B Velox'],
+    ['Velox ATF', 'Velox Automatic Transmission Fluid'],
   ])('matches %s with %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
   });
@@ -60,6 +65,8 @@ describe('matching by name', () => {
     ['Gear Oil 320', 'Gear Oil, ISO VG 220'],
     ['1M Tris, pH 8', 'Tris 8M, pH 1'],
     ['Hexane', 'Hexanes'],
+    ['Velox oil', 'Velox Cylinder Oil'],
+    ['Velox 10-20-30', 'Velox 30-20-10'],
   ])('tells %s from %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
   });
@@ -72,6 +79,16 @@ describe('matching by name', () => {
   it('does not fall back to another grade that has its own number', () => {
     const sheet = { productName: 'Boric acid, USP', partNumbers: ['B1040'] };
     expect(getMatchKind({ name: 'Boric acid', partNumber: 'B2000' }, sheet)).toBeNull();
+  });
+
+  it('does not fall back to a formulation with another number of the same format', () => {
+    const sheet = { productName: 'Thinner', partNumbers: ['182'] };
+    expect(getMatchKind({ name: 'Thinner', partNumber: '112' }, sheet)).toBeNull();
+  });
+
+  it("falls back to a formulation whose number has another format, as a dealer's has", () => {
+    const sheet = { productName: 'Velox Thinner', partNumbers: ['182'] };
+    expect(getMatchKind({ name: 'Velox Thinner', partNumber: '5ZT40' }, sheet)).toBe('name');
   });
 
   it('does not fall back to another article of the same product line', () => {
@@ -143,6 +160,8 @@ describe('a description that only the pack prints', () => {
     ['Velox floor finish', { productName: 'Velox' }],
     ['Velox 220 slideway oil', { productName: 'Velox 220', uses: ['Lubricant'] }],
     ['Velox tablets', { productName: 'Velox', appearance: 'White tablet' }],
+    ['Velox 506 corrosion preventive compound', { productName: 'Velox 506' }],
+    ['Velox 90 wood adhesive', { productName: 'Velox 90 Adhesive' }],
     ['Original Velox Glue', { productName: 'Velox Glue' }],
   ])('is ignored in %s for a sheet with %j', (name, sheet) => {
     expect(getMatchKind({ name }, sheet)).toBe('name');
@@ -153,6 +172,11 @@ describe('a description that only the pack prints', () => {
     ['Velox cleaner', { productName: 'Velox' }],
     ['Velox additive', { productName: 'Velox' }],
     ['Velox grease', { productName: 'Velox', uses: ['Hydraulic oil'] }],
+    ['Velox herbicide', { productName: 'Velox', uses: ['Insecticide'] }],
+    ['Velox ATF', { productName: 'Velox', uses: ['Motor oil'] }],
+    ['Velox 90 cleaner', { productName: 'Velox 90', uses: ['Adhesive'] }],
+    ['Velox silicone lubricant', { productName: 'Velox Lubricant' }],
+    ['Velox injector cleaner', { productName: 'Velox - Winter Blend', uses: ['Injector cleaner'] }],
     ['Velox 222 Special grease', { productName: 'Velox 222', uses: ['Grease'] }],
     ['Tris buffer', { productName: 'Tris', uses: ['Buffer'] }],
     ['EDTA standard', { productName: 'EDTA', uses: ['Laboratory reagent'] }],
@@ -166,5 +190,27 @@ describe('a description that only the pack prints', () => {
     ['Ethylene oxide', { productName: 'Ethylene', uses: ['Ethylene oxide production'] }],
   ])('is significant in %s for a sheet with %j', (name, sheet) => {
     expect(getMatchKind({ name }, sheet)).toBeNull();
+  });
+});
+
+describe('a description that only the sheet prints', () => {
+  it.each([
+    ['Velox soluble cutting fluid', 'Velox Soluble Emulsion Cutting Fluid'],
+    ['Velox 488', 'Alloy Velox 488'],
+    ['Velox 220', 'Velox 220 Industrial Gear Oil'],
+    ['Velox cleaner', 'Velox Cleaner Degreaser'],
+  ])('may be missing from %s for %s', (name, productName) => {
+    expect(getMatchKind({ name }, { productName })).toBe('name');
+  });
+
+  it.each([
+    ['Velox acrylic enamel', 'Velox Acrylic Lacquer'],
+    ['Velox foam handwash', 'Velox Foam Antibacterial Handwash'],
+    ['Velox ice melter', 'Velox Liquid Ice Melter'],
+    ['Velox cleaner', 'Velox Wheel Cleaner'],
+    ['Velox lubricant', 'Velox Silicone Lubricant'],
+    ['Gear oil 220', 'Marine Gear Oil 220'],
+  ])('tells %s from %s', (name, productName) => {
+    expect(getMatchKind({ name }, { productName })).toBeNull();
   });
 });

@@ -5,6 +5,7 @@ import {
   getTokens,
   haveDifferentPurities,
   haveSameQualifiers,
+  parseName,
   type ParsedName,
 } from './productName';
 import { getProductNameVariants } from './productNameVariants';
@@ -55,10 +56,10 @@ function matchNames(
     ),
     sheetOnlyTokens: selectMeaningfulTokens(fullComparison.sheetOnlyTokens, companies),
   };
-  if (comparison.sharedTokens.length === 0 || !areOmittedWordsDescriptive(comparison, sheet))
-    return null;
+  if (comparison.sharedTokens.length === 0) return null;
   // Two subtitles of one trade name may be two products.
   if (isShortened && comparison.productOnlyTokens.length > 0) return null;
+  if (!areOmittedWordsDescriptive(comparison, sheet)) return null;
   const omittedCount = comparison.productOnlyTokens.length + comparison.sheetOnlyTokens.length;
   return { printed, isPartial: isShortened || omittedCount > 0 };
 }
@@ -81,11 +82,12 @@ export function findMatchingName(
     ({ lacksItemCode }) => !(hasPartNumber && lacksItemCode),
   );
 
-  const matches = getProductNameVariants(product).flatMap((productName) =>
+  const findMatches = (productName: ParsedName): NameMatch[] =>
     sheetNames
       .filter(({ parsed }) => !hasOtherNumbers || haveSameQualifiers(productName, parsed))
-      .flatMap((sheetName) => matchNames(productName, sheetName, product, sheet) ?? []),
-  );
-  const completeMatch = matches.find(({ isPartial }) => !isPartial);
-  return hasOtherNumbers ? completeMatch : (completeMatch ?? matches[0]);
+      .flatMap((sheetName) => matchNames(productName, sheetName, product, sheet) ?? []);
+  const completeMatch = getProductNameVariants(product)
+    .flatMap(findMatches)
+    .find(({ isPartial }) => !isPartial);
+  return completeMatch ?? (hasOtherNumbers ? undefined : findMatches(parseName(product.name))[0]);
 }

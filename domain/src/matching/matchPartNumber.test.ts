@@ -43,6 +43,7 @@ describe('matching by part number', () => {
     ['a pack code of letters', '4410-CS', { partNumbers: ['4410'] }],
     ['a pack code without a separator', 'HX4410L', { partNumbers: ['HX4410'] }],
     ['a pack code only on the sheet', '4410', { partNumbers: ['4410-12'] }],
+    ['two pack digits only on the sheet', '44101', { partNumbers: ['4410100'] }],
     ['a placeholder for the pack code', 'S4410012', { partNumbers: ['S4410XXX'] }],
     ['a lost leading zero', '5089', { partNumbers: ['05089'] }],
     ['a series prefix', '441-0210', { partNumbers: ['FG 441-0210'] }],
@@ -180,6 +181,7 @@ describe('a suffix that may be a variant', () => {
     ['L-Cysteine', 'L-Cystine'],
     ['Tris buffer', 'Tris'],
     ['Velox LS', 'Velox'],
+    ['Velox cleaner', 'Velox Cleaner Concentrate'],
     ['Velox 460 Moly', 'Velox 460'],
     ['Velox brake fluid', 'Velox brake cleaner'],
     ['Deck paint thinner', 'Deck paint'],
@@ -187,6 +189,11 @@ describe('a suffix that may be a variant', () => {
     expect(
       getMatchKind({ name, partNumber: '4410-2' }, { productName, partNumbers: ['4410'] }),
     ).toBeNull();
+  });
+
+  it('is accepted if a trade name is only shortened', () => {
+    const sheet = { productName: 'Velox Low Foam Cleaner', partNumbers: ['4410'] };
+    expect(getMatchKind({ name: 'Velox cleaner', partNumber: '4410-2' }, sheet)).toBe('partNumber');
   });
 
   it("is accepted if the sheet's properties state the form that its name lacks", () => {

@@ -93,9 +93,22 @@ function stripSubtitle(name: string, sheet: SheetFacts): string {
   return canStrip ? title : name;
 }
 
-/** Returns the forms of `name` that lack a remark or a subtitle. Each may also fit a sibling. */
+/** Returns "Velox Defoamer" and "Velox Antifoam" for "Velox Defoamer/Antifoam". */
+function splitAlternatives(name: string): string[] {
+  const [pair = '', ...words] = /(\p{L}{4,30}) ?\/ ?(\p{L}{4,30})/u.exec(name) ?? [];
+  const areDescriptions = getTokens(pair).every((token) =>
+    isOfKind(token, 'category', 'description'),
+  );
+  return areDescriptions ? words.map((word) => name.replace(pair, word)) : [];
+}
+
+/** Returns the shorter forms of `name`, each of which may also fit a sibling product. */
 export function getShortenedNames(name: string, sheet: SheetFacts): string[] {
   const plainName = stripRemarks(name);
-  const names = new Set([plainName, stripSubtitle(plainName, sheet)]);
+  const names = new Set([
+    plainName,
+    stripSubtitle(plainName, sheet),
+    ...splitAlternatives(plainName),
+  ]);
   return [...names].filter((shortName) => getTokens(shortName).length < getTokens(name).length);
 }

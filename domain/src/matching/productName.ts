@@ -11,7 +11,7 @@ import {
   SPELLING_VARIANTS,
   USUALLY_DILUTED,
 } from './nameVocabulary';
-import { classifyWord, toSingular, type WordKind } from './productWords';
+import { classifyWord, dropTrailingPackaging, toSingular, type WordKind } from './productWords';
 
 export interface ParsedName {
   /** The words, numbers and signs that identify the product. */
@@ -77,7 +77,7 @@ export const parseName = memoize((name): ParsedName => {
   if (CONCENTRATION.test(text)) text = text.replace(SOLUTION_WORDS, ' ');
   const tokens = foldUmlautDigraphs(text.replace(GRADE, ' ')).match(TOKEN) ?? [];
   return {
-    tokens: tokens.map((token) => toSingular(token.replace(/,/g, '.'))),
+    tokens: dropTrailingPackaging(tokens.map((token) => toSingular(token.replace(/,/g, '.')))),
     details,
     grades: text.match(GRADE) ?? [],
   };

@@ -7,8 +7,8 @@ export const CATEGORY_WORDS = {
     nettoyage dégraissant détartrant savon limpiador desengrasante detergente jabón`,
   disinfectant: `disinfectant sanitizer antiseptic germicidal biocide
     antimicrobial antibacterial virucide Desinfektionsmittel désinfectant desinfectante`,
-  lubricant: `lubricant lubricating lubrication lube oil grease fluid coolant antifreeze atf Öl Fett
-    Schmierstoff Schmiermittel Schmierfett Schmieröl Hydrauliköl Motoröl Motorenöl Getriebeöl
+  lubricant: `lubricant lubricating lubrication lube oil grease fluid coolant antifreeze Öl Fett
+    Schmierstoff Schmiermittel Schmierfett Schmieröl
     Kühlschmierstoff huile graisse fluide lubrifiant aceite grasa lubricante`,
   adhesive: `adhesive glue cement sealant sealing caulk caulking threadlocker Klebstoff Kleber
     Dichtstoff colle adhésif mastic adhesivo pegamento sellador`,
@@ -32,6 +32,34 @@ export const CATEGORY_WORDS = {
   treatment: 'treatment compound agent conditioner',
 };
 
+/** Each entry lists the words for one type within a category. An oil is a lubricant, but no grease. */
+export const SUBCATEGORY_WORDS = [
+  'oil Öl Schmieröl huile aceite',
+  'grease Fett Schmierfett graisse grasa',
+  'antifreeze',
+  'herbicide herbicida',
+  'insecticide termiticide insecticida',
+  'fungicide fungicida',
+  'algaecide algicide',
+  'rodenticide',
+  'enamel esmalte',
+  'lacquer',
+  'varnish vernis barniz',
+  'sealer Versiegelung',
+  'glue Klebstoff Kleber colle pegamento',
+  'sealant caulk caulking Dichtstoff sellador',
+  'threadlocker',
+  'soap handwash Seife savon jabón',
+  'shampoo',
+  'degreaser Entfetter dégraissant desengrasante',
+  'descaler delimer détartrant',
+  'mortar Mörtel mortier mortero',
+  'grout',
+  'ink Tinte encre tinta',
+  'toner',
+  'conditioner',
+];
+
 /** Words for what a product is applied to. A product line may have one product for each. */
 export const APPLICATION_WORDS = `air all multi general purpose multipurpose universal aircraft ant
   appliance asphalt auto automatic automotive aviation bar bath bathroom battery bearing belt bike
@@ -51,22 +79,25 @@ export const APPLICATION_WORDS = `air all multi general purpose multipurpose uni
 /** Words for a product's material, shape or effect, which a shorter name for it often omits. */
 export const DESCRIPTION_WORDS = `abrasive acrylic action aid alkaline alkyd alloy anti antistatic
   applicator assembly bait barrier based binder bio biodegradable blend bonding casting ceramic
-  chemical clay color commercial compression control corrosion curable cure cyanoacrylate detailer
+  chemical clay color commercial compression chlorinator defoamer antifoam dispersant emulsifier softener stabilizer thickener
+    preservative penetrant restorer spotter brightener bleach sunscreen sunblock toothpaste control corrosion curable cure cyanoacrylate detailer
   digester dispersion dressing drying duster duty dye elastomer electrode electrolyte eliminator
   emulsion enzymatic enzyme epoxy extinguisher extinguishing fiber film fire graphite heat
   industrial inhibitor instant institutional insulating insulation latex leak lotion maintenance
   marker marking material melt mineral mix mixture moistener odor paper performance permanent
-  petroleum pigment polyester polyethylene polymer polypropylene polyurethane pressure
+  petroleum pigment polyester polyethylene polymer polypropylene polyurethane pouch pressure
   preventive printing professional protectant protection protective protector quaternary repair
   repellent resistant retardant rod rust screening seal seize sheet silicone sink solder soluble
   spill static surfactant system tape temperature test thermal towel towelette transfer urethane
   vinyl water waterborne waterproof wire Silikon`;
 
 /** Words that tell no product from another. */
-export const NEUTRAL_WORDS = `brand genuine original product type series line
-  bag bottle box bucket can canister carton case cylinder drum gallon jar jug pack packet pail pint
-  pouch quart refill syringe tote tube Dose Eimer Flasche Kanister Kartusche bidon flacon seringue
-  botella garrafa`;
+export const NEUTRAL_WORDS = 'brand genuine original product type series';
+
+/** Words for a pack. They are ignored only at the end of a name, unlike in "Cylinder oil". */
+export const PACKAGING_WORDS = `bag bottle box bucket can canister carton case cylinder drum gallon jar
+  jug pack packet pail pint quart syringe tote tube Dose Eimer Flasche Kanister Kartusche bidon flacon
+  seringue botella garrafa`;
 
 /** Words for a companion that is sold under a product's name, such as its thinner. */
 export const COMPANION_WORDS = `accelerator activator additive base catalyst component curing developer
@@ -79,7 +110,7 @@ export const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust fo
   pellet bead pad flake granule granular crystal stick solid gas solution suspension dry wet
   concentrate concentrated diluted dilution rtu fuming glacial denatured anhydrous compressed
   refrigerated non not free low high heavy light extra ultra super plus max pro lite new advanced
-  premium synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
+  premium special extreme semi dark mini synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
   brown cyan magenta silver gold clear pink purple beige apple berry cherry cinnamon citrus coconut
   floral grapefruit lavender lemon lime linen mango mint pine strawberry vanilla
   flüssig Pulver Schaum Lösung Konzentrat schwarz weiss liquide poudre

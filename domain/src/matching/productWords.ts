@@ -7,7 +7,9 @@ import {
   COMPANION_WORDS,
   DESCRIPTION_WORDS,
   NEUTRAL_WORDS,
+  PACKAGING_WORDS,
   PREPOSITIONS,
+  SUBCATEGORY_WORDS,
   VARIANT_WORDS,
 } from './productVocabulary';
 
@@ -52,6 +54,18 @@ const kindsByWord = new Map(
     parseWords(words).map((word) => [word, kind] as const),
   ),
 );
+
+const subcategories = SUBCATEGORY_WORDS.map(parseWords);
+const packagingWords = new Set(parseWords(PACKAGING_WORDS));
+
+export function dropTrailingPackaging(tokens: string[]): string[] {
+  const lastIndex = tokens.findLastIndex((token) => !packagingWords.has(token));
+  return lastIndex === -1 ? tokens : tokens.slice(0, lastIndex + 1);
+}
+
+export function getSubcategory(token: string): string | undefined {
+  return subcategories.find((words) => words.includes(token))?.[0];
+}
 
 export function getCategory(token: string): string | undefined {
   return categoriesByWord.get(token);

@@ -15,6 +15,13 @@ describe('the names of a sheet', () => {
     ['Blasting beads', 'Glass Beads, Blasting Beads'],
     ['Copper alloy', 'Copper Alloys'],
     ['Argon', 'Argon, compressed'],
+    ['Velox Plus', 'Velox Plus - for hard surfaces'],
+    ['Velox 20', 'Solvex® Velox 20'],
+    ['Velox defoamer', 'Velox Defoamer/Antifoam'],
+    ['Velox Cut A', 'Velox Cut, Velox Cut A, Solvex HX'],
+    ['Velox ink cyan', 'Velox Ink Black, Cyan, Magenta'],
+    ['Velox Cleanser', 'Velox Cleanser - Nettoyant en crème Velox'],
+    ['Velox Polish', 'Velox Polish (P/N 7030, 7032 & 7072)'],
   ])('include %s for %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
   });
@@ -36,6 +43,9 @@ describe('the names of a sheet', () => {
     ['Paraffin', 'Paraffin oil'],
     ['Velox 460', 'Velox 460 Moly'],
     ['Argon', 'Argon, refrigerated liquid'],
+    ['Velox Plus', 'Velox Plus - Aerosol Cleaner'],
+    ['Gear Oil 220', 'Solvex® Gear Oil 220'],
+    ['Oxygen', 'Velox Mix (argon, oxygen, helium) or Velox Blend'],
   ])('exclude %s for %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
   });

@@ -1,6 +1,6 @@
 import { areDisjoint } from './areDisjoint';
 import { getTokens } from './productName';
-import { classifyWord, getCategory } from './productWords';
+import { classifyWord, getCategory, getSubcategory } from './productWords';
 import { getAllSheetNames, type SheetFacts } from './sheetFacts';
 
 /** Makes "penetrant" equal "penetrating". */
@@ -24,11 +24,12 @@ function getDescriptionTokens(sheet: SheetFacts): string[] {
 export function statesCategoryOf(token: string, sheet: SheetFacts): boolean {
   const category = getCategory(token);
   const statedWords = getDescriptionTokens(sheet).filter((word) => getCategory(word) === category);
-  const isLubricantForm = (word: string): boolean => ['oil', 'grease'].includes(word);
+  const getSubcategories = (words: string[]): string[] =>
+    words.flatMap((word) => getSubcategory(word) ?? []);
   return (
     category !== undefined &&
     statedWords.length > 0 &&
-    !areDisjoint([token].filter(isLubricantForm), statedWords.filter(isLubricantForm))
+    !areDisjoint(getSubcategories([token]), getSubcategories(statedWords))
   );
 }
 
