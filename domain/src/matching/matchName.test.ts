@@ -31,6 +31,9 @@ describe('matching by name', () => {
     ['X-6 paint sealant', 'X-6 Northfield Paint Sealant'],
     ['Velox Soap, 500 g jar', 'Velox Soap'],
     ['Velox R414B', 'R-414B Velox'],
+    ['Velox 5W-30 motor oil', 'Velox Engine Oil 5W-30'],
+    ['Hydrochloric acid 37%', 'Hydrochloric acid, fuming, 37%'],
+    ['Velox Caulk, 10 oz tube', 'Velox Caulk'],
     ['Velox ATF', 'Velox Automatic Transmission Fluid'],
   ])('matches %s with %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
@@ -66,6 +69,10 @@ describe('matching by name', () => {
     ['1M Tris, pH 8', 'Tris 8M, pH 1'],
     ['Hexane', 'Hexanes'],
     ['Velox oil', 'Velox Cylinder Oil'],
+    ['Sulfuric acid 20%', 'Sulfuric acid, fuming, 20%'],
+    ['Neon 90% Xenon 10%', 'Xenon 90% Neon 10%'],
+    ['Benzene', 'Benzene Tubes'],
+    ['ICP standard', 'ICP Standard Eu'],
     ['Velox 10-20-30', 'Velox 30-20-10'],
   ])('tells %s from %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
@@ -175,6 +182,11 @@ describe('a description that only the pack prints', () => {
     ['Velox herbicide', { productName: 'Velox', uses: ['Insecticide'] }],
     ['Velox ATF', { productName: 'Velox', uses: ['Motor oil'] }],
     ['Velox 90 cleaner', { productName: 'Velox 90', uses: ['Adhesive'] }],
+    ['Velox Diesel 15W-40', { productName: 'Velox 15W-40', uses: ['Lubricant'] }],
+    ['Velox 90 gear oil', { productName: 'Velox 90', uses: ['Compressor oil'] }],
+    ['Velox 90 refrigerant oil', { productName: 'Velox 90', uses: ['Refrigerant'] }],
+    ['Velox 90 silicone', { productName: 'Velox 90', uses: ['Lubricant'] }],
+    ['Velox 90 with weed control', { productName: 'Velox 90', uses: ['Fertilizer'] }],
     ['Velox silicone lubricant', { productName: 'Velox Lubricant' }],
     ['Velox injector cleaner', { productName: 'Velox - Winter Blend', uses: ['Injector cleaner'] }],
     ['Velox 222 Special grease', { productName: 'Velox 222', uses: ['Grease'] }],
@@ -198,6 +210,7 @@ describe('a description that only the sheet prints', () => {
     ['Velox soluble cutting fluid', 'Velox Soluble Emulsion Cutting Fluid'],
     ['Velox 488', 'Alloy Velox 488'],
     ['Velox 220', 'Velox 220 Industrial Gear Oil'],
+    ['Velox 732', 'Velox 732 Silicone Sealant'],
     ['Velox cleaner', 'Velox Cleaner Degreaser'],
   ])('may be missing from %s for %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
@@ -210,7 +223,21 @@ describe('a description that only the sheet prints', () => {
     ['Velox cleaner', 'Velox Wheel Cleaner'],
     ['Velox lubricant', 'Velox Silicone Lubricant'],
     ['Gear oil 220', 'Marine Gear Oil 220'],
+    ['Velox toilet bowl cleaner', 'Velox Toilet Bowl Cleaner with Bleach'],
+    ['Velox exterior spar varnish', 'Velox Water Based Exterior Spar Varnish'],
+    ['Velox 1', 'Velox 1 Transmission Fluid'],
+    ['Velox 5W-40', 'Velox Diesel 5W-40'],
+    ['Velox 409 cleaner', 'Velox 409 Carpet Cleaner'],
+    ['Velox 20', 'Velox 20 in water'],
+    ['Velox 30', 'Velox 30 Thickener'],
+    ['Velox 24 fertilizer', 'Velox 24 Herbicide Fertilizer'],
+    ['PVC', 'PVC Cement'],
   ])('tells %s from %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
+  });
+
+  it("tells a brand from one of its products, although the sheet's use repeats the name", () => {
+    const sheet = { productName: 'Velox Oven Cleaner', uses: ['Oven cleaner'] };
+    expect(getMatchKind({ name: 'Velox' }, sheet)).toBeNull();
   });
 });

@@ -9,7 +9,7 @@ import {
   type ParsedName,
 } from './productName';
 import { getProductNameVariants } from './productNameVariants';
-import { isOfKind, isSignificantWord } from './productWords';
+import { isFormulaMarker, isOfKind, isSignificantWord } from './productWords';
 import { getSheetCompanies, type MatchableProduct, type SheetFacts } from './sheetFacts';
 import { getSheetNames, type SheetName } from './sheetNames';
 
@@ -43,9 +43,8 @@ function matchNames(
 ): NameMatch | null {
   const fullComparison = compareNames(productName, parsed);
   if (!fullComparison) return null;
-  if (fullComparison.productOnlyTokens.length + fullComparison.sheetOnlyTokens.length === 0) {
-    return { printed, isPartial: isShortened };
-  }
+  const omittedTokens = [...fullComparison.productOnlyTokens, ...fullComparison.sheetOnlyTokens];
+  if (omittedTokens.length === 0) return { printed, isPartial: isShortened };
 
   const companies = [product.manufacturer, ...getSheetCompanies(sheet)];
   const printedTokens = [printed, sheet.productName ?? '', ...sheet.partNumbers].flatMap(getTokens);
@@ -61,7 +60,8 @@ function matchNames(
   if (isShortened && comparison.productOnlyTokens.length > 0) return null;
   if (!areOmittedWordsDescriptive(comparison, sheet)) return null;
   const omittedCount = comparison.productOnlyTokens.length + comparison.sheetOnlyTokens.length;
-  return { printed, isPartial: isShortened || omittedCount > 0 };
+  const isPartial = isShortened || omittedCount > 0;
+  return isPartial && omittedTokens.some(isFormulaMarker) ? null : { printed, isPartial };
 }
 
 /**

@@ -1,7 +1,7 @@
 import { isKnownChemicalWord } from './chemicalTerms';
 import { getIdentifyingWords, startsWithManufacturer } from './manufacturer';
 import { getTokens, hasWordOfKind } from './productName';
-import { getCategory, isOfKind } from './productWords';
+import { isFormulaMarker, isOfKind, listCategories } from './productWords';
 import type { SheetFacts } from './sheetFacts';
 import { hasTradeWord } from './tradeNames';
 
@@ -34,7 +34,7 @@ function repeatsTradeWord(items: string[]): boolean {
 
 /** Tests for "Velox Cleanser - Nettoyant Velox": each item has a trade word and the same category. */
 function areOfOneCategory(items: string[]): boolean {
-  const categories = items.map((item) => getTokens(item).map(getCategory).find(Boolean));
+  const categories = items.map((item) => listCategories(getTokens(item))[0]);
   return items.every(
     (item, index) =>
       categories[index] !== undefined &&
@@ -48,26 +48,31 @@ function countTradeNames(items: string[], sheet: SheetFacts): number {
     .length;
 }
 
-/** Tests for "Velox / Solvex". */
-function areAlternativeNames(name: string, sheet: SheetFacts): boolean {
-  const items = name.split(' / ');
-  return items.length > 1 && countTradeNames(items, sheet) === items.length;
+/** Tests for words that apply to every item: "Thinner for Velox, Solvex", "Velox, Solvex, Part A". */
+function hasCommonQualifier(items: string[]): boolean {
+  const isCompanion = (item: string): boolean => hasWordOfKind(item, 'companion');
+  const hasPreposition = (item: string): boolean => hasWordOfKind(item, 'function');
+  const [firstItem = '', lastItem = ''] = [items[0], items.at(-1)];
+  return (
+    (hasPreposition(firstItem) && !hasPreposition(lastItem)) ||
+    isFormulaMarker(getTokens(lastItem)[0] ?? '') ||
+    items.findIndex(isCompanion) === items.length - 1
+  );
 }
 
 /** Splits a list of products. A list of chemicals or qualities describes one product. */
 function splitProductList(name: string, sheet: SheetFacts): string[] {
   const items = name.split(PRODUCT_SEPARATOR);
-  if (items.length === 1) return [];
+  if (items.length === 1 || hasCommonQualifier(items)) return [];
   const [brand = ''] = getIdentifyingWords(sheet.manufacturer ?? '');
   const lastTokens = items.map((item) => getTokens(item).at(-1));
   const isListOfOneKind =
     lastTokens.every((token) => token === lastTokens[0]) && !hasWordOfKind(name, 'chemical');
-  const isLongList = items.length >= MIN_LIST_LENGTH && !/ [–-] /.test(name);
+  const isLongList = items.length >= MIN_LIST_LENGTH && !/ [/–-] /.test(name);
   // A chemical in a list is an ingredient, unless each item has the brand.
   if (items.every((item) => startsWithManufacturer(item, brand))) return items;
   const isProductList =
     isListOfOneKind ||
-    areAlternativeNames(name, sheet) ||
     repeatsTradeWord(items) ||
     areOfOneCategory(items) ||
     (isLongList && countTradeNames(items, sheet) >= MIN_LIST_LENGTH) ||

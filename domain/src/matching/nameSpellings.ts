@@ -1,10 +1,12 @@
+import { areDisjoint } from './areDisjoint';
+import { foldText } from './foldText';
 import { isSameManufacturer, startsWithManufacturer } from './manufacturer';
 import { listProductNames } from './nameLists';
 import { getPartNumberKey } from './partNumber';
 import { getTokens, hasWordOfKind } from './productName';
-import { isOfKind, isSignificantWord } from './productWords';
+import { isFormulaMarker, isOfKind, isSignificantWord, listCategories } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
-import { hasTradeWord } from './tradeNames';
+import { hasModelNumber, hasTradeWord } from './tradeNames';
 
 /** A spaced dash, bar or bullet; a comma or a colon between a code and a word; or "by". */
 const SEGMENT_SEPARATOR = / (?:--?|[–—|•]) |(?<=\d)[,:] (?=\p{L}{3})| by (?=\p{L})/iu;
@@ -15,7 +17,7 @@ const LABELLED_ITEM_CODES =
   /[\s,(-]+(?:(?:item|part|cat|art|code|model|sku|p[/.]?n)[.-]? ?(?:#|n[or]s?\.?|numbers?)?:? ?[a-z-]*\d{3}|#\d{4})[\w.-]*(?:(?:[,;]| &| and)+ #?[a-z-]*\d{3}[\w.-]*)*\)?/i;
 /** Captures the text between the parentheses. */
 const REMARK = / ?\(([^()]*)\)/g;
-const TITLE_AND_SUBTITLE = /^(.+?)(?: (?:--?|[–—|•]) |[,:;] | (?=for ))(.+)/i;
+const TITLE_AND_SUBTITLE = /^(.+?)(?: (?:--?|[–—|•]) |[,:;] )(.+)/;
 /** With fewer words ("T4410 - Ink"), the code is what identifies the product. */
 const MIN_DESCRIPTIVE_WORD_COUNT = 3;
 
@@ -69,9 +71,12 @@ export function getNameSpellings(name: string, sheet: SheetFacts): string[] {
 
 /** Tests whether `remark` may tell a variant from the product that `name` denotes without it. */
 function mayMarkVariant(remark: string, name: string): boolean {
+  const nameTokens = getTokens(name);
+  const addedTokens = getTokens(remark).filter((token) => !nameTokens.includes(token));
   return (
     /scent|fragrance|^\P{L}*$/iu.test(remark) ||
-    getTokens(remark).some((token) => isSignificantWord(token) && !getTokens(name).includes(token))
+    addedTokens.some((token) => isSignificantWord(token) || isFormulaMarker(token)) ||
+    areDisjoint(listCategories(nameTokens), listCategories(getTokens(remark)))
   );
 }
 
@@ -85,21 +90,33 @@ function stripRemarks(name: string): string {
 /** Returns a trade name without the subtitle after it: "Velox Plus - for hard surfaces". */
 function stripSubtitle(name: string, sheet: SheetFacts): string {
   const [, title = '', subtitle = ''] = TITLE_AND_SUBTITLE.exec(name) ?? [];
-  const saysWhatItIs =
+  const describesProduct =
     /^for /i.test(subtitle) ||
     getTokens(subtitle).some((token) => isOfKind(token, 'category', 'description'));
   const canStrip =
-    hasTradeWord(getTokens(title), sheet) && saysWhatItIs && !mayMarkVariant(subtitle, title);
+    hasTradeWord(getTokens(title), sheet) && describesProduct && !mayMarkVariant(subtitle, title);
   return canStrip ? title : name;
 }
 
-/** Returns "Velox Defoamer" and "Velox Antifoam" for "Velox Defoamer/Antifoam". */
-function splitAlternatives(name: string): string[] {
-  const [pair = '', ...words] = /(\p{L}{4,30}) ?\/ ?(\p{L}{4,30})/u.exec(name) ?? [];
-  const areDescriptions = getTokens(pair).every((token) =>
-    isOfKind(token, 'category', 'description'),
-  );
-  return areDescriptions ? words.map((word) => name.replace(pair, word)) : [];
+/** Returns a trade name without "for …", if the sheet gives the same words as its use. */
+function stripStatedUse(name: string, sheet: SheetFacts): string {
+  const [, title = '', purpose = ''] = /^(.+?) (for .+)/i.exec(name) ?? [];
+  const isStatedUse = sheet.uses.some((use) => foldText(use).includes(foldText(purpose)));
+  const canStrip =
+    hasTradeWord(getTokens(title), sheet) &&
+    isStatedUse &&
+    !getTokens(purpose).some((token) => isOfKind(token, 'number', 'companion', 'variant'));
+  return canStrip ? title : name;
+}
+
+/** Returns "Velox 20" for "Solvex® Velox 20". A shorter rest could belong to several brands. */
+function stripLeadingTrademark(name: string, sheet: SheetFacts): string {
+  const rest = /^[\p{L}-]+ ?[®™] ?(.+)/u.exec(name)?.[1] ?? '';
+  const tokens = getTokens(rest);
+  const canStrip =
+    hasTradeWord(tokens.slice(0, 1), sheet) &&
+    (hasModelNumber(tokens, sheet) || /^\S+[®™]/.test(rest));
+  return canStrip ? rest : name;
 }
 
 /** Returns the shorter forms of `name`, each of which may also fit a sibling product. */
@@ -108,7 +125,8 @@ export function getShortenedNames(name: string, sheet: SheetFacts): string[] {
   const names = new Set([
     plainName,
     stripSubtitle(plainName, sheet),
-    ...splitAlternatives(plainName),
+    stripStatedUse(plainName, sheet),
+    stripLeadingTrademark(name, sheet),
   ]);
   return [...names].filter((shortName) => getTokens(shortName).length < getTokens(name).length);
 }

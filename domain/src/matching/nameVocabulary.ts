@@ -23,6 +23,7 @@ export const SPELLING_VARIANTS: [RegExp, string][] = [
   [/\bdisinfecting\b/g, 'disinfectant'],
   [/(?<=\p{L}{4})is(?=ed\b|ers?\b|ing\b)/gu, 'iz'],
   [/\bsanitizing\b/g, 'sanitizer'],
+  [/\bmetal[ -]working\b/g, 'metalworking'],
   [/\bflavoring\b/g, 'flavor'],
   [/\bpreventative\b/g, 'preventive'],
   [/\brepellant\b/g, 'repellent'],
@@ -53,24 +54,30 @@ export const NAME_ANNOTATIONS = [
   // A statement of conformity: (NSF listed).
   /\([^()]* (?:compliant|listed|approved|registered)\)/g,
   // The market that the sheet is for.
-  /(?:[(-] ?(?:canada|na)|[ (-] ?(?:usa?|eu|uk))\)?$/g,
+  /(?:[(-] ?(?:canada|eu|na)|[ (-] ?(?:usa?|uk))\)?$/g,
   // Packaging: 5 gal pail, 6/12 oz, 12PK.
   /\b(?:\d+(?:\.\d+)? ?(?:gal|gl|g|l|kg|lbs?) (?:pail|drum|tote|bottle|can|jug|bag)|\d+ ?[/x] ?\d+(?:[.,]\d+)? ?(?:oz|qt|gal|ml|l|g)|\d+ ?(?:pk|pack|ct|count))\b/g,
+  // Without a size before it, this is the product: a detector tube, a cold pack.
+  /(?<=\d ?(?:oz|ml|g)\.? )(?:tube|pack)\b/g,
   // A registration or document number.
   /\b(?:(?:epa|apvma|pcp)(?: reg(?:istration)?| approval)?|m?sds|din(?= ?#))\b[ .]*(?:no|number)?[ .:#]*\d[\d-]*/g,
   /\b(?:all|various|assorted) (?:[a-z-]+ )?(?:scents|fragrances|flavors|colors|shades|sizes|grades|types|variants|varieties|products)(?: +and +(?:sizes|colors|grades))?\b|\b(?:grades|series)(?=$| \(| +\d)/g,
   /\b(?:and|et|und|the)\b|\bn[or]\.? ?(?=\d)/g,
   // The usual state of a gas in its cylinder. "Refrigerated liquid" is significant.
   /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|gas|verdichtet|comprime|comprimido)\)?$/gu,
+  // All concentrated hydrochloric acid fumes. Fuming sulfuric or nitric acid is another product.
+  /(?<=hydrochloric acid,? )fuming(?=,? \d)/g,
   // The standard of a lubricant's viscosity grade. The grade itself is significant.
   /\b(?:iso(?: vg)?|sae)(?= \d)/g,
+  // A viscosity such as 5W-30 already says that the product is an engine oil.
+  /\b(?:motor|engine) oil\b(?:(?=.*\b[12]?[05]w-?\d\d)|(?<=\b[12]?[05]w-?\d\d.*))/g,
   // "Lemon Scent" is "Lemon". In "Scent Free" or "Scent Booster" the word is significant.
   /(?<=\p{L} )scent(?=$| ?[(),]| -)/gu,
 ];
 
 /** Words that add nothing to a name that states a concentration. */
 export const SOLUTION_WORDS =
-  /\b(?:acidity|aqueous|fuming|solution|losung|loesung|solucion|disolucion)\b/g;
+  /\b(?:acidity|aqueous|solution|losung|loesung|solucion|disolucion)\b/g;
 
 /** Words after which order matters: "methanol in water" is not "water in methanol". */
 export const ORDERING_WORDS = [

@@ -1,15 +1,20 @@
 import { findChemicalTerms, isKnownChemicalWord } from './chemicalTerms';
 import type { NameComparison } from './nameComparison';
 import { getTokens } from './productName';
-import { getCategory, isOfKind, isSignificantWord } from './productWords';
+import { classifyWord, getCategory, isOfKind, listCategories } from './productWords';
 import type { SheetFacts } from './sheetFacts';
-import { statesAnyCategory, statesCategoryOf, statesWord } from './statedWords';
+import {
+  statesAnyCategory,
+  statesCategoryOf,
+  statesOtherApplication,
+  statesWord,
+} from './statedWords';
 import { hasModelNumber, hasTradeWord } from './tradeNames';
 
 /** A trade name with three more words leaves little room for a sibling that adds a description. */
 const MIN_SPECIFIC_NAME_LENGTH = 4;
 /** "Velox Cleaner" may be what cleans Velox. */
-const CATEGORIES_NAMED_BY_OBJECT = ['cleaner', 'polish', 'treatment'];
+const CATEGORIES_NAMED_BY_OBJECT = ['cleaner', 'flux', 'polish', 'treatment'];
 
 function isDescriptiveWord(token: string): boolean {
   return isOfKind(token, 'category', 'application', 'description');
@@ -34,28 +39,29 @@ function describesTradeName(comparison: NameComparison, sheet: SheetFacts): bool
 /** Tests for "Velox 220 slideway oil". A model needs no confirmation of the words that describe it. */
 function describesModel(comparison: NameComparison, sheet: SheetFacts): boolean {
   const { sharedTokens, productOnlyTokens } = comparison;
-  const categoryTokens = productOnlyTokens.filter(getCategory);
   const namesAnotherCategory =
-    categoryTokens.length > 0 &&
     statesAnyCategory(sheet) &&
-    !categoryTokens.some((token) => statesCategoryOf(token, sheet));
-  const isIngredient = (token: string): boolean =>
+    productOnlyTokens.some((token) => getCategory(token) && !statesCategoryOf(token, sheet));
+  const isListedChemical = (token: string): boolean =>
     isOfKind(token, 'chemical') && getTokens(sheet.keywords).includes(token);
   return (
     hasModelNumber(sharedTokens, sheet) &&
     !namesAnotherCategory &&
+    !statesOtherApplication(productOnlyTokens, sheet) &&
     productOnlyTokens.every(
-      (token) => isDescriptiveWord(token) || isIngredient(token) || statesWord(token, sheet),
+      (token) => isDescriptiveWord(token) || isListedChemical(token) || statesWord(token, sheet),
     )
   );
 }
 
+/** Tests whether `sheet` states every word that only the product's name has. */
 function confirmsProductWords(comparison: NameComparison, sheet: SheetFacts): boolean {
   const { sharedTokens, productOnlyTokens } = comparison;
   // Any further word makes "Thinner" or "Glass cleaner" the name of another product.
   const isGenericName =
-    sharedTokens.some((token) => isOfKind(token, 'category', 'companion', 'description')) &&
-    !sharedTokens.some((token) => isOfKind(token, 'other', 'number', 'chemical'));
+    sharedTokens.some((token) =>
+      isOfKind(token, 'category', 'companion', 'description', 'ingredient'),
+    ) && !sharedTokens.some((token) => isOfKind(token, 'other', 'number', 'chemical'));
   const isChemicalName = sharedTokens.some(
     (token) => isOfKind(token, 'chemical') && !hasTradeWord([token], sheet),
   );
@@ -67,14 +73,15 @@ function confirmsProductWords(comparison: NameComparison, sheet: SheetFacts): bo
   });
 }
 
+function isNamedByObject(token: string): boolean {
+  return CATEGORIES_NAMED_BY_OBJECT.includes(getCategory(token) ?? '');
+}
+
 /** A second category makes another product: a soap is not an antibacterial soap. */
 function canOmitCategory(token: string, comparison: NameComparison, isModel: boolean): boolean {
-  const category = getCategory(token) ?? '';
-  const sharedCategories = comparison.sharedTokens.flatMap((shared) => getCategory(shared) ?? []);
-  if (sharedCategories.length > 0) return isModel || sharedCategories.includes(category);
-  const mayFollowItsObject =
-    CATEGORIES_NAMED_BY_OBJECT.includes(category) && comparison.sheetOnlyTokens.length === 1;
-  return isModel || !mayFollowItsObject;
+  const sharedCategories = listCategories(comparison.sharedTokens);
+  if (sharedCategories.length > 0) return sharedCategories.includes(getCategory(token) ?? '');
+  return isModel || !isNamedByObject(token) || comparison.sheetOnlyTokens.length > 1;
 }
 
 /** Tests whether the words that only the sheet's name has merely describe the shared trade name. */
@@ -85,14 +92,28 @@ function canOmitSheetWords(comparison: NameComparison, sheet: SheetFacts): boole
   if (!isModel && !isTradeName) return false;
 
   const isSpecific = isModel || sharedTokens.length >= MIN_SPECIFIC_NAME_LENGTH;
-  const statesKind = sharedTokens.some((token) => isOfKind(token, 'category', 'description'));
-  const useTokens = sheet.uses.flatMap(getTokens);
+  const statesKind = sharedTokens.some((token) =>
+    isOfKind(token, 'category', 'description', 'ingredient'),
+  );
+  const repeatsUse = (token: string): boolean =>
+    !statesKind && sheet.uses.flatMap(getTokens).includes(token);
   return sheetOnlyTokens.every((token) => {
-    if (isOfKind(token, 'category')) return canOmitCategory(token, comparison, isModel);
-    if (isSpecific && isOfKind(token, 'description')) return true;
-    const isStatedUse = useTokens.includes(token) && !isSignificantWord(token);
-    if (isOfKind(token, 'application') && (isModel || (isSpecific && isStatedUse))) return true;
-    return isStatedUse && !statesKind;
+    switch (classifyWord(token)) {
+      case 'category':
+        return canOmitCategory(token, comparison, isModel);
+      case 'application':
+        // A numbered brand of cleaners has one for glass and another for carpets.
+        return isModel && ![...sharedTokens, ...sheetOnlyTokens].some(isNamedByObject);
+      case 'ingredient':
+        // "Velox 732 silicone sealant" describes Velox 732, and "Velox 20 in water" dilutes it.
+        return isModel && !statesKind && sheetOnlyTokens.some(getCategory);
+      case 'description':
+        return isSpecific || repeatsUse(token);
+      case 'other':
+        return repeatsUse(token);
+      default:
+        return false;
+    }
   });
 }
 

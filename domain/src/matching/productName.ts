@@ -11,7 +11,13 @@ import {
   SPELLING_VARIANTS,
   USUALLY_DILUTED,
 } from './nameVocabulary';
-import { classifyWord, dropTrailingPackaging, toSingular, type WordKind } from './productWords';
+import {
+  classifyWord,
+  dropTrailingPackaging,
+  isOfKind,
+  toSingular,
+  type WordKind,
+} from './productWords';
 
 export interface ParsedName {
   /** The words, numbers and signs that identify the product. */
@@ -113,8 +119,11 @@ export function getNameKeys({ tokens }: ParsedName): string[] {
     .replace(/\bph (?=\d)/, 'ph')
     .split(' ');
   const locants = terms.filter((term, index) => isLocant(term, terms[index - 1]));
+  const statesComposition = tokens.some(
+    (token) => token === '%' || isOfKind(token, 'chemical', 'ingredient'),
+  );
   const isOrderSignificant =
-    (locants.length > 1 && tokens.some((token) => classifyWord(token) === 'chemical')) ||
+    (locants.length > 1 && statesComposition) ||
     tokens.some((token) => ORDERING_WORDS.includes(token));
   return isOrderSignificant ? [orderedKey] : [orderedKey, [...terms.sort(), ...locants].join(' ')];
 }

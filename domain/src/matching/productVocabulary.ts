@@ -28,6 +28,8 @@ export const CATEGORY_WORDS = {
   refrigerant: 'refrigerant',
   photoresist: 'photoresist resist',
   flux: 'flux',
+  solder: 'solder',
+  defoamer: 'defoamer antifoam',
   release: 'release Trennmittel',
   treatment: 'treatment compound agent conditioner',
 };
@@ -77,44 +79,51 @@ export const APPLICATION_WORDS = `air all multi general purpose multipurpose uni
   Kunststoff Metall Holz Glas Leder meuble vitre vaisselle`;
 
 /** Words for a product's material, shape or effect, which a shorter name for it often omits. */
-export const DESCRIPTION_WORDS = `abrasive acrylic action aid alkaline alkyd alloy anti antistatic
-  applicator assembly bait barrier based binder bio biodegradable blend bonding casting ceramic
-  chemical clay color commercial compression chlorinator defoamer antifoam dispersant emulsifier softener stabilizer thickener
-    preservative penetrant restorer spotter brightener bleach sunscreen sunblock toothpaste control corrosion curable cure cyanoacrylate detailer
-  digester dispersion dressing drying duster duty dye elastomer electrode electrolyte eliminator
-  emulsion enzymatic enzyme epoxy extinguisher extinguishing fiber film fire graphite heat
-  industrial inhibitor instant institutional insulating insulation latex leak lotion maintenance
-  marker marking material melt mineral mix mixture moistener odor paper performance permanent
-  petroleum pigment polyester polyethylene polymer polypropylene polyurethane pouch pressure
-  preventive printing professional protectant protection protective protector quaternary repair
-  repellent resistant retardant rod rust screening seal seize sheet silicone sink solder soluble
-  spill static surfactant system tape temperature test thermal towel towelette transfer urethane
-  vinyl water waterborne waterproof wire Silikon`;
+export const DESCRIPTION_WORDS = `abrasive action aid alkaline alloy anti antistatic applicator
+  assembly barrier binder bio biodegradable blend bonding casting chemical chlorinator clay color
+  commercial compression control corrosion curable cure cyanoacrylate detailer digester dispersant
+  dressing drying duster duty elastomer electrode electrolyte eliminator emulsifier emulsion
+  enzymatic enzyme extinguisher extinguishing fiber film fire heat industrial instant institutional
+  insulating insulation leak lotion maintenance marker marking material melt mineral mix mixture
+  moistener odor paper penetrant performance permanent petroleum polyethylene polymer polypropylene
+  pouch preservative pressure preventive printing professional protectant protection protective
+  protector quaternary repair repellent restorer rod rust screening seal seize sheet sink soluble
+  spill spotter static sunblock sunscreen surfactant system tape temperature thermal toothpaste
+  towel transfer waterproof wire`;
+
+/** Words for a base or an additive. A product line may have a formula with it and one without. */
+export const INGREDIENT_WORDS = `abs acrylic alkyd based bleach ceramic dye epoxy graphite latex
+  polyester polyurethane ptfe pvc rosin shellac silicone urethane vinyl water waterborne Silikon`;
 
 /** Words that tell no product from another. */
 export const NEUTRAL_WORDS = 'brand genuine original product type series';
 
+/** Words that imply a sibling with another formula: "Velox Original", "Velox with bleach". */
+export const FORMULA_MARKERS = 'original with mit avec con';
+
 /** Words for a pack. They are ignored only at the end of a name, unlike in "Cylinder oil". */
-export const PACKAGING_WORDS = `bag bottle box bucket can canister carton case cylinder drum gallon jar
-  jug pack packet pail pint quart syringe tote tube Dose Eimer Flasche Kanister Kartusche bidon flacon
+export const PACKAGING_WORDS = `bag bottle box bucket can canister carton case cylinder drum gallon
+  jar jug packet pail pint quart syringe tote Dose Eimer Flasche Kanister Kartusche bidon flacon
   seringue botella garrafa`;
 
 /** Words for a companion that is sold under a product's name, such as its thinner. */
-export const COMPANION_WORDS = `accelerator activator additive base catalyst component curing developer
-  diluent hardener neutralizer part primer reducer remover resin rinse solidifier solvent stripper thinner
-  Aktivator Entferner Entwickler Grundierung Harz Härter Komponente Verdünner Verdünnung apprêt
-  décapant diluant durcisseur résine catalizador diluyente endurecedor imprimación resina`;
+export const COMPANION_WORDS = `accelerator activator additive base catalyst component curing
+  developer diluent hardener neutralizer part primer reducer remover resin rinse solidifier solvent
+  stripper thinner brightener inhibitor pigment softener stabilizer test thickener Aktivator
+  Entferner Entwickler Grundierung Harz Härter Komponente Verdünner Verdünnung apprêt décapant
+  diluant durcisseur résine catalizador diluyente endurecedor imprimación resina`;
 
 /** Words for one of the forms, formulas, colors or scents in which a product is sold. */
-export const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foaming cream wipe tablet
-  pellet bead pad flake granule granular crystal stick solid gas solution suspension dry wet
-  concentrate concentrated diluted dilution rtu fuming glacial denatured anhydrous compressed
-  refrigerated non not free low high heavy light extra ultra super plus max pro lite new advanced
-  premium special extreme semi dark mini synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
+export const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foaming cream
+  wipe towelette bait tablet pellet bead pad flake granule granular crystal stick solid gas solution
+  suspension dispersion dry wet concentrate concentrated diluted dilution rtu fuming glacial
+  denatured anhydrous compressed refrigerated non nonflammable resistant retardant not free low high
+  heavy light extra ultra super plus max pro lite new advanced premium special extreme semi dark
+  mini synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
   brown cyan magenta silver gold clear pink purple beige apple berry cherry cinnamon citrus coconut
-  floral grapefruit lavender lemon lime linen mango mint pine strawberry vanilla
-  flüssig Pulver Schaum Lösung Konzentrat schwarz weiss liquide poudre
-  mousse concentré sans noir blanc líquido polvo espuma solución concentrado sin negro blanco`;
+  floral grapefruit lavender lemon lime linen mango mint pine strawberry vanilla flüssig Pulver
+  Schaum Lösung Konzentrat schwarz weiss liquide poudre mousse concentré sans noir blanc líquido
+  polvo espuma solución concentrado sin negro blanco`;
 
 /** Words that end the head of a phrase, as in "hardener for resins". */
 export const PREPOSITIONS = 'as by for from in of on to with für mit avec de du en pour con para';

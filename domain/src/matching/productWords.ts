@@ -6,6 +6,8 @@ import {
   CATEGORY_WORDS,
   COMPANION_WORDS,
   DESCRIPTION_WORDS,
+  FORMULA_MARKERS,
+  INGREDIENT_WORDS,
   NEUTRAL_WORDS,
   PACKAGING_WORDS,
   PREPOSITIONS,
@@ -24,6 +26,7 @@ export type WordKind =
   | 'preparation'
   | 'application'
   | 'description'
+  | 'ingredient'
   | 'companion'
   | 'variant'
   | 'chemical'
@@ -46,6 +49,7 @@ const wordListsByKind: [WordKind, string][] = [
   ['preparation', CATEGORY_WORDS.preparation],
   ['application', APPLICATION_WORDS],
   ['description', DESCRIPTION_WORDS],
+  ['ingredient', INGREDIENT_WORDS],
   ['companion', COMPANION_WORDS],
   ['variant', VARIANT_WORDS],
 ];
@@ -57,6 +61,11 @@ const kindsByWord = new Map(
 
 const subcategories = SUBCATEGORY_WORDS.map(parseWords);
 const packagingWords = new Set(parseWords(PACKAGING_WORDS));
+const formulaMarkers = new Set(parseWords(FORMULA_MARKERS));
+
+export function isFormulaMarker(token: string): boolean {
+  return formulaMarkers.has(token);
+}
 
 export function dropTrailingPackaging(tokens: string[]): string[] {
   const lastIndex = tokens.findLastIndex((token) => !packagingWords.has(token));
@@ -69,6 +78,10 @@ export function getSubcategory(token: string): string | undefined {
 
 export function getCategory(token: string): string | undefined {
   return categoriesByWord.get(token);
+}
+
+export function listCategories(tokens: string[]): string[] {
+  return tokens.flatMap((token) => getCategory(token) ?? []);
 }
 
 /** A chemical keeps its plural: hexanes is not hexane. */
@@ -91,7 +104,7 @@ export const classifyWord = memoize((token): WordKind => {
 
 /** Tests whether `token` can turn a name into that of a near product. */
 export function isSignificantWord(token: string): boolean {
-  return isOfKind(token, 'number', 'preparation', 'companion', 'variant', 'chemical');
+  return isOfKind(token, 'number', 'preparation', 'ingredient', 'companion', 'variant', 'chemical');
 }
 
 export function isOfKind(token: string, ...kinds: WordKind[]): boolean {

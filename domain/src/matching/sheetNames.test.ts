@@ -44,10 +44,24 @@ describe('the names of a sheet', () => {
     ['Velox 460', 'Velox 460 Moly'],
     ['Argon', 'Argon, refrigerated liquid'],
     ['Velox Plus', 'Velox Plus - Aerosol Cleaner'],
+    ['Velox Cement', 'Velox Cement - Water Based'],
+    ['Velox Soap', 'Velox Soap - Antimicrobial'],
+    ['Velox', 'Velox for Lawns'],
+    ['Velox Cleaner', 'Velox Cleaner/Disinfectant'],
+    ['Velox', 'Velox / Solvex'],
+    ['Velox Enamel', 'Reducer for Solvex Enamel, Velox Enamel'],
+    ['Velox Filler', 'Velox Filler - Velox Cream Hardener'],
+    ['Solvex', 'Velox® - with Solvex®'],
+    ['Penicillin', 'Penicillin, Streptomycin, Neomycin'],
     ['Gear Oil 220', 'Solvex® Gear Oil 220'],
     ['Oxygen', 'Velox Mix (argon, oxygen, helium) or Velox Blend'],
   ])('exclude %s for %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBeNull();
+  });
+
+  it('include a trade name without the use that the sheet states', () => {
+    const sheet = { productName: 'Velox for Hard Water', uses: ['Softener for hard water'] };
+    expect(getMatchKind({ name: 'Velox' }, sheet)).toBe('name');
   });
 
   it("exclude a mixture's synonym that names an ingredient", () => {

@@ -11,7 +11,6 @@ import {
 } from './productName';
 import { classifyWord, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
-import { hasModelNumber, hasTradeWord } from './tradeNames';
 
 /** Bounds the work for a sheet whose many names each list many grades. */
 const MAX_SPELLING_COUNT = 120;
@@ -80,26 +79,12 @@ function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
   });
 }
 
-/** Returns "Velox 20" for "Solvex® Velox 20". A shorter rest could belong to several brands. */
-function dropLeadingTrademark(spelling: string, sheet: SheetFacts): string[] {
-  const rest = /^[\p{L}-]+ ?[®™] ?(.+)/u.exec(spelling)?.[1] ?? '';
-  const tokens = getTokens(rest);
-  return hasTradeWord(tokens.slice(0, 1), sheet) &&
-    (hasModelNumber(tokens, sheet) || /^\S+[®™]/.test(rest))
-    ? [rest]
-    : [];
-}
-
 function listForms(
   spelling: string,
   sheet: SheetFacts,
 ): Pick<SheetName, 'parsed' | 'isShortened'>[] {
   const fullName = parseName(spelling);
-  const shortNames = [
-    ...getShortenedNames(spelling, sheet),
-    ...dropLeadingTrademark(spelling, sheet),
-  ];
-  const names = [fullName, ...shortNames.map(parseName)];
+  const names = [fullName, ...getShortenedNames(spelling, sheet).map(parseName)];
   return names.flatMap((name) =>
     [name, ...dropCompanyWords(name, sheet)].map((parsed) => ({
       parsed,

@@ -1,6 +1,6 @@
 import { areDisjoint } from './areDisjoint';
 import { getTokens } from './productName';
-import { classifyWord, getCategory, getSubcategory } from './productWords';
+import { classifyWord, getCategory, getSubcategory, isOfKind } from './productWords';
 import { getAllSheetNames, type SheetFacts } from './sheetFacts';
 
 /** Makes "penetrant" equal "penetrating". */
@@ -51,6 +51,7 @@ export function statesWord(token: string, sheet: SheetFacts): boolean {
       return (tokens.includes(token) || isSpray) && !tokens.includes('non');
     }
     case 'description':
+    case 'ingredient':
       return hasStemOf(token, [
         ...getDescriptionTokens(sheet),
         ...getTokens(sheet.keywords),
@@ -63,4 +64,13 @@ export function statesWord(token: string, sheet: SheetFacts): boolean {
 
 export function statesAnyCategory(sheet: SheetFacts): boolean {
   return getDescriptionTokens(sheet).some(getCategory);
+}
+
+/** Tests for "gear" among `tokens`, where `sheet` is for an engine oil. */
+export function statesOtherApplication(tokens: string[], sheet: SheetFacts): boolean {
+  const isApplication = (token: string): boolean => isOfKind(token, 'application');
+  return (
+    getDescriptionTokens(sheet).some(isApplication) &&
+    tokens.some((token) => isApplication(token) && !statesWord(token, sheet))
+  );
 }

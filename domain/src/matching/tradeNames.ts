@@ -1,5 +1,4 @@
 import { isKnownChemicalWord } from './chemicalTerms';
-import { isNumber } from './productName';
 import { getCategory, isOfKind } from './productWords';
 import type { SheetFacts } from './sheetFacts';
 
@@ -14,17 +13,21 @@ export function hasTradeWord(tokens: string[], { isMixture }: SheetFacts): boole
   );
 }
 
-/** Tests for a number that identifies one product: "Velox 2" or "K67", but not "Gear oil 220". */
+/** Tests for two or more digits that are no percentage and no part of a viscosity such as 10W-30. */
+function isModelNumber(token: string, index: number, tokens: string[]): boolean {
+  return (
+    /\d\d/.test(token) && !['%', 'w'].includes(tokens[index + 1] ?? '') && tokens[index - 1] !== 'w'
+  );
+}
+
+/**
+ * Tests for a number that identifies one product: "Velox 20" or "K67". That of "Gear oil 220" is a
+ * grade, and a single digit, as in "Velox 1" or "2-cycle oil", is shared by a product line.
+ */
 export function hasModelNumber(tokens: string[], sheet: SheetFacts): boolean {
-  if (tokens.some(isKnownChemicalWord)) return false;
-  if (hasTradeWord(tokens, sheet)) {
-    // Neither "10%" nor "3 in 1" is a model.
-    return tokens.some(
-      (token, index) => isNumber(token) && tokens[index + 1] !== '%' && !tokens.includes('in'),
-    );
-  }
+  if (tokens.some(isKnownChemicalWord) || !tokens.some(isModelNumber)) return false;
   const isGradeOrQuantity = tokens.some(
     (token) => getCategory(token) === 'lubricant' || UNITS.includes(token),
   );
-  return !isGradeOrQuantity && tokens.some((token) => /\d\d/.test(token));
+  return hasTradeWord(tokens, sheet) || !isGradeOrQuantity;
 }

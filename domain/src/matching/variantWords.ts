@@ -3,7 +3,7 @@ import { findChemicalTerms, isKnownChemicalWord } from './chemicalTerms';
 import { toSystematicName, withSystematicNames } from './commonNames';
 import { createWordTest, getSpecificTokens } from './nameAgreement';
 import { getTokens, isPreparationName } from './productName';
-import { classifyWord } from './productWords';
+import { isFormulaMarker, isOfKind } from './productWords';
 import { getAllSheetNames, type MatchableProduct, type SheetFacts } from './sheetFacts';
 import { hasTradeWord } from './tradeNames';
 
@@ -11,13 +11,19 @@ import { hasTradeWord } from './tradeNames';
 const INSIGNIFICANT_CODE = /^(?:.|ar|bp|ep|gr|kg|lb|lr|mg|ml|nf|oz|ph)$/;
 /** Companion words that are as often in the name of the main product. */
 const AMBIGUOUS_COMPANIONS = ['base', 'component', 'part'];
-const SEPARATE_FORMS = getTokens('aerosol bulk concentrate RTU activator hardener primer thinner');
+const SEPARATE_FORMS = ['aerosol', 'bulk', 'concentrate', 'rtu', 'towelette', 'wipe'];
+
+function isCompanionWord(token: string): boolean {
+  return isOfKind(token, 'companion') && !AMBIGUOUS_COMPANIONS.includes(token);
+}
+
+/** Tests for a word that gives one trade name a separate sheet. */
+function marksSeparateProduct(token: string): boolean {
+  return SEPARATE_FORMS.includes(token) || isCompanionWord(token) || isFormulaMarker(token);
+}
 
 function marksVariant(token: string): boolean {
-  return (
-    ['variant', 'companion', 'preparation'].includes(classifyWord(token)) &&
-    !INSIGNIFICANT_CODE.test(token)
-  );
+  return isOfKind(token, 'variant', 'companion', 'preparation') && !INSIGNIFICANT_CODE.test(token);
 }
 
 /** Tests whether the product's name has a chemical, a form or a trade word that `sheet` lacks. */
@@ -27,9 +33,9 @@ function hasOwnProductWord(product: MatchableProduct, sheet: SheetFacts): boolea
   const sheetTokens = [...sheetTexts, ...sheet.mentions].flatMap(getTokens);
   // A similar word is enough for a trade word, but cysteine is not cystine.
   const needsEqualWord = (token: string): boolean =>
-    marksVariant(token) || (sheet.language === 'en' && classifyWord(token) === 'chemical');
+    marksVariant(token) || (sheet.language === 'en' && isOfKind(token, 'chemical'));
   const tradeWords = getSpecificTokens(product.name, product, sheet).filter((token) =>
-    ['other', 'application', 'chemical'].includes(classifyWord(token)),
+    isOfKind(token, 'other', 'application', 'ingredient', 'chemical'),
   );
   return (
     findChemicalTerms(product.name).some((term) => !sheetTerms.includes(term)) ||
@@ -37,23 +43,6 @@ function hasOwnProductWord(product: MatchableProduct, sheet: SheetFacts): boolea
       (token) => needsEqualWord(token) && !sheetTokens.includes(token),
     ) ||
     !tradeWords.every(createWordTest(sheet))
-  );
-}
-
-/** Tests whether `sheetName` has a chemical or a form that `productName` lacks. */
-function hasOwnSheetWord(productName: string, sheetName: string): boolean {
-  const productTerms = findChemicalTerms(productName);
-  const productTokens = getTokens(productName);
-  return (
-    findChemicalTerms(sheetName).some((term) => !productTerms.includes(term)) ||
-    getTokens(sheetName).some((token) => marksVariant(token) && !productTokens.includes(token))
-  );
-}
-
-/** Tests whether `sheetName` alone has a word for which one trade name has separate sheets. */
-function hasOwnSheetForm(productName: string, sheetName: string): boolean {
-  return getTokens(sheetName).some(
-    (token) => SEPARATE_FORMS.includes(token) && !getTokens(productName).includes(token),
   );
 }
 
@@ -69,10 +58,25 @@ function shareTradeWord(product: MatchableProduct, sheet: SheetFacts): boolean {
   );
 }
 
+/**
+ * Tests whether the sheet's name has a chemical or a form that the product lacks. A trade name may
+ * be typed without a quality such as "low foam".
+ */
+function hasOwnSheetWord(product: MatchableProduct, sheet: SheetFacts): boolean {
+  const productText = `${product.partNumber} ${product.name}`;
+  const sheetName = sheet.productName ?? '';
+  const productTerms = findChemicalTerms(productText);
+  const ownTokens = getTokens(sheetName).filter((token) => !getTokens(productText).includes(token));
+  return (
+    findChemicalTerms(sheetName).some((term) => !productTerms.includes(term)) ||
+    ownTokens.some(shareTradeWord(product, sheet) ? marksSeparateProduct : marksVariant)
+  );
+}
+
 /** Tests whether the names end in two categories: brake fluid and brake cleaner, oil and grease. */
 function endInDifferentCategories(first: string, second: string): boolean {
   const [firstWord, secondWord] = [first, second].map((name) =>
-    getTokens(name).findLast((token) => classifyWord(token) === 'category'),
+    getTokens(name).findLast((token) => isOfKind(token, 'category')),
   );
   return firstWord !== undefined && secondWord !== undefined && firstWord !== secondWord;
 }
@@ -83,12 +87,11 @@ function endInDifferentCategories(first: string, second: string): boolean {
  */
 export function mayNameVariants(product: MatchableProduct, sheet: SheetFacts): boolean {
   const name = toSystematicName(product.name);
-  const sheetName = toSystematicName(sheet.productName ?? '');
+  const systematicSheet = withSystematicNames(sheet);
+  const sheetName = systematicSheet.productName ?? '';
   return (
-    hasOwnProductWord({ ...product, name }, withSystematicNames(sheet)) ||
-    (shareTradeWord(product, sheet)
-      ? hasOwnSheetForm(name, sheetName)
-      : hasOwnSheetWord(`${product.partNumber} ${name}`, sheetName)) ||
+    hasOwnProductWord({ ...product, name }, systematicSheet) ||
+    hasOwnSheetWord({ ...product, name }, systematicSheet) ||
     isPreparationName(name) !== isPreparationName(sheetName) ||
     endInDifferentCategories(name, sheetName)
   );
@@ -96,8 +99,6 @@ export function mayNameVariants(product: MatchableProduct, sheet: SheetFacts): b
 
 /** Tests for the sheet of a thinner or a primer, which may print the number of what it is for. */
 export function isCompanionSheet(product: MatchableProduct, sheet: SheetFacts): boolean {
-  const isCompanionWord = (token: string): boolean =>
-    classifyWord(token) === 'companion' && !AMBIGUOUS_COMPANIONS.includes(token);
   return (
     getTokens(sheet.productName ?? '').some(isCompanionWord) &&
     !getTokens(product.name).some(isCompanionWord)
