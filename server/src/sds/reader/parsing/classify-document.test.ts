@@ -6,6 +6,13 @@ const classifyText = (text) => parseSheet([toPage(text)]).isSds;
 
 const SHARED_SECTIONS = 'Composition\nPhysical properties\nHandling and storage\nFirst aid';
 
+const FORM_FIELDS = `
+    Boiling point: 100 C   Vapor pressure:   Vapor density:   Specific gravity:   Solubility:
+    Evaporation rate:   Flash point:   Extinguishing media:   Incompatibility:   Decomposition:
+    Polymerization:   Inhalation:   Ingestion:   Carcinogen:   Overexposure:   Spill:   Disposal:
+    Respirator:   Ventilation:   Gloves:`;
+const NUMBERED_SECTIONS = '\n2. Physical data\n3. Fire and explosion data\n4. Reactivity data';
+
 describe('document classification', () => {
   it.each([
     ['a complete sheet', buildSheetText()],
@@ -36,6 +43,7 @@ describe('document classification', () => {
       'lettered sections',
       `Safety Data Sheet${IDENTIFICATION}\nB. Composition\nD. First Aid\nN. Transport information`,
     ],
+    ['a numbered form without a title', IDENTIFICATION + NUMBERED_SECTIONS + FORM_FIELDS],
     ['letter-spaced headings', IDENTIFICATION + LATER_SECTIONS.replace(/[a-z](?=[a-z])/gi, '$& ')],
   ])('accepts %s', (_, text) => {
     expect(classifyText(text)).toBe(true);
@@ -54,6 +62,11 @@ describe('document classification', () => {
     [
       'a procedure with the same sections',
       `Standard Operating Procedure${IDENTIFICATION}${LATER_SECTIONS}`,
+    ],
+    ['a leaflet with the fields of a form', IDENTIFICATION + FORM_FIELDS],
+    [
+      'a fact sheet with numbered fields',
+      `Fact Sheet${IDENTIFICATION}${NUMBERED_SECTIONS}${FORM_FIELDS}`,
     ],
     ['a letter with the title', `Safety Data Sheet${IDENTIFICATION}\nThis article needs none.`],
     ['a list of the sections', `Safety Data Sheets${LATER_SECTIONS}`],

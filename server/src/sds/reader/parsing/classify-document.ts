@@ -78,7 +78,8 @@ function hasShortTitle(texts: string[], pattern: RegExp): boolean {
 function classifyTitle(lines: TextLine[]): 'sds' | 'lookAlike' | null {
   let hasTitleAfterName = false;
   for (const line of lines.slice(0, TITLE_LINE_COUNT)) {
-    if (parseHeading(line)?.isNumbered) break;
+    const heading = parseHeading(line);
+    if (heading?.isNumbered && heading.hasKnownTitle) break;
     const texts = [joinCells(line), ...line.flatMap(({ text }) => text.split(/ [-–—|] /))];
     const titles = texts.filter((text) => !isCitation(text));
     if (titles.some((title) => SDS_TITLE.test(compactText(title)))) return 'sds';

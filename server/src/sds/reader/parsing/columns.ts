@@ -1,4 +1,5 @@
 import type { TextCell, TextPage } from '../sheet-text';
+import type { SectionTopic } from '../vocabulary/section-headings';
 import { parseHeading } from './sections';
 
 const MIN_RIGHT_HEADING_COUNT = 2;
@@ -25,8 +26,8 @@ function selectCells(page: TextPage, isSelected: (cell: TextCell) => boolean): T
   return page.map((line) => line.filter(isSelected)).filter((line) => line.length > 0);
 }
 
-function countHeadings(column: TextPage): number {
-  return new Set(column.flatMap((line) => parseHeading(line)?.topic ?? [])).size;
+function listTopics(column: TextPage): SectionTopic[] {
+  return [...new Set(column.flatMap((line) => parseHeading(line)?.topic ?? []))];
 }
 
 /** Puts the left column of a page whose sections stand side by side before the right one. */
@@ -36,7 +37,11 @@ export function orderColumns(page: TextPage): TextPage {
 
   const leftColumn = selectCells(page, ({ x }) => x < splitX);
   const rightColumn = selectCells(page, ({ x }) => x >= splitX);
+  const rightTopics = listTopics(rightColumn);
+  // Section 1 starts in the right half only if the headings are centered.
   const hasTwoColumns =
-    countHeadings(rightColumn) >= MIN_RIGHT_HEADING_COUNT && countHeadings(leftColumn) > 0;
+    rightTopics.length >= MIN_RIGHT_HEADING_COUNT &&
+    rightTopics[0] !== 'identification' &&
+    listTopics(leftColumn).length > 0;
   return hasTwoColumns ? [...leftColumn, ...rightColumn] : page;
 }

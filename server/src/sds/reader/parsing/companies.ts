@@ -7,7 +7,7 @@ import {
   type TextPage,
 } from '../sheet-text';
 import { isFormText } from '../vocabulary/form-words';
-import { isEmptyValue, selectFields, SUPPLIER_KINDS, type Field } from './fields';
+import { isEmptyValue, readRow, selectFields, SUPPLIER_KINDS, type Field } from './fields';
 import { startsWithLabel, stripLabel } from './labels';
 import { parseHeading, type Outline } from './sections';
 
@@ -20,7 +20,7 @@ const MAX_BLOCK_ROWS = 3;
 const MIN_EVIDENT_ALIAS_LENGTH = 7;
 
 const LEGAL_FORM =
-  '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|Ltée|Limitée|Limited|LIMITED|Corp|CORP|Corporation|' +
+  '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|LTDA|Ltée|Limitée|Limited|(?<!NOT )LIMITED|Corp|CORP|Corporation|' +
   'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|SE|PLC|plc|ULC|BVBA|SARL|' +
   'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S|b\\.v|s\\.r\\.[lo]|SDN BHD|Sdn\\.? Bhd)(?![\\p{L}\\d/-])\\.?';
 const NAME_WITH_LEGAL_FORM = new RegExp(
@@ -35,7 +35,7 @@ const COMPANY_SEPARATOR = /(?<=\b(?:Inc|LLC|Ltd|Corp|GmbH)\.?) ?\/ ?/i;
 const INTRODUCTION =
   /^.*?(?:©|\bcopyright\b|\b(?:part|division|subsidiary|brand|member|unit) of(?: the)?\b|\b(?:manufactured|distributed|supplied|sold) (?:by|for)\b|\binformation,? (?:please )?contact\b|\bd\/?b\/?a\b)(?:[\s,:©-]|\d{4})*/i;
 const ADDRESS =
-  /^(?:(?:\d[\w/-]*|one),? .*\b(?:plaza|st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d)|\b[A-Z]{2},? \d{5}\b/iu;
+  /^(?:(?:\d[\w/-]*|one),? .*\b(?:plaza|st|street|rd|road|ave|avenue|blvd|boulevard|dr|drive|lane|way|parkway|pkwy|place|court|highway|hwy|trail|rue|chemin|route|allée)\b|p\.? ?o\.? box|postfach|calle |c\/|avda|avenida|[\p{L} .-]*(?:str\.|stra(?:ß|ss)e|weg|platz|allee) ?\d)|\b[A-Z]{2},? \d{5}\b|\S \S+ (?:street|avenue|boulevard|(?<!off )road|estate)$/iu;
 const POSTAL_CODE_AND_TOWN = /^(?:[A-Z]{1,2}-)?\d{4,5} \p{L}/iu;
 const PHONE_OR_LINK = /\d{3}[ .)-]+\d{3}[ .-]\d{4}|\+ ?\d{2}|^(?:tel|fax|ph)\b|@|www\.|https?:/i;
 const WEB_DOMAIN = /(?:@|www\.|https?:\/\/(?:www\.)?)((?:[a-z\d-]{1,63}\.){1,3}[a-z]{2,6})\b/gi;
@@ -57,6 +57,11 @@ export function isCompanyName(text: string): boolean {
   return NAME_WITH_LEGAL_FORM.test(text);
 }
 
+/** Tests for the wording of a form. "General Chemical" has the same words, and is a company. */
+function isPreprinted(text: string): boolean {
+  return isFormText(text) && !/ (?:chemicals?|products|group)(?: company)?$/i.test(text);
+}
+
 /** Returns the company's name that `text` starts with, without the address after it. */
 function parseCompany(text: string): string | null {
   const content = text.replace(/^[:. ]+|\*+$/g, '').replace(INTRODUCTION, '');
@@ -64,8 +69,8 @@ function parseCompany(text: string): string | null {
   if (!name || name.length > MAX_COMPANY_LENGTH || !/\p{L}/u.test(name)) return null;
   const isOtherText =
     isEmptyValue(name) ||
-    isFormText(name) ||
-    isContactDetail(name) ||
+    isPreprinted(name) ||
+    isContactDetail(/^\d/.test(name) && !isCompanyName(name) ? content : name) ||
     startsWithLabel(name) ||
     SUBSECTION_NUMBER.test(name) ||
     EMERGENCY_SERVICE.test(name);
@@ -81,9 +86,13 @@ function isEvidentCompany(name: string): boolean {
 function readCompany({ kind, rows }: Field): string | null {
   const texts = rows
     .slice(0, MAX_BLOCK_ROWS)
-    .flat()
-    .map(({ text }) => text)
-    .filter((text) => !isFormText(text));
+    // Justified text is extracted as one cell for each word.
+    .flatMap((row) =>
+      !row[0]?.text.includes(' ') && isCompanyName(readRow(row))
+        ? [readRow(row)]
+        : row.map(({ text }) => text),
+    )
+    .filter((text) => !isPreprinted(text));
   const [firstName = null, ...otherNames] = texts.map(parseCompany);
   const isSentence = SENTENCE.test(firstName ?? '');
   // Under a subheading, a country or a department may precede the company.
@@ -103,14 +112,14 @@ function findEvidentCompanies(lines: TextLine[]): string[] {
     .filter(isEvidentCompany);
 }
 
-function findNamesAboveAddresses(lines: TextLine[]): string[] {
+/** Returns the name to the left of each address, or else above it. */
+function findNamesAtAddresses(lines: TextLine[]): string[] {
   return lines.flatMap((line, lineIndex) =>
-    line
-      .filter(({ text }) => isAddress(text))
-      .flatMap(
-        (cell) =>
-          parseCompany(stripLabel(findCellInColumn(lines[lineIndex - 1], cell)?.text ?? '')) ?? [],
-      ),
+    line.flatMap((cell, index) => {
+      if (!isAddress(cell.text)) return [];
+      const neighbors = [line[index - 1], findCellInColumn(lines[lineIndex - 1], cell)];
+      return neighbors.flatMap((neighbor) => parseCompany(stripLabel(neighbor?.text ?? '')) ?? []);
+    }),
   );
 }
 
@@ -149,7 +158,7 @@ export function findCompanies(
       .flatMap((field) => readCompany(field) ?? []),
     ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
   ];
-  if (companies.length === 0) companies.push(...findNamesAboveAddresses(lines).slice(0, 1));
+  if (companies.length === 0) companies.push(...findNamesAtAddresses(lines).slice(0, 1));
   if (!companies.some(isEvidentCompany)) companies.push(...findCompaniesElsewhere(outline, pages));
   const [manufacturer = brand, ...others] = new Set([...companies, ...findWebDomains(lines)]);
   return { manufacturer, brand, otherManufacturers: others.slice(0, MAX_COMPANY_COUNT) };

@@ -1,14 +1,12 @@
 import { LIMITS } from '@reagentry/domain';
-import { joinCells, type TextLine } from '../sheet-text';
+import type { TextLine } from '../sheet-text';
 import { SDS_TITLES } from '../vocabulary/document-kinds';
 import type { FieldKind } from '../vocabulary/field-labels';
 import { isFormText } from '../vocabulary/form-words';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName } from './companies';
-import { ALIGNMENT_TOLERANCE, isEmptyValue, selectFields, type Field } from './fields';
+import { ALIGNMENT_TOLERANCE, isEmptyValue, readRow, selectFields, type Field } from './fields';
 
-/** In points. Text beyond a wider gap belongs to another column. */
-const MAX_GAP_IN_NAME = 30;
 /** A raised "TM" that joins its word, or the symbol of a font without a character map. */
 const UNMAPPED_TRADEMARK = /(?<=\p{L}{4})TM\b|(?<=[\p{Ll}\d])[ÒÔ]/gu;
 const TRADEMARK_NOTICE = /trade ?mark|marque déposée/i;
@@ -20,13 +18,6 @@ const UNFINISHED_ROW = /[,&-]$|\([^()]*$| (?:and|for|with|in|of)$/;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 /** A short row that cannot start anything: a concentration, a component or a lower-case word. */
 export const NAME_ENDING = /^(?:\(?[\d.,]+ ?(?:%|[MN]\b).{0,20}|\(?Part [AB]\)?|\p{Ll}+)$/u;
-
-export function readRow(row: TextLine): string {
-  const gapIndex = row.findIndex(
-    ({ x }, index) => x - (row[index - 1]?.endX ?? x) > MAX_GAP_IN_NAME,
-  );
-  return joinCells(gapIndex === -1 ? row : row.slice(0, gapIndex));
-}
 
 function appendRow(name: string, rowText: string): string {
   const isHyphenatedWord = /\p{Ll}-$/u.test(name) && /^\p{Ll}/u.test(rowText);
@@ -83,7 +74,7 @@ export function readName(field: Field): string {
  * number shows. A first row such as "Part A:" applies to all.
  */
 export function readListRows({ label, rows }: Field): string[] {
-  const texts = rows.map(readRow);
+  const texts = rows.map(readRow).filter((text, index) => index === 0 || !isCompanyName(text));
   const [firstText = '', ...otherTexts] = texts;
   const hasMarker = firstText.endsWith(':');
   const items = hasMarker ? otherTexts : texts;

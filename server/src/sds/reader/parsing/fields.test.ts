@@ -38,6 +38,15 @@ describe('product name', () => {
     ['after a remark and a dotted leader', ['Trade Name (Synonym) ……… Zinc Primer']],
     ['under a label beside a hazard rating', ['Product name:        Health - 1', 'Zinc Primer']],
     ['without a label', ['Zinc Primer']],
+    ['after a full-width colon', ['Product name： Zinc Primer']],
+    ['after a label whose words are separate cells', ['PRODUCT  NAME:  Zinc  Primer']],
+    ['after the last word of a wrapped label', ['PRODUCT       USE', 'IDENTIFIER Zinc Primer']],
+    [
+      'before the note of an OSHA form',
+      ['Identity', 'Zinc Primer no information is available, the'],
+    ],
+    ['under a label beside the title', ['Material name:     Safety Data Sheet', 'Zinc Primer']],
+    ['below a hazard rating', ['1  Health Hazard', 'Product name: Zinc Primer']],
     ['after a lettered label', ['A. Product name: Zinc Primer']],
     ['beside a label that ends in a dash', ['Product name -     Zinc Primer']],
     ['beside an unknown label without a colon', ['Name of Sample     Zinc Primer']],
@@ -67,6 +76,7 @@ describe('product name', () => {
   it.each([
     [['Product name:     Velox: Zinc Primer'], 'Velox: Zinc Primer'],
     [['Product name:     Primers:', '                  Zinc Gray'], 'Primers: Zinc Gray'],
+    [['Product identifier', 'V76, Zinc Primer: V7624'], 'V76, Zinc Primer: V7624'],
     [['Product name:     Emergency Eyewash'], 'Emergency Eyewash'],
   ])('is not mistaken for a label in %j', (lines, expected) => {
     expect(parseIdentification([...lines, 'Company: Northfield Inc.']).productName).toBe(expected);
@@ -192,6 +202,9 @@ describe('manufacturer', () => {
       'Northfield, LLC',
     ],
     [['Website: www.northfield.com'], 'northfield.com'],
+    [['Company: General Chemical'], 'General Chemical'],
+    [['Company:  Northfield  Labs  Inc.'], 'Northfield Labs Inc.'],
+    [['Northfield Labs     12 Mill Road'], 'Northfield Labs'],
     [['Applicant: Northfield Labs'], 'Northfield Labs'],
     [['Company: 2040 Northfield Pty Ltd'], '2040 Northfield Pty Ltd'],
     [['Manufacturer:', 'United States', 'Northfield Labs'], 'Northfield Labs'],

@@ -1,4 +1,4 @@
-import { findCellInColumn, type TextCell, type TextLine } from '../sheet-text';
+import { findCellInColumn, joinCells, type TextCell, type TextLine } from '../sheet-text';
 import { EMPTY_VALUES, type FieldKind } from '../vocabulary/field-labels';
 import { isFormText } from '../vocabulary/form-words';
 import { compactText, parsePhrases } from '../vocabulary/phrases';
@@ -23,6 +23,11 @@ export interface Field {
 
 /** In points. Cells whose starts differ by less are in one column. */
 export const ALIGNMENT_TOLERANCE = 12;
+/** In points. Text beyond a wider gap belongs to another column. */
+const MAX_WORD_GAP = 30;
+/** The rows of the note beside the name on OSHA Form 174, which a long name runs into. */
+const OSHA_FORM_NOTE =
+  / (?:(?:or )?(?:no )?information is available|(?:the space must be )?marked to indicate).*/;
 const MAX_VALUE_INDENT = 220;
 const HAZARD_RATING =
   /^(?:health|fire|flammability|reactivity|special|hazard rating)[ :=-]*\d?$|^[0-4] ?[-=] ?(?:least|minimal|insignificant|slight|moderate|high|serious|severe|extreme)$/i;
@@ -40,6 +45,11 @@ export function isEmptyValue(text: string): boolean {
   return !/\d/.test(text) && (!/\p{L}/u.test(text) || emptyValues.has(compactText(text)));
 }
 
+export function readRow(row: TextLine): string {
+  const gapIndex = row.findIndex(({ x }, index) => x - (row[index - 1]?.endX ?? x) > MAX_WORD_GAP);
+  return joinCells(gapIndex === -1 ? row : row.slice(0, gapIndex)).replace(OSHA_FORM_NOTE, '');
+}
+
 /** Returns the leading cells of `cells` that are not labels. */
 function takeValueCells(cells: TextCell[]): TextLine {
   const labelIndex = cells.findIndex(({ text }) => startsWithLabel(text));
@@ -53,7 +63,7 @@ function isLabelLikeName(
   nextLine: TextLine | undefined,
 ): boolean {
   if (!cell || !startsWithLabel(cell.text)) return false;
-  if (isKnownLabel(cell.text) && (/[:\d]/.test(cell.text) || isFormText(cell.text))) return false;
+  if (isKnownLabel(cell.text) && (cell.text.includes(':') || isFormText(cell.text))) return false;
   const otherValues = [nextCell, findCellInColumn(nextLine, label)];
   return otherValues.every((other) => !other || startsWithLabel(other.text));
 }
@@ -130,17 +140,35 @@ function joinWrappedLabels(section: TextLine[]): TextLine[] {
   lines.forEach((line, lineIndex) => {
     const nextLine = lines[lineIndex + 1] ?? [];
     const [upper, lower] = [line[0], nextLine[0]];
-    if (!upper || !lower || (line.length === 1 && parseLabel(upper.text))) return;
+    if (!upper || !lower || Math.abs(upper.x - lower.x) >= ALIGNMENT_TOLERANCE) return;
 
-    if (
-      Math.abs(upper.x - lower.x) < ALIGNMENT_TOLERANCE &&
-      isWrappedLabel(upper.text, lower.text)
-    ) {
+    // The value may follow the label's last word in the same cell.
+    const [lowerWord = ''] = lower.text.split(' ');
+    const isWrapped =
+      isWrappedLabel(upper.text, lower.text) ||
+      (isWrappedLabel(upper.text, lowerWord) && !startsWithLabel(lower.text));
+    // A label that is alone on its line is a subheading.
+    if (isWrapped && !(line.length === 1 && parseLabel(upper.text))) {
       line[0] = { ...upper, text: `${upper.text} ${lower.text}` };
       nextLine.shift();
     }
   });
   return lines;
+}
+
+/** Joins each label whose two words are so far apart that they are extracted as two cells. */
+function joinSpacedLabels(line: TextLine): TextLine {
+  const cells: TextLine = [];
+  for (const cell of line) {
+    const previous = cells.at(-1);
+    const isNear = previous && cell.x - previous.endX < MAX_WORD_GAP;
+    if (isNear && isWrappedLabel(previous.text, cell.text.replace(/:.*/, ''))) {
+      cells.splice(-1, 1, { ...cell, x: previous.x, text: `${previous.text} ${cell.text}` });
+    } else {
+      cells.push(cell);
+    }
+  }
+  return cells;
 }
 
 /** Returns `line` without the row of an NFPA or HMIS rating that stands to the right of its fields. */
@@ -155,7 +183,7 @@ export function findFields(section: TextLine[]): Field[] {
     (line) => !line.every(({ text }) => TRADEMARK_SYMBOL.test(text)),
   );
   const lines = joinWrappedLabels(textLines).map((line) =>
-    attachColons(dropHazardRating(line)).flatMap(splitAtLabels),
+    attachColons(joinSpacedLabels(dropHazardRating(line))).flatMap(splitAtLabels),
   );
   return lines.flatMap((line, lineIndex) => {
     // A heading may stand in a column of its own, beside the section's first field.

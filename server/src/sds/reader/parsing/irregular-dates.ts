@@ -1,5 +1,11 @@
 import { foldText } from '@reagentry/domain';
-import { findCellInColumn, joinCells, type TextCell, type TextPage } from '../sheet-text';
+import {
+  findCellInColumn,
+  joinCells,
+  type TextCell,
+  type TextLine,
+  type TextPage,
+} from '../sheet-text';
 import { DATE_LABELS, type DateRole } from '../vocabulary/date-words';
 import { createLabelClassifier, findSheetDates, type SheetDate } from './date-roles';
 import { findDates } from './dates';
@@ -7,16 +13,17 @@ import { findDates } from './dates';
 /** Replacements that turn an irregular date into one that `findDates` accepts. */
 const DATE_RESPELLINGS: [RegExp, string][] = [
   // Jan21/14
-  [/(?<!\d[ ./-]?)\b([a-z]{3,9})[ ./-]{0,2}(\d{1,2})(?:[/-]|, ?'?)(\d{2})$/i, '$2 $1 $3'],
-  // 06/23-2009, 23 06 2009
-  [/(?<![\d./-])(\d{1,2})[ ./-]{1,2}(\d{1,2})[ ,./-]{1,2}((?:19|20)\d{2})$/, '$1/$2/$3'],
+  [/(?<!\d[ ./-]?)\b([a-z]{3,9})[ ./-]{0,2}(\d{1,2})(?:[ /-]|, ?'?)(\d{2})$/i, '$2 $1 $3'],
+  // 06/23-2009, 23 06 2009. In "2 06/2009", the first number is a version.
+  [/(?<=^|: ?|ed |date )(\d{1,2})(?:[/-](\d{1,2})[/-]| (\d{2}) )(\d{4})$/i, '$1/$2$3/$4'],
   // 20090623
   [/(?<=^|: ?)(20\d{2})(\d{2})(\d{2})$/, '$1-$2-$3'],
   // 0 6/23/20 09
   [/(?<=\d) (?=\d)/g, ''],
 ];
-const MAX_DATE_CELL_LENGTH = 60;
-/** The rest of a date whose beginning is in another cell. */
+/** A label and the beginning of its date. The number after "Revision" or "Page" is no day. */
+const UNFINISHED_DATE =
+  /(?:date|datum|fecha|prepared|revised|issued|\b(?:on|am|vom|le))[ :.]+[^ :]+(?: [^ :]+)?$/i;
 const DATE_ENDING = /^.{0,15}\b(?:19|20)\d{2}$/;
 
 const classifyLabel = createLabelClassifier(DATE_LABELS);
@@ -25,17 +32,25 @@ function hasDate(text: string): boolean {
   return findDates(foldText(text)).length > 0;
 }
 
-/** Returns `cell` with its date respelled, or completed from the cells beside or below it. */
-function repairDate(cell: TextCell, [line = [], nextLine]: TextPage): TextCell {
-  if (cell.text.length > MAX_DATE_CELL_LENGTH) return cell;
-  const endings = [
-    joinCells(line.filter(({ x }) => x > cell.x)),
+/** Returns the text of `cell` followed by each text beside or below it that may end its date. */
+function listCompletions(cell: TextCell, line: TextLine, nextLine: TextLine | undefined): string[] {
+  const endIndex = line.indexOf(cell) + 1;
+  if (!UNFINISHED_DATE.test(joinCells(line.slice(Math.max(endIndex - 3, 0), endIndex)))) return [];
+  return [
+    ...[1, 2].map((cellCount) => joinCells(line.slice(endIndex, endIndex + cellCount))),
     findCellInColumn(nextLine, cell)?.text ?? '',
-  ].filter((ending) => DATE_ENDING.test(ending) && !hasDate(ending));
-  const text = [
-    ...DATE_RESPELLINGS.map(([pattern, replacement]) => cell.text.replace(pattern, replacement)),
-    ...endings.map((ending) => `${cell.text} ${ending}`),
-  ].find((candidate) => candidate !== cell.text && hasDate(candidate));
+  ]
+    .filter((ending) => DATE_ENDING.test(ending) && !hasDate(ending))
+    .map((ending) => `${cell.text} ${ending}`);
+}
+
+function repairDate(cell: TextCell, line: TextLine, nextLine: TextLine | undefined): TextCell {
+  const respellings = /\d$/.test(cell.text)
+    ? DATE_RESPELLINGS.map(([pattern, replacement]) => cell.text.replace(pattern, replacement))
+    : [];
+  const text = [...respellings, ...listCompletions(cell, line, nextLine)].find(
+    (candidate) => candidate !== cell.text && hasDate(candidate),
+  );
   return text && !hasDate(cell.text) ? { ...cell, text } : cell;
 }
 
@@ -47,7 +62,14 @@ function findScatteredRole({ cell, line, startIndex }: SheetDate, page: TextPage
     (offset) =>
       findCellInColumn(page[page.indexOf(line) + offset], cellsToLeft.at(-1) ?? cell)?.text,
   );
-  const roles = [label, `${textAbove} ${label}`, `${label} ${textBelow}`]
+  // The label of a date that is alone on its line may be in another column.
+  const lineAbove = line.length === 1 && startIndex === 0 ? page[page.indexOf(line) - 1] : [];
+  const roles = [
+    label,
+    joinCells(lineAbove ?? []),
+    `${textAbove} ${label}`,
+    `${label} ${textBelow}`,
+  ]
     .filter((text) => !hasDate(text) && !/:.*\p{L}/u.test(text))
     .map(classifyLabel);
   return roles.find(Boolean) ?? 'unlabelled';
@@ -60,12 +82,14 @@ function findScatteredRole({ cell, line, startIndex }: SheetDate, page: TextPage
 export function findAllDates(pages: TextPage[]): SheetDate[] {
   return pages.flatMap((page) => {
     const repairedPage = page.map((line, lineIndex) =>
-      line.map((cell) => repairDate(cell, page.slice(lineIndex, lineIndex + 2))),
+      line.map((cell) => repairDate(cell, line, page[lineIndex + 1])),
     );
-    return findSheetDates([repairedPage]).map((date) => ({
+    const dates = findSheetDates([repairedPage]).map((date) => ({
       ...date,
       role: date.role === 'unlabelled' ? findScatteredRole(date, repairedPage) : date.role,
       line: page[repairedPage.indexOf(date.line)] ?? date.line,
     }));
+    // Without a label, a repaired date is more likely a code.
+    return dates.filter(({ role, cell, line }) => role !== 'unlabelled' || line.includes(cell));
   });
 }

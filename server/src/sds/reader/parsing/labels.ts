@@ -11,6 +11,7 @@ import {
   compilePrefixPattern,
   endsWithFunctionWord,
   parsePhrases,
+  splitWords,
   toWordSetKey,
 } from '../vocabulary/phrases';
 
@@ -40,11 +41,12 @@ const WORD_END = /\p{L}(?!\p{L})(?:\(s\))?\.?|[#°]/giu;
 const LABEL_QUALIFIER = /^\s*(?:\([^)]*\)|\/[^:\d…]*?)\s*(?=[:…]|\.{3}|-?$)/;
 const UNDELIMITED_VALUE =
   /^(?:\s+|(?=\d))(?:[-–] )?(?!(?:AND|OF|OR|ET|UND|DE|DU|Y)\b)([\p{Lu}\d(][^:]*)$/u;
+const LEADING_ITEM_CODE = /^[A-Z]{1,3}\d{2,},? /;
 const OTHER_LABEL = compilePrefixPattern(OTHER_LABELS);
 
 const otherLabels = new Set(parsePhrases(OTHER_LABELS));
 const kindsByLabel = indexLabels(compactText);
-const kindsByWordSet = indexLabels(toWordSetKey);
+const kindsByWordSet = indexLabels((phrase) => toWordSetKey(splitWords(phrase)));
 
 function indexLabels(toKey: (phrase: string) => string): Map<string, FieldKind> {
   return new Map(
@@ -55,8 +57,8 @@ function indexLabels(toKey: (phrase: string) => string): Map<string, FieldKind> 
 }
 
 function findKind(labelText: string): FieldKind | undefined {
-  const kind =
-    kindsByLabel.get(compactText(labelText)) ?? kindsByWordSet.get(toWordSetKey(labelText));
+  const words = splitWords(labelText);
+  const kind = kindsByLabel.get(words.join('')) ?? kindsByWordSet.get(toWordSetKey(words));
   const [, ...otherWords] = labelText.split(' ');
   if (kind || otherWords.length < 2) return kind;
   // A part number's label may have one more word in front, as in "Northfield Catalog No.".
@@ -69,9 +71,9 @@ function parseKnownLabel(text: string): Label | null {
   const [labelText = ''] = text.slice(0, MAX_LABEL_LENGTH).split(/[:\d]| \((?!s\))/);
   for (const wordEnd of [...labelText.matchAll(WORD_END)].reverse()) {
     const endIndex = wordEnd.index + wordEnd[0].length;
-    const phrase = compactText(text.slice(0, endIndex));
-    const kind = findKind(text.slice(0, endIndex));
-    if (!kind || endsWithFunctionWord(text.slice(0, endIndex))) continue;
+    const phrase = text.slice(0, endIndex);
+    const kind = findKind(phrase);
+    if (!kind || endsWithFunctionWord(phrase)) continue;
 
     const remainder = text.slice(endIndex).replace(LABEL_QUALIFIER, '');
     const delimiter = /^[\s.…_]*(?::|[;–-]?$)(?:[\s:…_]|\.{2,})*|^\s*[.…_]{2,}\s*/.exec(remainder);
@@ -79,7 +81,7 @@ function parseKnownLabel(text: string): Label | null {
 
     const inlineValue = UNDELIMITED_VALUE.exec(remainder)?.[1];
     const isDistinct =
-      phrase.length >= (MIN_UNDELIMITED_LETTERS[kind] ?? DEFAULT_UNDELIMITED_LETTERS);
+      compactText(phrase).length >= (MIN_UNDELIMITED_LETTERS[kind] ?? DEFAULT_UNDELIMITED_LETTERS);
     return inlineValue && isDistinct ? { kind, inlineValue } : null;
   }
   return null;
@@ -118,7 +120,8 @@ export function isKnownLabel(cellText: string): boolean {
 /** Tests whether `cellText` starts any field, including one that the reader has no use for. */
 export function startsWithLabel(cellText: string): boolean {
   return (
-    /^(?![^:]*\([^:)]*:)[^:]{1,60}[^:\d\s] ?:(?!\/)/.test(cellText) ||
+    (/^(?![^:]*\([^:)]*:)[^:]{1,60}[^:\d\s] ?:(?!\/)/.test(cellText) &&
+      !LEADING_ITEM_CODE.test(cellText)) ||
     /^[12]\.\d(?:\.?$|\.\d\.?(?: |$))/.test(cellText) ||
     isKnownLabel(cellText)
   );

@@ -18,9 +18,16 @@ import { buildOutline } from './sections';
 import { findSignalWord } from './signal-word';
 import { findTitles } from './titles';
 
+/** Sheets typed on East Asian keyboards end their labels with a full-width colon. */
+function normalizeColons(page: TextPage): TextPage {
+  return page.map((line) =>
+    line.map((cell) => ({ ...cell, text: cell.text.replaceAll('：', ':') })),
+  );
+}
+
 /** Derives the facts of a document from its positioned text. */
 export function parseSheet(printedPages: TextPage[]): SheetFacts {
-  const pages = printedPages.map(orderColumns);
+  const pages = printedPages.map(normalizeColons).map(orderColumns);
   const text = pages.flat().map(joinCells).join('\n');
   const emptyFacts = createEmptyFacts({ readerVersion: READER_VERSION, pageCount: pages.length });
   if (!hasText(text, pages.length)) return emptyFacts;

@@ -1,8 +1,8 @@
 import { foldText, type SheetFacts } from '@reagentry/domain';
 import type { FieldKind } from '../vocabulary/field-labels';
 import { isCompanyName } from './companies';
-import { cleanNames, readListRows, readName, readRow, readValues } from './field-values';
-import { selectFields, type Field } from './fields';
+import { cleanNames, readListRows, readName, readValues } from './field-values';
+import { readRow, selectFields, type Field } from './fields';
 import { isNumberList } from './part-numbers';
 
 export type ProductNames = Pick<SheetFacts, 'productName' | 'otherNames' | 'synonyms'>;

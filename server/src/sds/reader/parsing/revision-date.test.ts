@@ -63,6 +63,10 @@ describe('revision date', () => {
     'Print date: 2022-01-01',
     'Revision date: 31/02/2020',
     'Revision date: March 2020',
+    'Revision 2     March 2020',
+    'Revision: 2 03/2020',
+    'Velox Fertilizer 10-10-10',
+    'Reference: 20200304',
     '1/25/22, 9:05 AM     Safety Data Sheet',
     'according to Federal Register / Vol. 77, No. 58 / Monday, March 26, 2012',
   ])('is null for "%s"', (header) => {

@@ -16,6 +16,8 @@ const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 const HOLDER_STAMP = /\breviewed (?!on\b|date\b)[^:]*$/i;
 const DATE_WORD = /\b(?:dated?|datum|fecha)\b/i;
 const TIME_OF_DAY = /\d:\d{2}/;
+/** A fertilizer's grade or a version, such as 10-10-10 or 1.2.10. */
+const DATE_LIKE_CODE = /\b\d{1,2}[.-]\d{1,2}[.-]\d{2}\b/;
 const DOCUMENT_ADDRESS = /file:\/\/|https?:\/\/[^/ ]+\/\S|\.(?:html?|aspx?|php)\b/i;
 const EUROPEAN_REGULATION = /1907\/2006|2020\/878|2015\/830|453\/2010|91\/155/;
 const US_REFERENCE = /\b[A-Z]{2},? +\d{5}\b|\bU\.?S\.?A\b|United States|OSHA|1910\.1200|HazCom/;
@@ -92,7 +94,8 @@ function isBrowserPrint(pages: TextPage[]): boolean {
  */
 function findDateline(dates: SheetDate[], pages: TextPage[]): SheetDate | undefined {
   const candidates = dates.filter(
-    ({ role, cell }) => role === 'unlabelled' && !TIME_OF_DAY.test(cell.text),
+    ({ role, cell }) =>
+      role === 'unlabelled' && !TIME_OF_DAY.test(cell.text) && !DATE_LIKE_CODE.test(cell.text),
   );
   const introducedDate = candidates.find(({ cell, line }) => {
     const text = joinCells(line.filter(({ x }) => x <= cell.x));

@@ -59,6 +59,7 @@ const NUMBER_PATTERNS: { topic: SectionTopic; pattern: RegExp }[] = [
 ];
 /** What follows the number where a sentence cites a section. */
 const CROSS_REFERENCE = /^\p{Ll}|[\dI][.,)]* \p{Ll}|[.,)]$/u;
+const HAZARD_RATING_ROW = /^[0-4] (?:health|fire) hazard(?: rating| \d)?$/;
 const TOPIC_PATTERNS = Object.entries(SECTION_HEADINGS).map(([topic, phrases]) => ({
   topic: topic as SectionTopic,
   pattern: compilePrefixPattern(phrases),
@@ -70,9 +71,10 @@ export function parseHeading(line: TextLine): Heading | null {
   const text = foldText(joinCells(line)).replace(/^\d+\.? (?=[a-z]+ \d)/, '');
   const title = text.replace(SECTION_NUMBER, '');
   const compactTitle = compactText(title);
-  if (compactTitle.length > MAX_HEADING_LETTERS) return null;
+  if (compactTitle.length > MAX_HEADING_LETTERS || HAZARD_RATING_ROW.test(text)) return null;
   const topic = TOPIC_PATTERNS.find(({ pattern }) => pattern.test(compactTitle))?.topic;
   if (topic) return { topic, isNumbered: title !== text, hasKnownTitle: true };
+  if (title === text) return null;
 
   const number = text.slice(0, text.length - title.length).replace(/[^a-z\d]/g, '');
   const numberTopic = NUMBER_PATTERNS.find(({ pattern }) => pattern.test(number))?.topic;

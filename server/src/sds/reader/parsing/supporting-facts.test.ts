@@ -94,6 +94,20 @@ it('reads a page whose sections stand in two columns', () => {
   });
 });
 
+it('does not take centered headings for a second column', () => {
+  const text = buildSheetText({
+    identification: `Product name:${' '.repeat(30)}Bench Cleaner`,
+    hazards: `Ingredients\n${' '.repeat(70)}Page 1 of 2`,
+  }).replace(/^ +(?=\d+\. )/gm, ' '.repeat(40));
+  expect(parseSheet([toPage(text)]).productName).toBe('Bench Cleaner');
+});
+
+it('does not join a name with the text of the next column', () => {
+  const identification =
+    'Product name:        Chemical family:\n    Bench Cleaner        Glycol Ether';
+  expect(parseSheet([toPage(buildSheetText({ identification }))]).otherNames).toEqual([]);
+});
+
 it('drops the first row of a title that wraps', () => {
   const text = buildSheetText({ header: 'Brightline Bench\n    Cleaner' });
   expect(parseSheet([toPage(text)]).otherNames).toEqual(['Brightline Bench Cleaner']);

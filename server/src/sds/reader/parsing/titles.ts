@@ -28,6 +28,7 @@ const SENTENCE_FRAGMENT =
   /(?:(?:^|,? )\p{Ll}+){6}|(?: \p{Ll}+){3}\.(?: |$)|^(?:\S+ ){5}.*\.$|^\p{Ll}+ .*\.$|^(?:and|der|die|et) /u;
 const RATING_OR_REGULATION =
   /\b(?:rating|flammability|reactivity|classifications?|NFPA|HMIS|OSHA|WHMIS|GHS|REACH|CFR|regulation|M?SDS)\b|1907\/2006|2020\/878|^[0-4] ?[-=] ?\p{L}+$|^OMB|\.(?:docx?|pdf|txt)$/iu;
+const TOWN_AND_POSTAL_CODE = /^[\p{L} .]+, [\p{L} .,]+ (?:\d{5}|[A-Z]\d[A-Z] \d[A-Z]\d)\b/u;
 const ADDRESS_LABEL = /\b(?:street|city|state|country|postal|contact)\b/i;
 /** On a sheet whose first headings are unreadable, the ingredients follow the header directly. */
 const INGREDIENT_TABLE = /\bCAS\b|hazardous (?:components|ingredients)/i;
@@ -38,6 +39,7 @@ function isPlausibleName(text: string): boolean {
     text.length <= MAX_TITLE_LENGTH &&
     !BOILERPLATE_START.test(text) &&
     !SENTENCE_FRAGMENT.test(text) &&
+    !TOWN_AND_POSTAL_CODE.test(text) &&
     !RATING_OR_REGULATION.test(text) &&
     !SDS_TITLE.test(compactText(text)) &&
     findDates(text.toLowerCase()).length === 0 &&
@@ -75,9 +77,9 @@ function findFreeTexts(lines: TextLine[]): string[] {
 function readUnknownField(line: TextLine): string[] {
   const text = line.map((cell) => cell.text).join(':');
   const [label = '', value = ''] = text.split(/ ?:[ :.]*/);
-  return isKnownLabel(label) || ADDRESS_LABEL.test(label) || !isPlausibleName(value)
-    ? []
-    : [value, `${label} ${value}`].filter(isPlausibleName);
+  if (isKnownLabel(label) || ADDRESS_LABEL.test(label) || !isPlausibleName(value)) return [];
+  const isOneName = line[0]?.text.includes(':') && !isFormText(label);
+  return isOneName ? [value, `${label} ${value}`].filter(isPlausibleName) : [value];
 }
 
 /**

@@ -64,7 +64,7 @@ export const FIELD_LABELS = {
     `product, prod, catalog, catalogue, cat, part, item, article, art, stock, material, order,
       reorder, sales, model, SKU, IDH, product identification, product catalog, product part,
       product item, product code, product code identification, trade, alternative, manufacturer product, manufacturer's product, kit, UPC, Artikel, Produkt, Katalog,
-      Bestell`,
+      Bestell, Handels`,
     NUMBER_WORDS,
   )}, ${combinePhrases(
     ROMANCE_NUMBER_WORDS,
@@ -87,7 +87,7 @@ export const FIELD_LABELS = {
   )}, identification de la société, identification du fournisseur initial, identificación de la empresa, manufactured by, manufactured for, made by, produced by, producer, supplied by, sold by,
     distributed by, imported by, marketed by, importer, vendor, applicant, registrant, responsible party, name of manufacturer,
     manufacturer/supplier, name of supplier, company name of supplier, compagnie, supplier identifier, initial supplier identifier, fabricant, manufacturier, fournisseur,
-    société, entreprise, raison sociale, producteur, distributeur, nom de la société,
+    société, entreprise, raison sociale, producteur, distributeur, importateur, Händler, nom de la société,
     nom du fabricant, nom du fournisseur, nom de l'entreprise, fabriqué par, Hersteller, Lieferant,
     Firma, Firmenname, Firmenbezeichnung, Unternehmen, Bezeichnung des Unternehmens,
     Inverkehrbringer, fabricante, proveedor, empresa, compañía, distribuidor, razón social,
@@ -129,15 +129,15 @@ export const OTHER_LABELS = `CAS no, CAS number, CAS Nr, CAS Nummer, CAS RN, no 
   product class, product group, recommended, relevant identified, identified use, intended use,
   uses advised, use of the, restriction, other means of, additional identification, emergency,
   telephone, phone, address, e-mail, website, revision, version, date of, issue date, print date,
-  effective date, revision date, date prepared, date issued,
+  safety data sheet, material safety, effective date, revision date, date prepared, date issued,
   utilisation, usage recommandé, autres moyens, type de produit, forme du produit, adresse,
   numéro d'appel, numéro de téléphone, date de, relevante identifizierte, Verwendung, Produktform,
   Notruf, Telefon, Anschrift, usos pertinentes, uso recomendado, usos identificados, otros medios,
   dirección, fecha de`;
 
 /** Values that state that there is no value. */
-export const EMPTY_VALUES = `N/A, ND, none, none known, not available, not applicable, not assigned,
+export const EMPTY_VALUES = `N/A, ND, none, none known, none established, formulated product, not available, not applicable, not assigned,
   no data available, no information available, no additional information available, as used on label and list, used on label and list,
-  unknown, proprietary, proprietary mixture, preparation, other, autres, mixture, substance, aucun, aucune, mélange,
+  unknown, various, proprietary, proprietary mixture, preparation, other, autres, mixture, substance, aucun, aucune, mélange,
   sans objet, non disponible, non applicable, keine, entfällt, nicht verfügbar, nicht anwendbar,
   Gemisch, ninguno, ninguna, no disponible, no aplicable, no aplica, mezcla`;

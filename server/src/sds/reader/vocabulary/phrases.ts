@@ -19,8 +19,8 @@ export function compactText(text: string): string {
 }
 
 /** Returns a key that ignores word order, plurals and function words, which translations vary. */
-export function toWordSetKey(text: string): string {
-  return splitWords(text)
+export function toWordSetKey(words: string[]): string {
+  return words
     .filter((word) => !FUNCTION_WORDS.has(word))
     .map((word) => word.replace(/s$/, ''))
     .sort()
