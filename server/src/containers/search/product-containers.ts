@@ -1,7 +1,6 @@
 import type { Container } from '@reagentry/domain';
 import type { EntityManager } from 'typeorm';
 import { type PreparedStatement, prepareStatement } from '../../database/prepared-statement';
-import { PAGE_FETCH_LIMIT } from '../../http/paging';
 import { buildLikePattern } from '../../products/search/search-terms';
 
 export interface ContainerFilter {
@@ -47,9 +46,11 @@ const COMMON_CONDITION_SQL = `product_id = product.id
   AND (product.id IS DISTINCT FROM $3 OR serial > $4)
   AND ($5::text IS NULL OR status = $5)`;
 
+// Given a limit above its estimate, the planner would read and sort all of a product's containers.
+const OPAQUE_LIMIT_SQL = 'LIMIT (SELECT $2::int)';
+
 const selectDenseMatches = prepareContainerQuery(`
-  SELECT * FROM containers WHERE ${COMMON_CONDITION_SQL}
-  ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}`);
+  SELECT * FROM containers WHERE ${COMMON_CONDITION_SQL} ORDER BY serial ${OPAQUE_LIMIT_SQL}`);
 
 // Filters in an index-only scan, and reads only the rows that match. With `>=`, a row is found
 // through the index page that was just read. With `=`, or by id, each would need a page of another
@@ -64,7 +65,7 @@ const selectSparseMatches = prepareContainerQuery(`
       AND (cardinality($8::text[]) = 0
         OR (SELECT search_text FROM products WHERE id = product.id) || ' ' || lower(serial)
           LIKE ALL ($8))
-    ORDER BY serial LIMIT ${PAGE_FETCH_LIMIT}
+    ORDER BY serial ${OPAQUE_LIMIT_SQL}
   ) AS match, LATERAL (
     SELECT * FROM containers WHERE product_id = product.id AND serial >= match.serial
     ORDER BY serial LIMIT 1) AS container`);
