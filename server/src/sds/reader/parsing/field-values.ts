@@ -12,9 +12,10 @@ const UNMAPPED_TRADEMARK = /(?<=\p{L}{4})TM\b|(?<=[\p{Ll}\d])[ÒÔ]/gu;
 const TRADEMARK_NOTICE = /trade ?mark|marque déposée/i;
 const MAX_NAME_ROWS = 3;
 const MAX_LIST_ITEM_LENGTH = 50;
+const MIN_EARLY_BREAK_COUNT = 2;
 const MAX_VALUE_COUNT = 30;
 const FULL_ROW_LENGTH = 70;
-const UNFINISHED_ROW = /[,&-]$|\([^()]*$| (?:and|for|with|in|of)$/;
+const UNFINISHED_ROW = /[,&+/-]$|\([^()]*$| (?:and|for|with|in|of)$/;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 /** A short row that cannot start anything: a concentration, a component or a lower-case word. */
 export const NAME_ENDING = /^(?:\(?[\d.,]+ ?(?:%|[MN]\b).{0,20}|\(?Part [AB]\)?|\p{Ll}+)$/u;
@@ -37,6 +38,14 @@ function hasRoomFor([cell]: TextLine, previousRow: TextLine, columnEndX: number)
   const [firstWord = ''] = cell.text.split(' ');
   const wordWidth = ((cell.endX - cell.x) * (firstWord.length + 1)) / cell.text.length;
   return (previousRow.at(-1)?.endX ?? 0) + wordWidth < columnEndX;
+}
+
+/** Counts the rows that end although the next word would have fitted, as no wrapped row does. */
+function countEarlyBreaks(texts: string[]): number {
+  const maxLength = Math.max(...texts.map((text) => text.length));
+  return texts
+    .slice(1)
+    .filter((text, index) => `${texts[index]} ${text.split(' ')[0]}`.length <= maxLength).length;
 }
 
 function hasCommonFirstWord(texts: string[]): boolean {
@@ -71,7 +80,7 @@ export function readName(field: Field): string {
 
 /**
  * Returns the rows of a field that lists one product in each, as their common first word or their
- * number shows. A first row such as "Part A:" applies to all.
+ * breaks show. A first row such as "Part A:" applies to all.
  */
 export function readListRows({ label, rows }: Field): string[] {
   const texts = rows.map(readRow).filter((text, index) => index === 0 || !isCompanyName(text));
@@ -82,7 +91,8 @@ export function readListRows({ label, rows }: Field): string[] {
   const isLongList =
     items.length > MAX_NAME_ROWS &&
     rows.every(([cell]) => cell && cell.x > label.endX && Math.abs(cell.x - valueX) < 1) &&
-    items.every((item) => item.length <= MAX_LIST_ITEM_LENGTH && !/^\p{Ll}/u.test(item));
+    !items.some((item) => item.length > MAX_LIST_ITEM_LENGTH || NAME_ENDING.test(item)) &&
+    countEarlyBreaks(items) >= MIN_EARLY_BREAK_COUNT;
   const isWrapped = items.some((item) => UNFINISHED_ROW.test(item));
   if (isWrapped || !(isLongList || hasCommonFirstWord(items))) return [];
   return hasMarker ? items.map((item) => `${item} ${firstText.slice(0, -1)}`) : items;

@@ -113,13 +113,15 @@ describe('product name', () => {
   });
 
   it('appends the marker of a list to each of its rows', () => {
-    const rows = ['Velox', 'Solvex 20', 'Brightline', 'Talcast'].map((row) => ' '.repeat(15) + row);
+    const rows = ['Velox', 'Solvex 20', 'Brightline', 'Talcast Brushable Silicone'].map(
+      (row) => ' '.repeat(15) + row,
+    );
     const { productName, otherNames } = parseIdentification(['Product name   Part A:', ...rows]);
     expect([productName, ...otherNames]).toEqual([
       'Velox Part A',
       'Solvex 20 Part A',
       'Brightline Part A',
-      'Talcast Part A',
+      'Talcast Brushable Silicone Part A',
     ]);
   });
 
@@ -129,6 +131,12 @@ describe('product name', () => {
       '              Velox Primer',
     ]);
     expect(facts).toMatchObject({ productName: 'Velox Hardener for Velox Primer', otherNames: [] });
+  });
+
+  it('does not take a name that wraps in a narrow column for a list', () => {
+    const rows = ['Standard', 'Solution', 'Certified'].map((row) => ' '.repeat(15) + row);
+    const facts = parseIdentification(['Product name   Nitric Acid', ...rows]);
+    expect([facts.productName, ...facts.otherNames]).not.toContain('Nitric Acid');
   });
 
   it('is not read from a table of contacts', () => {

@@ -97,12 +97,13 @@ function findDateline(dates: SheetDate[], pages: TextPage[]): SheetDate | undefi
     ({ role, cell }) =>
       role === 'unlabelled' && !TIME_OF_DAY.test(cell.text) && !DATE_LIKE_CODE.test(cell.text),
   );
+  const hasPrintStamp = isBrowserPrint(pages);
   const introducedDate = candidates.find(({ cell, line }) => {
     const text = joinCells(line.filter(({ x }) => x <= cell.x));
-    return DATE_WORD.test(text) || (SDS_TITLE.test(compactText(text)) && !isBrowserPrint(pages));
+    return DATE_WORD.test(text) || (SDS_TITLE.test(compactText(text)) && !hasPrintStamp);
   });
   const isOnlyDate = new Set(candidates.map(getAnyReading)).size === 1;
-  const isPrintDate = dates.some(({ role }) => role === 'print') || isBrowserPrint(pages);
+  const isPrintDate = dates.some(({ role }) => role === 'print') || hasPrintStamp;
   return introducedDate ?? (isOnlyDate && !isPrintDate ? candidates[0] : undefined);
 }
 
