@@ -18,12 +18,15 @@ const DATE_RESPELLINGS: [RegExp, string][] = [
   [/(?<=^|: ?|ed |date )(\d{1,2})(?:[/-](\d{1,2})[/-]| (\d{2}) )(\d{4})$/i, '$1/$2$3/$4'],
   // 20090623
   [/(?<=^|: ?)(20\d{2})(\d{2})(\d{2})$/, '$1-$2-$3'],
+  // Decem ber 23, 2015
+  [/(?<=\p{L}) (?=\p{Ll}{1,5}[ ,-]+\d)/u, ''],
   // 0 6/23/20 09
   [/(?<=\d) (?=\d)/g, ''],
 ];
 /** A label and the beginning of its date. The number after "Revision" or "Page" is no day. */
 const UNFINISHED_DATE =
   /(?:date|datum|fecha|prepared|revised|issued|\b(?:on|am|vom|le))[ :.]+[^ :]+(?: [^ :]+)?$/i;
+const ABBREVIATED_REVISION = /\brev[ .:]*$/;
 const DATE_ENDING = /^.{0,15}\b(?:19|20)\d{2}$/;
 
 const classifyLabel = createLabelClassifier(DATE_LABELS);
@@ -75,6 +78,12 @@ function findScatteredRole({ cell, line, startIndex }: SheetDate, page: TextPage
   return roles.find(Boolean) ?? 'unlabelled';
 }
 
+function correctRole(date: SheetDate, page: TextPage): DateRole {
+  if (date.role === 'unlabelled') return findScatteredRole(date, page);
+  const label = foldText(date.cell.text).slice(0, date.startIndex);
+  return date.role === 'issue' && ABBREVIATED_REVISION.test(label) ? 'revision' : date.role;
+}
+
 /**
  * Returns the dates of `findSheetDates`, and those with an irregular format or label. These rules
  * are separate because the fingerprint depends on `findSheetDates`.
@@ -86,7 +95,7 @@ export function findAllDates(pages: TextPage[]): SheetDate[] {
     );
     const dates = findSheetDates([repairedPage]).map((date) => ({
       ...date,
-      role: date.role === 'unlabelled' ? findScatteredRole(date, repairedPage) : date.role,
+      role: correctRole(date, repairedPage),
       line: page[repairedPage.indexOf(date.line)] ?? date.line,
     }));
     // Without a label, a repaired date is more likely a code.

@@ -29,6 +29,8 @@ describe('revision date', () => {
     'Preparation date: Mar04/20',
     'Revised: 04/03-2020',
     'Revised: 20200304',
+    'Revised: Mar ch 4, 2020',
+    'Issue date: 2017-03-04    Rev. 2020-03-04',
     'Revised: 04.0 3.2020',
     'Revision date:   March\n                     4, 2020',
     'Revision date:   March   4,   2020',

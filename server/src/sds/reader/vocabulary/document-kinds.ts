@@ -1,6 +1,6 @@
 export const SDS_TITLES = `safety data sheet, material safety, product safety data,
   chemical safety data, GHS safety data, health and safety data, saftey data, safty data, safety date sheet, MSDS, fiche de données de, fiche de donnée de,
-  fiche signalétique, fiche de sécurité, fiche technique santé, fiche santé, Sicherheitsdatenblatt,
+  fiche signalétique, fiches signalétiques, fiches de données de, fiche de sécurité, fiche technique santé, fiche santé, Sicherheitsdatenblatt,
   EG-Sicherheitsdatenblatt, EU-Sicherheitsdatenblatt, ficha de datos de seguridad,
   fichas de datos de seguridad, hoja de datos de seguridad, hoja de seguridad, ficha de seguridad`;
 
