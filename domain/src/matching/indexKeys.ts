@@ -24,12 +24,16 @@ function formatKeys(kind: KeyKind, values: string[]): string[] {
   return [...new Set(keys)];
 }
 
-/** Returns the distinctive tokens of `name`, and each two adjacent tokens joined. */
-function listWords({ tokens }: ParsedName): string[] {
-  return [
-    ...tokens.filter((token) => isOfKind(token, 'other', 'number', 'chemical')),
-    ...tokens.slice(1).map((token, index) => tokens[index] + token),
-  ];
+function joinAdjacentTokens({ tokens }: ParsedName): string[] {
+  return tokens.slice(1).map((token, index) => tokens[index] + token);
+}
+
+/** Returns the trade words, numbers and chemicals of a name, or every token if it has none. */
+function selectDistinctiveTokens({ tokens }: ParsedName): string[] {
+  const distinctiveTokens = tokens.filter((token) =>
+    isOfKind(token, 'other', 'number', 'chemical'),
+  );
+  return distinctiveTokens.length > 0 ? distinctiveTokens : tokens;
 }
 
 /** Returns the keys to store for `sheet`. Every product that it matches looks up one of them. */
@@ -46,7 +50,10 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
     ...formatKeys('number', numbers),
     ...formatKeys('code', codes),
     ...formatKeys('name', names.flatMap(getNameKeys)),
-    ...formatKeys('word', names.flatMap(listWords)),
+    ...formatKeys(
+      'word',
+      names.flatMap((name) => [...selectDistinctiveTokens(name), ...joinAdjacentTokens(name)]),
+    ),
   ];
 }
 
@@ -58,7 +65,10 @@ export function getProductLookupKeys(product: MatchableProduct): string[] {
     ...formatKeys('number', numbers),
     ...formatKeys('code', numbers),
     ...formatKeys('name', names.flatMap(getNameKeys)),
-    ...formatKeys('word', names.flatMap(listWords)),
+    ...formatKeys(
+      'word',
+      names.flatMap((name) => [...name.tokens, ...joinAdjacentTokens(name)]),
+    ),
   ];
 }
 

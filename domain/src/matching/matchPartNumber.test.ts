@@ -139,6 +139,11 @@ describe('a part number that may be mistyped', () => {
     ['Sodium sulfite', 'Acesulfame K'],
     ['Hardwood Cleaner', 'Jewelry Cleaner'],
     ['Deck Varnish Gloss', 'Deck Varnish Satin'],
+    ['Velox Gear 220', 'Velox Turbo 46'],
+    ['Velox Sustina', 'Velox Magna'],
+    ['Velox Wheel Cleaner', 'Velox Leather Cleaner'],
+    ['Velox Lemon', 'Velox Lavender'],
+    ['Velox Primer LV', 'Velox Primer HS'],
     ['Toner, black', 'Toner, magenta'],
   ])('is refused if the product is %s and the sheet is for %s', (name, productName) => {
     const sheet = { productName, partNumbers: ['8320'] };
@@ -163,6 +168,9 @@ describe('a part number that may be mistyped', () => {
     ['Oven cleaner', { productName: 'Nettoyant pour fours', language: 'fr' }],
     ['Quick set epoxy', { productName: 'NF 25ML QK ST EPX TUBE' }],
     ['Velox floor stripper', { productName: 'Velox' }],
+    ['Velox spray', { productName: 'Velox Aerosol' }],
+    ['HB 30 descaler', { productName: 'H.B. 30 Descaler' }],
+    ['Nitric acid 60%', { productName: 'Nitric acid (20<65%)' }],
     ['Tromethamine', { productName: 'Trisbase buffer salt', keywords: 'tromethamine' }],
   ])('is accepted if the product is %s and the sheet has %j', (name, sheet) => {
     expect(getMatchKind({ name, partNumber: '8320' }, { ...sheet, partNumbers: ['8320'] })).toBe(

@@ -12,6 +12,7 @@ import {
 import { getArticleKey, getPartNumberKey, getPartNumberStem } from './partNumber';
 import { hasWordOfKind, haveCommonWord } from './productName';
 import type { MatchableProduct, SheetFacts } from './sheetFacts';
+import { namesSiblingProduct } from './siblingNames';
 import { isCompanionSheet, mayNameVariants } from './variantWords';
 
 type NumberedProduct = MatchableProduct & { partNumber: string };
@@ -101,8 +102,9 @@ export function findMatchingPartNumber(
   if (!partNumber) return undefined;
   const product = { manufacturer, name, partNumber };
   const articleNumber = findArticleNumber(product, sheet);
-  if (articleNumber) return isPlausibleName(product, sheet) ? articleNumber : undefined;
-  return findEqualNumber(product, sheet) ?? findStemNumber(product, sheet);
+  if (articleNumber && !isPlausibleName(product, sheet)) return undefined;
+  const number = articleNumber ?? findEqualNumber(product, sheet) ?? findStemNumber(product, sheet);
+  return number && !namesSiblingProduct(product, sheet) ? number : undefined;
 }
 
 /** Tests whether `sheet` lists only the base of the product's number, as 4410 for 4410-LV. */

@@ -1,4 +1,4 @@
-import { isSameName, type ParsedName } from './productName';
+import { isNumber, isSameName, type ParsedName } from './productName';
 
 /** The tokens of a product's name and a sheet's name, by which of the two has them. */
 export interface NameComparison {
@@ -7,20 +7,15 @@ export interface NameComparison {
   sheetOnlyTokens: string[];
 }
 
-const COMPOUND_WORD_COUNTS = [3, 2];
-
-/** Joins adjacent words that `otherTokens` spells as one, as "thread locker" for "threadlocker". */
+/** Joins two adjacent words that `otherTokens` spells as one: "thread locker", "threadlocker". */
 function joinCompounds(tokens: string[], otherTokens: string[]): string[] {
   const joinedTokens: string[] = [];
   let index = 0;
   while (index < tokens.length) {
-    const joinNext = (wordCount: number): string => tokens.slice(index, index + wordCount).join('');
-    const wordCount =
-      COMPOUND_WORD_COUNTS.find(
-        (count) => !/\d/.test(joinNext(count)) && otherTokens.includes(joinNext(count)),
-      ) ?? 1;
-    joinedTokens.push(joinNext(wordCount));
-    index += wordCount;
+    const [word = '', nextWord = ''] = tokens.slice(index, index + 2);
+    const isCompound = !isNumber(word + nextWord) && otherTokens.includes(word + nextWord);
+    joinedTokens.push(isCompound ? word + nextWord : word);
+    index += isCompound ? 2 : 1;
   }
   return joinedTokens;
 }

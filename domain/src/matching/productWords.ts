@@ -93,12 +93,16 @@ export function toSingular(token: string): string {
   return classifyWord(singular) === 'chemical' ? token : singular;
 }
 
+/** One or two characters are a sign or a code, as in "25WB+" or "Primer LV". */
+export function isLetterCode(token: string): boolean {
+  return token.length <= 2;
+}
+
 export const classifyWord = memoize((token): WordKind => {
   if (/\d/.test(token)) return 'number';
   const listedKind = kindsByWord.get(token);
   if (listedKind) return listedKind;
-  // One or two characters are a sign or a code, as in "25WB+" or "Primer LV".
-  if (token.length <= 2) return 'variant';
+  if (isLetterCode(token)) return 'variant';
   return isChemicalWord(token) ? 'chemical' : 'other';
 });
 

@@ -1,10 +1,10 @@
 import { findSheetTerms } from './chemicalConflict';
 import { findChemicalTerms, isKnownChemicalWord } from './chemicalTerms';
 import { toSystematicName, withSystematicNames } from './commonNames';
-import { createWordTest, getSpecificTokens } from './nameAgreement';
 import { getTokens, isPreparationName } from './productName';
 import { isFormulaMarker, isOfKind } from './productWords';
 import { getAllSheetNames, type MatchableProduct, type SheetFacts } from './sheetFacts';
+import { createWordTest, getSpecificTokens } from './similarWords';
 import { hasTradeWord } from './tradeNames';
 
 /** A single letter or sign, a unit or a grade, which `classifyWord` takes for a variant's code. */
