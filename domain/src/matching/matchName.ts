@@ -8,7 +8,7 @@ import {
   parseName,
   type ParsedName,
 } from './productName';
-import { getProductNameVariants } from './productNameVariants';
+import { getAlternativeNames } from './productNameVariants';
 import { isFormulaMarker, isOfKind, isSignificantWord } from './productWords';
 import { getSheetCompanies, type MatchableProduct, type SheetFacts } from './sheetFacts';
 import { getSheetNames, type SheetName } from './sheetNames';
@@ -77,17 +77,17 @@ export function findMatchingName(
 
   const hasPartNumber = /\d/.test(product.partNumber ?? '');
   const hasOtherNumbers = hasPartNumber && sheet.partNumbers.length > 0;
-  // The product's part number did not match, so an item code in the name is another article's.
-  const sheetNames = getSheetNames(sheet).filter(
-    ({ lacksItemCode }) => !(hasPartNumber && lacksItemCode),
-  );
-
+  const typedName = parseName(product.name);
+  const sheetNames = getSheetNames(sheet)
+    // The product's part number did not match, so an item code in the name is another article's.
+    .filter(({ lacksItemCode }) => !(hasPartNumber && lacksItemCode))
+    .filter(({ parsed }) => !hasOtherNumbers || haveSameQualifiers(typedName, parsed));
   const findMatches = (productName: ParsedName): NameMatch[] =>
-    sheetNames
-      .filter(({ parsed }) => !hasOtherNumbers || haveSameQualifiers(productName, parsed))
-      .flatMap((sheetName) => matchNames(productName, sheetName, product, sheet) ?? []);
-  const completeMatch = getProductNameVariants(product)
-    .flatMap(findMatches)
-    .find(({ isPartial }) => !isPartial);
-  return completeMatch ?? (hasOtherNumbers ? undefined : findMatches(parseName(product.name))[0]);
+    sheetNames.flatMap((sheetName) => matchNames(productName, sheetName, product, sheet) ?? []);
+  const isComplete = ({ isPartial }: NameMatch): boolean => !isPartial;
+
+  const matches = findMatches(typedName);
+  const completeMatch =
+    matches.find(isComplete) ?? getAlternativeNames(product).flatMap(findMatches).find(isComplete);
+  return completeMatch ?? (hasOtherNumbers ? undefined : matches[0]);
 }

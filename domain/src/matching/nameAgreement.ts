@@ -2,7 +2,7 @@ import { findSheetTerms } from './chemicalConflict';
 import { findChemicalTerms, isChemicalWord } from './chemicalTerms';
 import { toSystematicName, withSystematicNames } from './commonNames';
 import { getTokens, hasWordOfKind } from './productName';
-import { classifyWord, getCategory } from './productWords';
+import { getCategory, isOfKind } from './productWords';
 import { getAllSheetNames, type MatchableProduct, type SheetFacts } from './sheetFacts';
 import { areWordsSimilar, createWordTest, getSpecificTokens } from './similarWords';
 
@@ -73,7 +73,7 @@ export function mayBeShorthandFor(name: string, otherName: string): boolean {
   const words = name
     .split(/[ ,]+/)
     .filter((word) => /\p{L}{3}/u.test(word) && !/\d/.test(word))
-    .filter((word) => !getTokens(word).every((token) => classifyWord(token) === 'variant'));
+    .filter((word) => !getTokens(word).every((token) => isOfKind(token, 'variant')));
   const [word] = words;
   const isOtherChemical = hasWordOfKind(toSystematicName(otherName), 'chemical');
   // A known formula or acronym was already compared under its systematic name.

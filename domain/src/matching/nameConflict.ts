@@ -4,7 +4,7 @@ import { toSystematicName, withSystematicNames } from './commonNames';
 import { haveDifferentConcentrations } from './concentration';
 import { CONTRASTING_MARKERS, CONTRASTING_TERMS, USE_DILUTION } from './contrastingTerms';
 import { getTokens, hasWordOfKind, isNumber, isSameName, parseName } from './productName';
-import { classifyWord } from './productWords';
+import { isOfKind } from './productWords';
 import { getAllSheetNames, type SheetFacts } from './sheetFacts';
 
 /** Captures the word that is negated: non-chlorinated, without alcohol, lead-free. */
@@ -61,7 +61,7 @@ function findWordsBeforeOwnNumber(name: string, otherText: string): string[] {
   return [...name.matchAll(NUMBERED_WORD)]
     .filter(([, , number = '']) => !otherNumbers.includes(number))
     .map(([, word = '']) => word)
-    .filter((word) => !['chemical', 'category', 'function'].includes(classifyWord(word)));
+    .filter((word) => !isOfKind(word, 'chemical', 'category', 'function'));
 }
 
 /** Tests whether one word has two grade numbers: "Velox 242", "Velox 271 High Strength". */

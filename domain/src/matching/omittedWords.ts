@@ -13,7 +13,7 @@ import { hasModelNumber, hasTradeWord } from './tradeNames';
 
 /** A trade name with three more words leaves little room for a sibling that adds a description. */
 const MIN_SPECIFIC_NAME_LENGTH = 4;
-/** "Velox Cleaner" may be what cleans Velox. */
+/** "Velox Cleaner" may be what cleans Velox, and "Velox Flux" what brazes it. */
 const CATEGORIES_NAMED_BY_OBJECT = ['cleaner', 'flux', 'polish', 'treatment'];
 
 function isDescriptiveWord(token: string): boolean {

@@ -11,13 +11,7 @@ import {
   SPELLING_VARIANTS,
   USUALLY_DILUTED,
 } from './nameVocabulary';
-import {
-  classifyWord,
-  dropTrailingPackaging,
-  isOfKind,
-  toSingular,
-  type WordKind,
-} from './productWords';
+import { dropTrailingPackaging, isOfKind, toSingular, type WordKind } from './productWords';
 
 export interface ParsedName {
   /** The words, numbers and signs that identify the product. */
@@ -94,7 +88,7 @@ export function getTokens(name: string): string[] {
 }
 
 export function hasWordOfKind(name: string, kind: WordKind): boolean {
-  return getTokens(name).some((token) => classifyWord(token) === kind);
+  return getTokens(name).some((token) => isOfKind(token, kind));
 }
 
 export function isNumber(token: string | undefined): boolean {
@@ -130,6 +124,8 @@ export function getNameKeys({ tokens }: ParsedName): string[] {
 
 /** Tests for the same name. There is no tolerance, because a near name is another product. */
 export function isSameName(first: ParsedName, second: ParsedName): boolean {
+  // Most names differ in length, and `getNameKeys` is slow.
+  if (first.tokens.join('').length !== second.tokens.join('').length) return false;
   const secondKeys = getNameKeys(second);
   return (
     getNameKeys(first).some((key) => secondKeys.includes(key)) &&

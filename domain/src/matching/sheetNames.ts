@@ -9,7 +9,7 @@ import {
   parseName,
   type ParsedName,
 } from './productName';
-import { classifyWord, isSignificantWord } from './productWords';
+import { isOfKind, isSignificantWord } from './productWords';
 import { getSheetCompanies, type SheetFacts } from './sheetFacts';
 
 /** Bounds the work for a sheet whose many names each list many grades. */
@@ -29,8 +29,7 @@ export interface SheetName {
 function isDescription(synonym: string, { productName, uses }: SheetFacts): boolean {
   const knownTokens = [productName ?? '', ...uses].flatMap(getTokens);
   return getTokens(synonym).every(
-    (token) =>
-      knownTokens.includes(token) || !['other', 'number', 'chemical'].includes(classifyWord(token)),
+    (token) => knownTokens.includes(token) || !isOfKind(token, 'other', 'number', 'chemical'),
   );
 }
 
@@ -69,14 +68,14 @@ function getPrintedNames(sheet: SheetFacts): string[] {
 
 /** Returns `name` without the leading words that belong to the name of a company on `sheet`. */
 function dropCompanyWords(name: ParsedName, sheet: SheetFacts): ParsedName[] {
-  return getSheetCompanies(sheet).flatMap((company) => {
+  const startIndexes = getSheetCompanies(sheet).map((company) => {
     const companyTokens = getTokens(getCompanyWords(company).join(' '));
-    const startIndex = name.tokens.findIndex((token, index) => token !== companyTokens[index]);
-    const hasOwnMeaning = startIndex === 1 && isSignificantWord(name.tokens[0] ?? '');
-    return startIndex > 0 && !hasOwnMeaning
-      ? { ...name, tokens: name.tokens.slice(startIndex) }
-      : [];
+    return name.tokens.findIndex((token, index) => token !== companyTokens[index]);
   });
+  const minStartIndex = isSignificantWord(name.tokens[0] ?? '') ? 2 : 1;
+  return [...new Set(startIndexes)]
+    .filter((startIndex) => startIndex >= minStartIndex)
+    .map((startIndex) => ({ ...name, tokens: name.tokens.slice(startIndex) }));
 }
 
 function listForms(

@@ -13,7 +13,7 @@ function hasStemOf(token: string, tokens: string[]): boolean {
 /** Returns the words of a use up to its first preposition: "hardener" of "hardener for resins". */
 function getHeadTokens(use: string): string[] {
   const tokens = getTokens(use);
-  const endIndex = tokens.findIndex((token) => classifyWord(token) === 'function');
+  const endIndex = tokens.findIndex((token) => isOfKind(token, 'function'));
   return endIndex === -1 ? tokens : tokens.slice(0, endIndex);
 }
 

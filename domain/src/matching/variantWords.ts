@@ -7,7 +7,7 @@ import { getAllSheetNames, type MatchableProduct, type SheetFacts } from './shee
 import { createWordTest, getSpecificTokens } from './similarWords';
 import { hasTradeWord } from './tradeNames';
 
-/** A single letter or sign, a unit or a grade, which `classifyWord` takes for a variant's code. */
+/** A single letter or sign, a unit or a grade, which `isLetterCode` takes for a variant's code. */
 const INSIGNIFICANT_CODE = /^(?:.|ar|bp|ep|gr|kg|lb|lr|mg|ml|nf|oz|ph)$/;
 /** Companion words that are as often in the name of the main product. */
 const AMBIGUOUS_COMPANIONS = ['base', 'component', 'part'];
