@@ -229,6 +229,7 @@ describe('a description that only the sheet prints', () => {
     ['Velox 5W-40', 'Velox Diesel 5W-40'],
     ['Velox 409 cleaner', 'Velox 409 Carpet Cleaner'],
     ['Velox 20', 'Velox 20 in water'],
+    ['Velox 20', 'Velox 20 Marine'],
     ['Velox 30', 'Velox 30 Thickener'],
     ['Velox 24 fertilizer', 'Velox 24 Herbicide Fertilizer'],
     ['PVC', 'PVC Cement'],

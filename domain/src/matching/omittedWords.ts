@@ -95,6 +95,8 @@ function canOmitSheetWords(comparison: NameComparison, sheet: SheetFacts): boole
   const statesKind = sharedTokens.some((token) =>
     isOfKind(token, 'category', 'description', 'ingredient'),
   );
+  // "Velox 20 silicone sealant" describes Velox 20, unlike "Velox 20 in water" or "Velox 20 Marine".
+  const addsCategoryToModel = isModel && !statesKind && sheetOnlyTokens.some(getCategory);
   const repeatsUse = (token: string): boolean =>
     !statesKind && sheet.uses.flatMap(getTokens).includes(token);
   return sheetOnlyTokens.every((token) => {
@@ -103,10 +105,9 @@ function canOmitSheetWords(comparison: NameComparison, sheet: SheetFacts): boole
         return canOmitCategory(token, comparison, isModel);
       case 'application':
         // A numbered brand of cleaners has one for glass and another for carpets.
-        return isModel && ![...sharedTokens, ...sheetOnlyTokens].some(isNamedByObject);
+        return addsCategoryToModel && !sheetOnlyTokens.some(isNamedByObject);
       case 'ingredient':
-        // "Velox 732 silicone sealant" describes Velox 732, and "Velox 20 in water" dilutes it.
-        return isModel && !statesKind && sheetOnlyTokens.some(getCategory);
+        return addsCategoryToModel;
       case 'description':
         return isSpecific || repeatsUse(token);
       case 'other':

@@ -119,7 +119,10 @@ export function getNameKeys({ tokens }: ParsedName): string[] {
   const isOrderSignificant =
     (locants.length > 1 && statesComposition) ||
     tokens.some((token) => ORDERING_WORDS.includes(token));
-  return isOrderSignificant ? [orderedKey] : [orderedKey, [...terms.sort(), ...locants].join(' ')];
+  if (isOrderSignificant) return [orderedKey];
+  // Several numbers keep their order among themselves: 10-20-30 is not 30-20-10.
+  const orderedLocants = locants.length > 1 ? locants : [];
+  return [orderedKey, [...terms.sort(), ...orderedLocants].join(' ')];
 }
 
 /** Tests for the same name. There is no tolerance, because a near name is another product. */
