@@ -85,7 +85,7 @@ const CHEMICAL_ENDING = /^\p{L}{3,}(?:[aeiy]ne|ate|[iy]l|ide|ite|ium|ol|one|ose)
 
 /** Substances whose names look like trade names. Paraffin oil is not paraffin. */
 const SUBSTANCE_WORD =
-  /^(?:acid[eo]?|salt|antimony|arsenic|bismuth|camphor|carbon|paraffin|platinum|silica|silicon|starch|tungsten|urea|[a-z]+(?:cillin|mycin))$/;
+  /^(?:acid[eo]?|salt|antimony|arsenic|bismuth|camphor|carbon|kerosene|paraffin|platinum|silica|silicon|starch|tungsten|turpentine|urea|[a-z]+(?:cillin|mycin))$/;
 
 /** The affixes that derive one chemical from another, in English. Each is a pattern. */
 const PREFIXES = `bi di tri tetra penta mon(?=ox) mono poly per hypo meta para pyro thio iso cyclo

@@ -24,16 +24,23 @@ function formatKeys(kind: KeyKind, values: string[]): string[] {
   return [...new Set(keys)];
 }
 
-function joinAdjacentTokens({ tokens }: ParsedName): string[] {
+function joinAdjacentTokens(tokens: string[]): string[] {
   return tokens.slice(1).map((token, index) => tokens[index] + token);
 }
 
-/** Returns the trade words, numbers and chemicals of a name, or every token if it has none. */
-function selectDistinctiveTokens({ tokens }: ParsedName): string[] {
+/**
+ * Returns the trade words, numbers and chemicals of a name, or every token if it has none. Each
+ * also comes joined to its neighbors, as a product's name may spell the two as one word.
+ */
+function listDistinctiveWords({ tokens }: ParsedName): string[] {
   const distinctiveTokens = tokens.filter((token) =>
     isOfKind(token, 'other', 'number', 'chemical'),
   );
-  return distinctiveTokens.length > 0 ? distinctiveTokens : tokens;
+  return tokens.flatMap((token, index) =>
+    distinctiveTokens.length === 0 || distinctiveTokens.includes(token)
+      ? [token, ...joinAdjacentTokens(tokens.slice(Math.max(index - 1, 0), index + 2))]
+      : [],
+  );
 }
 
 /** Returns the keys to store for `sheet`. Every product that it matches looks up one of them. */
@@ -50,10 +57,7 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
     ...formatKeys('number', numbers),
     ...formatKeys('code', codes),
     ...formatKeys('name', names.flatMap(getNameKeys)),
-    ...formatKeys(
-      'word',
-      names.flatMap((name) => [...selectDistinctiveTokens(name), ...joinAdjacentTokens(name)]),
-    ),
+    ...formatKeys('word', names.flatMap(listDistinctiveWords)),
   ];
 }
 
@@ -67,7 +71,7 @@ export function getProductLookupKeys(product: MatchableProduct): string[] {
     ...formatKeys('name', names.flatMap(getNameKeys)),
     ...formatKeys(
       'word',
-      names.flatMap((name) => [...name.tokens, ...joinAdjacentTokens(name)]),
+      names.flatMap(({ tokens }) => [...tokens, ...joinAdjacentTokens(tokens)]),
     ),
   ];
 }

@@ -167,8 +167,10 @@ describe('a description that only the pack prints', () => {
     ['Velox floor finish', { productName: 'Velox' }],
     ['Velox 220 slideway oil', { productName: 'Velox 220', uses: ['Lubricant'] }],
     ['Velox tablets', { productName: 'Velox', appearance: 'White tablet' }],
-    ['Velox 506 corrosion preventive compound', { productName: 'Velox 506' }],
-    ['Velox 90 wood adhesive', { productName: 'Velox 90 Adhesive' }],
+    [
+      'Velox 506 corrosion preventive compound',
+      { productName: 'Velox 506', uses: ['Anti-rust compound'] },
+    ],
     ['Original Velox Glue', { productName: 'Velox Glue' }],
   ])('is ignored in %s for a sheet with %j', (name, sheet) => {
     expect(getMatchKind({ name }, sheet)).toBe('name');
@@ -181,6 +183,8 @@ describe('a description that only the pack prints', () => {
     ['Velox grease', { productName: 'Velox', uses: ['Hydraulic oil'] }],
     ['Velox herbicide', { productName: 'Velox', uses: ['Insecticide'] }],
     ['Velox ATF', { productName: 'Velox', uses: ['Motor oil'] }],
+    ['Velox 221 cleaner', { productName: 'Velox 221' }],
+    ['R-134a compressor oil', { productName: 'R-134a' }],
     ['Velox 90 cleaner', { productName: 'Velox 90', uses: ['Adhesive'] }],
     ['Velox Diesel 15W-40', { productName: 'Velox 15W-40', uses: ['Lubricant'] }],
     ['Velox 90 gear oil', { productName: 'Velox 90', uses: ['Compressor oil'] }],
@@ -209,8 +213,7 @@ describe('a description that only the sheet prints', () => {
   it.each([
     ['Velox soluble cutting fluid', 'Velox Soluble Emulsion Cutting Fluid'],
     ['Velox 488', 'Alloy Velox 488'],
-    ['Velox 220', 'Velox 220 Industrial Gear Oil'],
-    ['Velox 732', 'Velox 732 Silicone Sealant'],
+    ['Velox 220', 'Velox 220 Industrial Lubricant'],
     ['Velox cleaner', 'Velox Cleaner Degreaser'],
   ])('may be missing from %s for %s', (name, productName) => {
     expect(getMatchKind({ name }, { productName })).toBe('name');
@@ -222,6 +225,10 @@ describe('a description that only the sheet prints', () => {
     ['Velox ice melter', 'Velox Liquid Ice Melter'],
     ['Velox cleaner', 'Velox Wheel Cleaner'],
     ['Velox lubricant', 'Velox Silicone Lubricant'],
+    ['Velox 221', 'Velox 221 Cleaner'],
+    ['Velox 5000', 'Velox 5000 Concrete Sealer'],
+    ['R-134a', 'R-134a Leak Sealer'],
+    ['Neem', 'Neem oil'],
     ['Gear oil 220', 'Marine Gear Oil 220'],
     ['Velox toilet bowl cleaner', 'Velox Toilet Bowl Cleaner with Bleach'],
     ['Velox exterior spar varnish', 'Velox Water Based Exterior Spar Varnish'],

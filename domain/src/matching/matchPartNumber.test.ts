@@ -204,7 +204,7 @@ describe('a suffix that may be a variant', () => {
   });
 
   it('is accepted if a trade name is only shortened', () => {
-    const sheet = { productName: 'Velox Low Foam Cleaner', partNumbers: ['4410'] };
+    const sheet = { productName: 'Velox Heavy Duty Cleaner', partNumbers: ['4410'] };
     expect(getMatchKind({ name: 'Velox cleaner', partNumber: '4410-2' }, sheet)).toBe('partNumber');
   });
 

@@ -43,9 +43,12 @@ function areOfOneCategory(items: string[]): boolean {
   );
 }
 
-function countTradeNames(items: string[], sheet: SheetFacts): number {
-  return items.filter((item) => hasTradeWord(getTokens(item), sheet) && !namesChemical(item))
-    .length;
+/** An item in lower case qualifies the first, as in "DMEM, high glucose, GlutaMAX, HEPES". */
+function isTradeNameList(items: string[], sheet: SheetFacts): boolean {
+  const tradeNames = items.filter(
+    (item) => hasTradeWord(getTokens(item), sheet) && !namesChemical(item),
+  );
+  return tradeNames.length >= MIN_LIST_LENGTH && !items.some((item) => /^[\p{Ll} ]+$/u.test(item));
 }
 
 /** Tests for words that apply to every item: "Thinner for Velox, Solvex", "Velox, Solvex, Part A". */
@@ -75,7 +78,7 @@ function splitProductList(name: string, sheet: SheetFacts): string[] {
     isListOfOneKind ||
     repeatsTradeWord(items) ||
     areOfOneCategory(items) ||
-    (isLongList && countTradeNames(items, sheet) >= MIN_LIST_LENGTH) ||
+    (isLongList && isTradeNameList(items, sheet)) ||
     (isLongList && items.every((item) => /^\p{L}\S*\d\S*$/u.test(item))) ||
     items.every((item) => /[®™]/.test(item));
   return isProductList
@@ -83,11 +86,11 @@ function splitProductList(name: string, sheet: SheetFacts): string[] {
     : [];
 }
 
-/** Expands "Gear Oil 150, 220, 320" to one name for each grade. "50/50" is a ratio. */
+/** Expands "Gear Oil 150, 220, 320" to one name for each grade. "50/50" and "20/10/20" are ratios. */
 function expandGradeList(name: string): string[] {
   const list = GRADE_LIST.exec(name)?.[0] ?? '';
   const grades = list.split(/[ ,/&]+/).filter((word) => /\d/.test(word));
-  const isRatio = list.includes('/') && grades.length < MIN_LIST_LENGTH;
+  const isRatio = list.includes('/') && new Set(grades).size < MIN_LIST_LENGTH;
   return isRatio || namesChemical(name) ? [] : grades.map((grade) => name.replace(list, grade));
 }
 

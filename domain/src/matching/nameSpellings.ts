@@ -93,8 +93,13 @@ function stripSubtitle(name: string, sheet: SheetFacts): string {
   const describesProduct =
     /^for /i.test(subtitle) ||
     getTokens(subtitle).some((token) => isOfKind(token, 'category', 'description'));
+  // A bare brand may head a line whose products differ only in their subtitles.
+  const isBareBrand = getTokens(title).every((token) => isOfKind(token, 'other'));
   const canStrip =
-    hasTradeWord(getTokens(title), sheet) && describesProduct && !mayMarkVariant(subtitle, title);
+    hasTradeWord(getTokens(title), sheet) &&
+    !isBareBrand &&
+    describesProduct &&
+    !mayMarkVariant(subtitle, title);
   return canStrip ? title : name;
 }
 

@@ -36,16 +36,17 @@ function describesTradeName(comparison: NameComparison, sheet: SheetFacts): bool
   );
 }
 
-/** Tests for "Velox 220 slideway oil". A model needs no confirmation of the words that describe it. */
+/** Tests for "Velox 220 slideway oil". Of a model's description, the sheet need only confirm a part. */
 function describesModel(comparison: NameComparison, sheet: SheetFacts): boolean {
   const { sharedTokens, productOnlyTokens } = comparison;
-  const namesAnotherCategory =
-    statesAnyCategory(sheet) &&
-    productOnlyTokens.some((token) => getCategory(token) && !statesCategoryOf(token, sheet));
+  const namesAnotherCategory = productOnlyTokens.some(
+    (token) => getCategory(token) && !statesCategoryOf(token, sheet),
+  );
   const isListedChemical = (token: string): boolean =>
     isOfKind(token, 'chemical') && getTokens(sheet.keywords).includes(token);
   return (
     hasModelNumber(sharedTokens, sheet) &&
+    productOnlyTokens.some((token) => statesWord(token, sheet)) &&
     !namesAnotherCategory &&
     !statesOtherApplication(productOnlyTokens, sheet) &&
     productOnlyTokens.every(
@@ -78,10 +79,15 @@ function isNamedByObject(token: string): boolean {
 }
 
 /** A second category makes another product: a soap is not an antibacterial soap. */
-function canOmitCategory(token: string, comparison: NameComparison, isModel: boolean): boolean {
-  const sharedCategories = listCategories(comparison.sharedTokens);
+function canOmitCategory(
+  token: string,
+  { sharedTokens, sheetOnlyTokens }: NameComparison,
+): boolean {
+  const sharedCategories = listCategories(sharedTokens);
   if (sharedCategories.length > 0) return sharedCategories.includes(getCategory(token) ?? '');
-  return isModel || !isNamedByObject(token) || comparison.sheetOnlyTokens.length > 1;
+  // Neem oil is not neem.
+  const mayBeExtract = token === 'oil' && sharedTokens.length === 1;
+  return !(isNamedByObject(token) || mayBeExtract) || sheetOnlyTokens.length > 1;
 }
 
 /** Tests whether the words that only the sheet's name has merely describe the shared trade name. */
@@ -91,25 +97,21 @@ function canOmitSheetWords(comparison: NameComparison, sheet: SheetFacts): boole
   const isTradeName = hasTradeWord(sharedTokens, sheet) && !sharedTokens.some(isKnownChemicalWord);
   if (!isModel && !isTradeName) return false;
 
-  const isSpecific = isModel || sharedTokens.length >= MIN_SPECIFIC_NAME_LENGTH;
+  const isSpecific = isTradeName && (isModel || sharedTokens.length >= MIN_SPECIFIC_NAME_LENGTH);
   const statesKind = sharedTokens.some((token) =>
     isOfKind(token, 'category', 'description', 'ingredient'),
   );
-  // "Velox 20 silicone sealant" describes Velox 20, unlike "Velox 20 in water" or "Velox 20 Marine".
-  const addsCategoryToModel = isModel && !statesKind && sheetOnlyTokens.some(getCategory);
   const repeatsUse = (token: string): boolean =>
     !statesKind && sheet.uses.flatMap(getTokens).includes(token);
   return sheetOnlyTokens.every((token) => {
     switch (classifyWord(token)) {
       case 'category':
-        return canOmitCategory(token, comparison, isModel);
-      case 'application':
-        // A numbered brand of cleaners has one for glass and another for carpets.
-        return addsCategoryToModel && !sheetOnlyTokens.some(isNamedByObject);
-      case 'ingredient':
-        return addsCategoryToModel;
+        return canOmitCategory(token, comparison);
       case 'description':
         return isSpecific || repeatsUse(token);
+      case 'application':
+        // A numbered brand of cleaners has one for glass and another for carpets.
+        return isModel && repeatsUse(token) && !sheetOnlyTokens.some(isNamedByObject);
       case 'other':
         return repeatsUse(token);
       default:

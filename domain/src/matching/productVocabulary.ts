@@ -117,7 +117,7 @@ export const COMPANION_WORDS = `accelerator activator additive base catalyst com
 export const VARIANT_WORDS = `aerosol spray bulk liquid gel paste powder dust foam foaming cream
   wipe towelette bait tablet pellet bead pad flake granule granular crystal stick solid gas solution
   suspension dispersion dry wet concentrate concentrated diluted dilution rtu fuming glacial
-  denatured anhydrous compressed refrigerated non nonflammable resistant retardant not free low high
+  denatured reduced anhydrous compressed refrigerated non nonflammable resistant retardant not free low high
   heavy light extra ultra super plus max pro lite new advanced premium special extreme semi dark
   mini synthetic fast slow voc unscented ii iii iv black white gray red green blue yellow orange
   brown cyan magenta silver gold clear pink purple beige apple berry cherry cinnamon citrus coconut

@@ -53,6 +53,8 @@ describe('the names of a sheet', () => {
     ['Velox Filler', 'Velox Filler - Velox Cream Hardener'],
     ['Solvex', 'Velox® - with Solvex®'],
     ['Penicillin', 'Penicillin, Streptomycin, Neomycin'],
+    ['Velox', 'Velox - Electronics Cleaner'],
+    ['Velox 20', 'Velox 20/10/20'],
     ['Gear Oil 220', 'Solvex® Gear Oil 220'],
     ['Oxygen', 'Velox Mix (argon, oxygen, helium) or Velox Blend'],
   ])('exclude %s for %s', (name, productName) => {

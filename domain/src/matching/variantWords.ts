@@ -11,7 +11,16 @@ import { hasTradeWord } from './tradeNames';
 const INSIGNIFICANT_CODE = /^(?:.|ar|bp|ep|gr|kg|lb|lr|mg|ml|nf|oz|ph)$/;
 /** Companion words that are as often in the name of the main product. */
 const AMBIGUOUS_COMPANIONS = ['base', 'component', 'part'];
-const SEPARATE_FORMS = ['aerosol', 'bulk', 'concentrate', 'rtu', 'towelette', 'wipe'];
+const SEPARATE_FORMS = [
+  'aerosol',
+  'bulk',
+  'concentrate',
+  'foam',
+  'gel',
+  'rtu',
+  'towelette',
+  'wipe',
+];
 
 function isCompanionWord(token: string): boolean {
   return isOfKind(token, 'companion') && !AMBIGUOUS_COMPANIONS.includes(token);
