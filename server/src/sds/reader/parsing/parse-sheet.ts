@@ -9,6 +9,7 @@ import { readValues } from './field-values';
 import { findFields, findIdentificationFields } from './fields';
 import { computeFingerprint } from './fingerprint';
 import { findKeywords } from './keywords';
+import { applyKitCover } from './kit-cover';
 import { detectLanguage } from './language';
 import { findMentions } from './mentions';
 import { findOtherNumbers, findPartNumbers } from './part-numbers';
@@ -52,7 +53,7 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
   if (!isSds) return documentFacts;
 
   const appearances = readValues([...fields, ...findFields(outline.properties)], ['appearance']);
-  return {
+  const facts: SheetFacts = {
     ...documentFacts,
     ...companies,
     mentions: findMentions(outline, fields),
@@ -66,4 +67,5 @@ export function parseSheet(printedPages: TextPage[]): SheetFacts {
     revisionDate: findRevisionDate(pages, outline, language),
     signalWord: findSignalWord(outline.summary),
   };
+  return applyKitCover(facts, outline.cover, pages);
 }

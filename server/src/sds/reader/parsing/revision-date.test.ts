@@ -11,6 +11,11 @@ import { parseSheet } from './parse-sheet';
 const readRevisionDate = (parts) => parseSheet([toPage(buildSheetText(parts))]).revisionDate;
 
 describe('revision date', () => {
+  it('is a later revision in any section, and not the issue date of the header', () => {
+    const parts = { header: 'Issue date: 2012-05-10', hazards: 'Modified: 2017-04-24' };
+    expect(readRevisionDate(parts)).toBe('2017-04-24');
+  });
+
   it.each([
     'Print date 2022-01-01    Revision date 2020-03-04',
     'Date of issue: 2011-01-01    Revised: 2020-03-04    Supersedes revision: 2015-01-01',

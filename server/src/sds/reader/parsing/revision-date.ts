@@ -13,7 +13,7 @@ const MAX_DATE_FIELD_LENGTH = 50;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 
 /** What the holder of a sheet adds after checking it. A maker's label has "on", "date" or a colon. */
-const HOLDER_STAMP = /\breviewed (?!on\b|date\b)[^:]*$/i;
+const HOLDER_STAMP = /(?:^review|\breviewed) (?!on\b|date\b)[^:]*$/i;
 const DATE_WORD = /\b(?:dated?|datum|fecha)\b/i;
 const TIME_OF_DAY = /\d:\d{2}/;
 /** A fertilizer's grade or a version, such as 10-10-10 or 1.2.10. */
@@ -131,9 +131,8 @@ export function findRevisionDate(
 
   const regionalOrder = getRegionalOrder(outline, language);
   const metadataDate = selectVersionDate(metadataDates, outline, regionalOrder);
-  if (metadataDates.some(({ role }) => role === 'revision' || role === 'issue'))
-    return metadataDate;
-  // `metadataDate` is at most a creation date, which a revision must follow.
+  if (metadataDates.some(({ role }) => role === 'revision')) return metadataDate;
+  // `metadataDate` is at most an issue date, which a revision must follow.
   const fieldDate = selectVersionDate(fieldDates, outline, regionalOrder);
   const labelledDate = (fieldDate ?? '') > (metadataDate ?? '') ? fieldDate : metadataDate;
   if (labelledDate) return labelledDate;

@@ -25,6 +25,8 @@ export interface Heading {
 
 export interface Outline {
   headings: Heading[];
+  /** The first page, if the sheet starts on a later one. */
+  cover: TextPage;
   /** The identification section, with the page header above it. */
   identification: TextLine[];
   composition: TextLine[];
@@ -167,6 +169,7 @@ export function buildOutline(pages: TextPage[]): Outline {
 
   return {
     headings: [...headings, ...findSecondColumnHeadings(lines)],
+    cover: pages.slice(0, openingPageIndex)[0] ?? [],
     identification,
     composition: sliceSection('composition'),
     properties: sliceSection('properties'),

@@ -21,14 +21,21 @@ function parseSignalWord(word: string): SignalWord {
   return WARNING_WORDS.includes(compactWord) ? 'Warning' : null;
 }
 
-/** Returns the labelled signal word or, as older sheets print it, one that is only emphasized. */
-export function findSignalWord(lines: TextLine[]): SignalWord {
+/** Returns null if `lines` state that there is no signal word, and undefined if they state nothing. */
+export function findLabelledSignalWord(lines: TextLine[]): SignalWord | undefined {
   for (const { rows } of selectFields(findFields(lines), ['signalWord'])) {
     const value = joinCells(rows[0] ?? []);
     if (NEGATION.test(compactText(value))) return null;
     const signalWord = parseSignalWord(value) ?? parseSignalWord(value.split(' ')[0] ?? '');
     if (signalWord) return signalWord;
   }
+  return undefined;
+}
+
+/** Returns the labelled signal word or, as older sheets print it, one that is only emphasized. */
+export function findSignalWord(lines: TextLine[]): SignalWord {
+  const labelledWord = findLabelledSignalWord(lines);
+  if (labelledWord !== undefined) return labelledWord;
   const emphasizedWords = lines.flat().flatMap(({ text }) => text.match(EMPHASIZED_WORD) ?? []);
   return emphasizedWords.map(parseSignalWord).find(Boolean) ?? null;
 }

@@ -33,7 +33,7 @@ export const FINGERPRINT_DATE_LABELS: DateLabels = {
 export const DATE_LABELS: DateLabels = {
   keywords: {
     ...DATE_KEYWORDS,
-    unrelated: `${DATE_KEYWORDS.unrelated}, exp date, following sections, sections suivantes, folgenden Sektionen, siguientes secciones`,
+    unrelated: `${DATE_KEYWORDS.unrelated}, exp date, extended to, following sections, sections suivantes, folgenden Sektionen, siguientes secciones`,
     issue: `${DATE_KEYWORDS.issue}, prep, validated, blatt vom, sheet dated, fiche du, ficha del, signalétique du, sécurité du`,
   },
   shortIssueLabels: `${FINGERPRINT_DATE_LABELS.shortIssueLabels}, status`,

@@ -48,6 +48,11 @@ export const SDS_SUBJECTS = [
   'eye protection, goggles, lunettes, Augenschutz, gafas',
 ];
 
+/** Wording of the page that precedes the sheets of a kit's components. */
+export const KIT_COVER_PHRASES = `kit components, kit contents, cover letter for product,
+  is a kit, sold as a kit, composants du kit, est un kit, Kit-Komponenten, Kit-Bestandteile,
+  ist ein Kit, componentes del kit, es un kit`;
+
 /** Wording of guides and templates, which describe the sections and do not fill them in. */
 export const GUIDE_PHRASES = `this section identifies, this section describes, this section lists,
   this section provides, this section indicates, this section includes, this section tells,

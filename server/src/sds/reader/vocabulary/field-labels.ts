@@ -31,7 +31,7 @@ export const FIELD_LABELS = {
     identification of the preparation, name of substance, name of the substance, item name,
     produit, nom, nom de la substance, identification de la substance, dénomination, désignation,
     Produkt, Stoffname, Bezeichnung, Bezeichnung des Stoffs, Bezeichnung des Stoffes,
-    producto, nombre, nombre de la sustancia, identificación de la sustancia,
+    producto, nombre, sustancia, nombre de la sustancia, identificación de la sustancia,
     denominación`,
   /** The name on some sheets, and the use on others. */
   description: `product description, description, description du produit, Produktbeschreibung,
@@ -114,7 +114,10 @@ export const LABEL_PATTERNS: [RegExp, FieldKind][] = [
   [/^(?:details?|renseignements?|datos) .*(?:supplier|fournisseur|proveedor)/, 'supplierHeading'],
   [/used on (?:the )?label/, 'genericName'],
   [/^name of (?:the )?(?:sample|goods|article|material|mixture|preparation)/, 'genericName'],
-  [/^(?:product|item)[a-z /&]*(?:ntifier|ntity|title|designation)$/, 'genericName'],
+  [
+    /^(?:product|item|formulation|substance)[a-z /&]*(?:ntifier|ntity|title|designation)$/,
+    'genericName',
+  ],
   [
     /^(?!.*(?:against|restri|limit|abgerat|deconseil|desaconsej|\bno[nt]\b)).*(?:\b(?:uses?|usages?|usos?|applications?|emploi)\b|wendung|utilisation)/,
     'use',
