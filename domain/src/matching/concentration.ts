@@ -65,3 +65,18 @@ export function haveDifferentConcentrations(first: string, second: string): bool
     !firstValues.some((value) => secondValues.some((other) => mayBeEqual(value, other)))
   );
 }
+
+const PERCENTAGE = new RegExp(String.raw`(?<![\d.,])(${NUMBER}) ?%`, 'g');
+const PERCENTAGE_RANGE = new RegExp(
+  String.raw`(?<![\d.,])(${NUMBER}) ?%? ?(?:[-–]|to) ?(${NUMBER}) ?%`,
+);
+
+/** Replaces a range in `sheetName`, such as "25-50%", with the percentage of `name` if it is inside. */
+export function narrowPercentageRange(sheetName: string, name: string): string {
+  const [match, ...otherMatches] = name.matchAll(PERCENTAGE);
+  if (!match || otherMatches.length > 0 || PERCENTAGE_RANGE.test(name)) return sheetName;
+  const percentage = parseNumber(match[1] ?? '');
+  return sheetName.replace(PERCENTAGE_RANGE, (range, min: string, max: string) =>
+    parseNumber(min) <= percentage && percentage <= parseNumber(max) ? match[0] : range,
+  );
+}

@@ -151,10 +151,12 @@ export function isStemOf(shortName: string, name: string): boolean {
 
 function isAcronymOf(acronym: string, name: string): boolean {
   // The initials may include the legal form's, and the capitals inside a word: GlaxoSmithKline.
+  const spacedName = name.replace(/(?<=\p{Ll})\p{Lu}/gu, ' $&');
   const wordLists = [
     getCompanyWords(name),
     splitWords(name),
-    getCompanyWords(name.replace(/(?<=\p{Ll})\p{Lu}/gu, ' $&')),
+    getCompanyWords(spacedName),
+    getIdentifyingWords(spacedName),
   ];
   return wordLists.some(
     (words) =>

@@ -32,7 +32,7 @@ describe('matching the manufacturer', () => {
     ['Alfa', 'Alfa Aesar', 'name'],
     ['Sigma Chemical Co.', 'Sigma-Aldrich', 'name'],
     ['Northfield Lab', 'Northfield Laboratory, Inc.', 'name'],
-    ['NDH', 'NorthDrugHouse', 'name'],
+    ['NDH', 'NorthDrugHouse USA', 'name'],
     ['Allied', 'Allied Pressworks', 'name'],
     ['NorthTech', 'NorthTechnology Laboratories', 'name'],
     ['Northfield', 'northfieldusa.com', 'name'],

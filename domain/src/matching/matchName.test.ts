@@ -93,6 +93,11 @@ describe('matching by name', () => {
     expect(getMatchKind({ name: 'Thinner', partNumber: '112' }, sheet)).toBeNull();
   });
 
+  it('does not fall back to a sheet whose name is another number of the same format', () => {
+    const sheet = { productName: '16-5905Q', otherNames: ['Make-Up Fluid'] };
+    expect(getMatchKind({ name: 'Make-up fluid', partNumber: '16-8535Q' }, sheet)).toBeNull();
+  });
+
   it("falls back to a formulation whose number has another format, as a dealer's has", () => {
     const sheet = { productName: 'Velox Thinner', partNumbers: ['182'] };
     expect(getMatchKind({ name: 'Velox Thinner', partNumber: '5ZT40' }, sheet)).toBe('name');

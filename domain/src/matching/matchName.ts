@@ -78,7 +78,7 @@ export function findMatchingName(
   const hasPartNumber = /\d/.test(product.partNumber ?? '');
   const hasOtherNumbers = hasPartNumber && sheet.partNumbers.length > 0;
   const typedName = parseName(product.name);
-  const sheetNames = getSheetNames(sheet)
+  const sheetNames = getSheetNames(sheet, product.name)
     // The product's part number did not match, so an item code in the name is another article's.
     .filter(({ lacksItemCode }) => !(hasPartNumber && lacksItemCode))
     .filter(({ parsed }) => !hasOtherNumbers || haveSameQualifiers(typedName, parsed));

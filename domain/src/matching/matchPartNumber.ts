@@ -133,8 +133,8 @@ function listsSameProductLine(partNumber: string, sheet: SheetFacts): boolean {
   );
 }
 
-function maskDigits(partNumber: string): string {
-  return getArticleKey('', partNumber).replace(/\d/g, '#');
+function getNumberFormat(partNumber: string): string {
+  return getArticleKey('', partNumber).replace(/\d/g, '#').replace(/\p{L}/gu, 'A');
 }
 
 /**
@@ -144,6 +144,8 @@ function maskDigits(partNumber: string): string {
 export function listsSiblingNumbers(product: MatchableProduct, sheet: SheetFacts): boolean {
   const partNumber = product.partNumber ?? '';
   const isPureChemical = !sheet.isMixture && hasWordOfKind(product.name, 'chemical');
-  const hasSameFormat = sheet.partNumbers.map(maskDigits).includes(maskDigits(partNumber));
+  // Some sheets give their number in place of a name.
+  const numbers = [...sheet.partNumbers, sheet.productName ?? ''].filter((text) => /\d/.test(text));
+  const hasSameFormat = numbers.map(getNumberFormat).includes(getNumberFormat(partNumber));
   return listsSameProductLine(partNumber, sheet) || (hasSameFormat && !isPureChemical);
 }

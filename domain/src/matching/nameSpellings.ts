@@ -63,10 +63,34 @@ export function stripItemCodes(name: string, sheet: SheetFacts): string {
   return isDescriptive(description) ? description : unlabelledName;
 }
 
+/**
+ * Returns both names of a pure substance that is called "Benzylidene chloride (benzal chloride)".
+ * Without a common last word, the remark may be a salt's ion, a solvent or a stabilizer.
+ */
+function splitSynonym(name: string, { isMixture }: SheetFacts): string[] {
+  const [, ...names] = /^([^()]+) \(([^()]+)\)$/.exec(name) ?? [];
+  const tokenLists = names.map(getTokens);
+  const areChemicalNames = tokenLists.every(
+    (tokens) =>
+      tokens.length > 1 &&
+      tokens.at(-1) === tokenLists[0]?.at(-1) &&
+      isOfKind(tokens.at(-1) ?? '', 'chemical') &&
+      tokens.every((token) => isOfKind(token, 'chemical', 'other')),
+  );
+  return !isMixture && areChemicalNames ? names : [];
+}
+
 /** Returns the spellings of `name`, and of each product that it lists. */
 export function getNameSpellings(name: string, sheet: SheetFacts): string[] {
   const productName = stripCompany(name, sheet);
-  return [...new Set([name, productName, ...listProductNames(productName, sheet)])];
+  return [
+    ...new Set([
+      name,
+      productName,
+      ...splitSynonym(productName, sheet),
+      ...listProductNames(productName, sheet),
+    ]),
+  ];
 }
 
 /** Tests whether `remark` may tell a variant from the product that `name` denotes without it. */

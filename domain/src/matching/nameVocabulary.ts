@@ -64,7 +64,7 @@ export const NAME_ANNOTATIONS = [
   /\b(?:all|various|assorted) (?:[a-z-]+ )?(?:scents|fragrances|flavors|colors|shades|sizes|grades|types|variants|varieties|products)(?: +and +(?:sizes|colors|grades))?\b|\b(?:grades|series)(?=$| \(| +\d)/g,
   /\b(?:and|et|und|the)\b|\bn[or]\.? ?(?=\d)/g,
   // The usual state of a gas in its cylinder. "Refrigerated liquid" is significant.
-  /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|gas|verdichtet|comprime|comprimido)\)?$/gu,
+  /(?<=\p{L})[ ,(]+(?:compressed gas|compressed|dissolved|dissous|disuelto|gas|verdichtet|comprime|comprimido)\)?$/gu,
   // All concentrated hydrochloric acid fumes. Fuming sulfuric or nitric acid is another product.
   /(?<=hydrochloric acid,? )fuming(?=,? \d)/g,
   // The standard of a lubricant's viscosity grade. The grade itself is significant.

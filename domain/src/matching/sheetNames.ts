@@ -1,3 +1,4 @@
+import { narrowPercentageRange } from './concentration';
 import { getCompanyWords } from './manufacturer';
 import { getNameSpellings, getShortenedNames, stripItemCodes } from './nameSpellings';
 import {
@@ -92,11 +93,17 @@ function listForms(
   );
 }
 
-/** Returns the names that denote the product of `sheet`, complete ones first. */
-export function getSheetNames(sheet: SheetFacts): SheetName[] {
+/**
+ * Returns the names that denote the product of `sheet`, complete ones first. A range of percentages
+ * is narrowed to that of `typedName`.
+ */
+export function getSheetNames(sheet: SheetFacts, typedName = ''): SheetName[] {
   const spellings = getPrintedNames(sheet)
     .flatMap((printed) =>
-      getNameSpellings(printed, sheet).map((spelling) => ({ printed, spelling })),
+      getNameSpellings(narrowPercentageRange(printed, typedName), sheet).map((spelling) => ({
+        printed,
+        spelling,
+      })),
     )
     .slice(0, MAX_SPELLING_COUNT);
   const names = spellings.flatMap(({ printed, spelling }) => {
