@@ -11,13 +11,13 @@ export function requireQueryRunner({ queryRunner }: EntityManager): QueryRunner 
 }
 
 /**
- * Makes the statements of this event loop iteration share one socket write, which costs more than
- * building any of them.
+ * Makes the statements issued now, and after one `waitUntilIssued`, share a socket write, which
+ * costs more than building any of them.
  */
 export function batchWrites({ connection: { stream } }: pg.PoolClient): void {
   if (stream.writableCorked) return;
   stream.cork();
-  setImmediate(() => stream.uncork());
+  void waitUntilIssued().then(() => process.nextTick(() => stream.uncork()));
 }
 
 /**
