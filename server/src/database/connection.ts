@@ -7,8 +7,8 @@ const RESTRICTED_ROLE = 'reagentry_app';
 const CONNECT_TIMEOUT_MS = 10_000;
 
 /** Returns connection settings under which row-level security applies. */
-export async function prepareConnection(databaseUrl: string): Promise<pg.ClientConfig> {
-  const config = parseDatabaseUrl(databaseUrl);
+export async function prepareConnection(databaseUrl: string): Promise<pg.PoolConfig> {
+  const config = { ...parseDatabaseUrl(databaseUrl), onConnect: ignoreErrorEvents };
   const client = new pg.Client(config);
   try {
     await client.connect();
@@ -20,6 +20,14 @@ export async function prepareConnection(databaseUrl: string): Promise<pg.ClientC
   } finally {
     await client.end();
   }
+}
+
+/**
+ * A connection can be terminated before the pool's caller listens for errors, and an `error` event
+ * with no listener ends the process. The connection's next query reports the failure.
+ */
+function ignoreErrorEvents(client: pg.ClientBase): void {
+  client.on('error', () => undefined);
 }
 
 export function parseDatabaseUrl(databaseUrl: string): pg.ClientConfig {

@@ -56,9 +56,11 @@ export class Database implements OnApplicationShutdown {
   ): Promise<Result> {
     const values = [scope.orgId, scope.userId, scope.role, scope.loginEmail, scope.tokenHash];
     const settings = values.map((value) => value ?? '');
+    // A synchronous throw must become a rejection, or a failure of `applyScope` would be unhandled.
+    const runWork = async (manager: EntityManager): Promise<Result> => work(manager);
     return this.useQueryRunner((queryRunner) =>
       runPipelinedTransaction(queryRunner, async (manager) => {
-        const [, result] = await waitForPipeline([applyScope(manager, settings), work(manager)]);
+        const [, result] = await waitForPipeline([applyScope(manager, settings), runWork(manager)]);
         return result;
       }),
     );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import pg from 'pg';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { setUpTestServer } from '../../test/test-server';
 import { Database } from './database';
 import { commitPipeline, waitForPipeline } from './pipeline';
@@ -36,6 +37,50 @@ it('prepares a statement again if it was first sent in an aborted transaction', 
   expect(await runTransaction((manager) => selectOne(manager, []))).toEqual([{ value: 1 }]);
 });
 
+it('leaves no unhandled rejection if the scope fails and the work throws synchronously', async () => {
+  const throwError = () => {
+    throw new Error('Expected failure');
+  };
+  await expect(runTransaction(throwError, { loginEmail: '\0' })).rejects.toThrow('invalid byte');
+});
+
+it('survives an error event on a pooled connection whose caller has no listener yet', async () => {
+  const pool = new pg.Pool(server.app.get(Database).connectionConfig);
+  const client = await pool.connect();
+  onTestFinished(() => {
+    client.release();
+    return pool.end();
+  });
+
+  expect(() => client.emit('error', new Error('Connection terminated'))).not.toThrow();
+});
+
+it('throws the error of a deferred constraint from commitPipeline', async () => {
+  const sql = `
+    CREATE TEMPORARY TABLE duplicates (value int UNIQUE DEFERRABLE INITIALLY DEFERRED);
+    INSERT INTO duplicates VALUES (1), (1)`;
+  const result = runTransaction((manager) => commitPipeline(manager, [manager.query(sql)]));
+  await expect(result).rejects.toThrow('duplicate key');
+});
+
+it('refuses a prepared statement while the COMMIT is pending', async () => {
+  const result = runTransaction((manager) =>
+    commitPipeline(manager, [
+      divideOne(manager, [1]).then(() => selectOrgId(manager, [])),
+      manager.query('SELECT pg_sleep(0.05)'),
+    ]),
+  );
+  await expect(result).rejects.toThrow('no open transaction');
+});
+
+it('refuses a TypeORM query after commitPipeline', async () => {
+  const result = runTransaction(async (manager) => {
+    await commitPipeline(manager, []);
+    await manager.query('SELECT 1');
+  });
+  await expect(result).rejects.toThrow('already released');
+});
+
 describe('a transaction that renames a location in its first statement', () => {
   const updateName = prepareStatement(`UPDATE locations SET name = 'Renamed' WHERE id = $1`);
 
@@ -55,6 +100,13 @@ describe('a transaction that renames a location in its first statement', () => {
       await update;
       throw new Error('Expected failure');
     });
+    expect(outcome).toEqual({ status: 'rejected', isCommitted: false });
+  });
+
+  it('fails if the work catches the error that aborted it', async () => {
+    const outcome = await renameLocation((manager, update) =>
+      Promise.allSettled([update, divideOne(manager, [0])]),
+    );
     expect(outcome).toEqual({ status: 'rejected', isCommitted: false });
   });
 

@@ -5,8 +5,13 @@ import type { EntityManager, QueryRunner } from 'typeorm';
 /** Resolves once every statement that awaits no I/O has been handed to the driver, or has failed. */
 const waitUntilIssued: () => Promise<void> = promisify(process.nextTick);
 
+/** The outcome of each transaction whose COMMIT has been issued. */
+const commitByQueryRunner = new WeakMap<QueryRunner, Promise<void>>();
+
 export function requireQueryRunner({ queryRunner }: EntityManager): QueryRunner {
-  if (!queryRunner?.isTransactionActive) throw new Error('manager has no open transaction');
+  if (!queryRunner?.isTransactionActive || commitByQueryRunner.has(queryRunner)) {
+    throw new Error('manager has no open transaction');
+  }
   return queryRunner;
 }
 
@@ -32,6 +37,21 @@ export async function waitForPipeline<Results extends unknown[]>(
   return Promise.all(statements) as Promise<Results>;
 }
 
+// TypeORM's `commitTransaction` also succeeds when PostgreSQL answers the COMMIT with ROLLBACK.
+async function sendCommit(queryRunner: QueryRunner): Promise<void> {
+  const client: pg.PoolClient = await queryRunner.connect();
+  const { command } = await client.query('COMMIT');
+  if (command !== 'COMMIT') throw new Error(`COMMIT returned command=${command}`);
+  // TypeORM refuses the queries of a released runner, which would run outside the transaction.
+  await queryRunner.release();
+}
+
+function commitOnce(queryRunner: QueryRunner): Promise<void> {
+  const commit = commitByQueryRunner.get(queryRunner) ?? sendCommit(queryRunner);
+  commitByQueryRunner.set(queryRunner, commit);
+  return commit;
+}
+
 /**
  * Like `waitForPipeline`, but commits in the same round trip. Each of `statements` must issue its
  * SQL without awaiting another's result. If one fails, PostgreSQL turns the COMMIT into a rollback.
@@ -42,7 +62,7 @@ export async function commitPipeline(
 ): Promise<void> {
   // A statement that fails before it is sent aborts nothing, so it must prevent the COMMIT.
   await Promise.race([Promise.all(statements), waitUntilIssued()]);
-  await waitForPipeline([...statements, requireQueryRunner(manager).commitTransaction()]);
+  await waitForPipeline([...statements, commitOnce(requireQueryRunner(manager))]);
 }
 
 /** Runs `work` in a transaction that starts in the round trip of its first statements. */
@@ -56,7 +76,7 @@ export async function runPipelinedTransaction<Result>(
       queryRunner.startTransaction(),
       waitUntilIssued().then(() => work(queryRunner.manager)),
     ]);
-    if (queryRunner.isTransactionActive) await queryRunner.commitTransaction();
+    await commitOnce(queryRunner);
     return result;
   } catch (error) {
     // The rollback fails if the connection was lost, which `error` already reports.
