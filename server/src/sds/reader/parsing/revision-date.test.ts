@@ -92,6 +92,17 @@ describe('revision date', () => {
     expect(readRevisionDate({ closing: 'https://example.com/sds?id=1     25/03/2020' })).toBeNull();
   });
 
+  it('is not the date that an authoring tool prints beside the locale', () => {
+    expect(readRevisionDate({ closing: '25/03/2020     EN (English US)     1/8' })).toBeNull();
+  });
+
+  it.each(['Formula date', 'Ship date', 'Date received', 'Date de péremption'])(
+    'is not the date labelled "%s"',
+    (label) => {
+      expect(readRevisionDate({ header: `${label}: 2020-03-04` })).toBeNull();
+    },
+  );
+
   it('is the issue date if section 16 has only an earlier revision', () => {
     const parts = { header: 'Issue date: 2020-03-04', closing: 'Form revision 3, 2015-01-01' };
     expect(readRevisionDate(parts)).toBe('2020-03-04');

@@ -18,6 +18,8 @@ const DATE_WORD = /\b(?:dated?|datum|fecha)\b/i;
 const TIME_OF_DAY = /\d:\d{2}/;
 /** A fertilizer's grade or a version, such as 10-10-10 or 1.2.10. */
 const DATE_LIKE_CODE = /\b\d{1,2}[.-]\d{1,2}[.-]\d{2}\b/;
+/** Authoring tools put the print date beside the locale: "EN (English US)", "en - US". */
+const LOCALE = /^(?:[A-Z]{2} ?\([\p{L} ]+\)|[a-z]{2} ?- ?[A-Z]{2})$/u;
 const DOCUMENT_ADDRESS = /file:\/\/|https?:\/\/[^/ ]+\/\S|\.(?:html?|aspx?|php)\b/i;
 const EUROPEAN_REGULATION = /1907\/2006|2020\/878|2015\/830|453\/2010|91\/155/;
 const US_REFERENCE = /\b[A-Z]{2},? +\d{5}\b|\bU\.?S\.?A\b|United States|OSHA|1910\.1200|HazCom/;
@@ -88,22 +90,26 @@ function isBrowserPrint(pages: TextPage[]): boolean {
     .some((line) => DOCUMENT_ADDRESS.test(joinCells(line)));
 }
 
+function isPrintStamp({ cell, line }: SheetDate): boolean {
+  return TIME_OF_DAY.test(cell.text) || line.some(({ text }) => LOCALE.test(text));
+}
+
 /**
  * Returns an unlabelled date that follows the title or the word "date", else the only date of the
  * sheet, unless that may be a print stamp.
  */
 function findDateline(dates: SheetDate[], pages: TextPage[]): SheetDate | undefined {
   const candidates = dates.filter(
-    ({ role, cell }) =>
-      role === 'unlabelled' && !TIME_OF_DAY.test(cell.text) && !DATE_LIKE_CODE.test(cell.text),
+    (date) =>
+      date.role === 'unlabelled' && !isPrintStamp(date) && !DATE_LIKE_CODE.test(date.cell.text),
   );
-  const hasPrintStamp = isBrowserPrint(pages);
+  const hasBrowserStamp = isBrowserPrint(pages);
   const introducedDate = candidates.find(({ cell, line }) => {
     const text = joinCells(line.filter(({ x }) => x <= cell.x));
-    return DATE_WORD.test(text) || (SDS_TITLE.test(compactText(text)) && !hasPrintStamp);
+    return DATE_WORD.test(text) || (SDS_TITLE.test(compactText(text)) && !hasBrowserStamp);
   });
   const isOnlyDate = new Set(candidates.map(getAnyReading)).size === 1;
-  const isPrintDate = dates.some(({ role }) => role === 'print') || hasPrintStamp;
+  const isPrintDate = dates.some(({ role }) => role === 'print') || hasBrowserStamp;
   return introducedDate ?? (isOnlyDate && !isPrintDate ? candidates[0] : undefined);
 }
 

@@ -33,7 +33,9 @@ export const FINGERPRINT_DATE_LABELS: DateLabels = {
 export const DATE_LABELS: DateLabels = {
   keywords: {
     ...DATE_KEYWORDS,
-    unrelated: `${DATE_KEYWORDS.unrelated}, exp date, extended to, following sections, sections suivantes, folgenden Sektionen, siguientes secciones`,
+    unrelated: `${DATE_KEYWORDS.unrelated}, exp date, péremption, extended to, formula date,
+      manufacturing date, date of manufacture, order date, ship date, received,
+      following sections, sections suivantes, folgenden Sektionen, siguientes secciones`,
     issue: `${DATE_KEYWORDS.issue}, prep, validated, blatt vom, sheet dated, fiche du, ficha del, signalétique du, sécurité du`,
   },
   shortIssueLabels: `${FINGERPRINT_DATE_LABELS.shortIssueLabels}, status`,
