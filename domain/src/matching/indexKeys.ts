@@ -1,3 +1,4 @@
+import { splitListedProducts } from './listedProducts';
 import {
   getExactNumberKeys,
   getPrintedNumberKeys,
@@ -52,7 +53,9 @@ export function getSheetIndexKeys(sheet: SheetFacts): string[] {
     ...getSheetNumbers(sheet).flatMap(getKeys),
     ...getSheetNumbers(sheet).flatMap(getPrintedStemKeys),
   ].filter((code) => !numbers.includes(code));
-  const names = getSheetNames(sheet).map(({ parsed }) => parsed);
+  const names = splitListedProducts(sheet)
+    .flatMap((facts) => getSheetNames(facts))
+    .map(({ parsed }) => parsed);
   return [
     ...formatKeys('number', numbers),
     ...formatKeys('code', codes),

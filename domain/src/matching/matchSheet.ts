@@ -1,3 +1,4 @@
+import { splitListedProducts } from './listedProducts';
 import { mayBeUnrelatedCompanies } from './manufacturer';
 import { findMatchingManufacturer } from './matchManufacturer';
 import { findMatchingName } from './matchName';
@@ -36,9 +37,7 @@ function matchByName(product: MatchableProduct, sheet: SheetFacts, company: stri
   return name ? { matchedBy: 'name', value: name.printed, isPartialName: name.isPartial } : null;
 }
 
-/** Returns why `sheet` is the SDS of `product`, or null if it is not or there is doubt. */
-export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetVerdict | null {
-  if (!sheet.isSds) return null;
+function matchProduct(product: MatchableProduct, sheet: SheetFacts): SheetVerdict | null {
   const manufacturer = findMatchingManufacturer(product.manufacturer, sheet);
   if (!manufacturer) return null;
 
@@ -48,4 +47,13 @@ export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetV
   }
   const isProprietary = sheet.isMixture && hasWordOfKind(sheet.productName ?? '', 'other');
   return { ...match, manufacturer, isProprietary };
+}
+
+/** Returns why `sheet` is the SDS of `product`, or null if it is not or there is doubt. */
+export function matchSheet(product: MatchableProduct, sheet: SheetFacts): SheetVerdict | null {
+  if (!sheet.isSds) return null;
+  const verdicts = splitListedProducts(sheet).flatMap(
+    (facts) => matchProduct(product, facts) ?? [],
+  );
+  return verdicts.find(({ isPartialName }) => !isPartialName) ?? verdicts[0] ?? null;
 }

@@ -21,7 +21,7 @@ const MIN_EVIDENT_ALIAS_LENGTH = 7;
 
 const LEGAL_FORM =
   '(?:Inc|INC|Incorporated|L\\.?L\\.?C|Ltd|LTD|Ltda|LTDA|Ltée|Limitée|Limited|(?<!NOT )LIMITED|Corp|CORP|Corporation|' +
-  'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|SE|PLC|plc|ULC|BVBA|SARL|' +
+  'CORPORATION|Company|COMPANY|Co|CO(?=\\.)|GmbH|GMBH|AG|KG|KGaA|(?<!STOT )SE|PLC|plc|ULC|BVBA|SARL|' +
   'S\\.?A\\.?[SU]?|S\\.L\\.?U?|S\\.p\\.A|S\\.r\\.l|B\\.?V|N\\.V|A/S|b\\.v|s\\.r\\.[lo]|SDN BHD|Sdn\\.? Bhd)(?![\\p{L}\\d/-])\\.?';
 const NAME_WITH_LEGAL_FORM = new RegExp(
   `^(?!(?:[Tt]he|THE) (?:Company|COMPANY))[\\p{L}\\d][^:;]{1,60}?[ ,)]${LEGAL_FORM}(?:[ ,&+]*${LEGAL_FORM})*`,
@@ -130,17 +130,20 @@ function findWebDomains(lines: TextLine[]): string[] {
     .filter((domain) => !EMERGENCY_SERVICE.test(domain));
 }
 
-/** Returns the companies in the first page's footer, in an address on any page, or in the disclaimer. */
-function findCompaniesElsewhere({ closing }: Outline, pages: TextPage[]): string[] {
-  const footer = pages[0]?.slice(-FOOTER_LINE_COUNT) ?? [];
+function findFooterCompanies([firstPage = []]: TextPage[]): string[] {
+  const footer = firstPage.slice(-FOOTER_LINE_COUNT);
+  return [...findEvidentCompanies(footer), ...findWebDomains(footer)];
+}
+
+/** Returns the first company in an address on any page. */
+function findAddressedCompany(pages: TextPage[]): string[] {
   const contactLines = pages.flat().filter((line) => isContactDetail(joinCells(line)));
-  const closingText = closing.map(joinCells).join(' ');
-  return [
-    ...findEvidentCompanies(footer),
-    ...findWebDomains(footer),
-    ...findEvidentCompanies(contactLines).slice(0, 1),
-    ...(COMPANY_IN_SENTENCE.exec(closingText) ?? []),
-  ];
+  return findEvidentCompanies(contactLines).slice(0, 1);
+}
+
+/** Returns the first company in the last section. It may be a trademark's owner or the sheet's author. */
+function findDisclaimerCompany({ closing }: Outline): string[] {
+  return COMPANY_IN_SENTENCE.exec(closing.map(joinCells).join(' ')) ?? [];
 }
 
 /** Returns who issued the sheet. It looks outside section 1 only if that has no evident company. */
@@ -159,7 +162,9 @@ export function findCompanies(
     ...findEvidentCompanies(lines).filter((name) => !productName?.startsWith(name)),
   ];
   if (companies.length === 0) companies.push(...findNamesAtAddresses(lines).slice(0, 1));
-  if (!companies.some(isEvidentCompany)) companies.push(...findCompaniesElsewhere(outline, pages));
+  if (!companies.some(isEvidentCompany))
+    companies.push(...findFooterCompanies(pages), ...findAddressedCompany(pages));
+  if (companies.length === 0) companies.push(...findDisclaimerCompany(outline));
   const [manufacturer = brand, ...others] = new Set([...companies, ...findWebDomains(lines)]);
   return { manufacturer, brand, otherManufacturers: others.slice(0, MAX_COMPANY_COUNT) };
 }

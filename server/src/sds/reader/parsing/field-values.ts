@@ -5,7 +5,8 @@ import type { FieldKind } from '../vocabulary/field-labels';
 import { isFormText } from '../vocabulary/form-words';
 import { compactText, compileSearchPattern } from '../vocabulary/phrases';
 import { isCompanyName } from './companies';
-import { ALIGNMENT_TOLERANCE, isEmptyValue, readRow, selectFields, type Field } from './fields';
+import { ALIGNMENT_TOLERANCE } from './field-lines';
+import { isEmptyValue, readRow, selectFields, type Field } from './fields';
 
 /** A raised "TM" that joins its word, or the symbol of a font without a character map. */
 const UNMAPPED_TRADEMARK = /(?<=\p{L}{4})TM\b|(?<=[\p{Ll}\d])[ÒÔ]/gu;
@@ -15,7 +16,7 @@ const MAX_LIST_ITEM_LENGTH = 50;
 const MIN_EARLY_BREAK_COUNT = 2;
 const MAX_VALUE_COUNT = 30;
 const FULL_ROW_LENGTH = 70;
-const UNFINISHED_ROW = /[,&+/-]$|\([^()]*$| (?:and|for|with|in|of)$/;
+const UNFINISHED_ROW = /[,&+/-]$|\([^()]*$| (?:and|as|for|with|in|of)$/;
 const SDS_TITLE = compileSearchPattern(SDS_TITLES);
 /** A short row that cannot start anything: a concentration, a component or a lower-case word. */
 export const NAME_ENDING = /^(?:\(?[\d.,]+ ?(?:%|[MN]\b).{0,20}|\(?Part [AB]\)?|\p{Ll}+)$/u;
@@ -56,11 +57,7 @@ function hasCommonFirstWord(texts: string[]): boolean {
 }
 
 /** Joins the rows over which a name wraps. A truncated name could equal another product's. */
-export function readName(field: Field): string {
-  const [firstItem] = readListRows(field);
-  if (firstItem) return firstItem;
-
-  const { label, rows, columnEndX } = field;
+export function readName({ label, rows, columnEndX }: Field): string {
   const [firstRow = [], ...otherRows] = rows.slice(0, MAX_NAME_ROWS);
   let name = readRow(firstRow);
   if (isEmptyValue(name)) return name;

@@ -2,14 +2,8 @@ import { findCellInColumn, joinCells, type TextCell, type TextLine } from '../sh
 import { EMPTY_VALUES, type FieldKind } from '../vocabulary/field-labels';
 import { isFormText } from '../vocabulary/form-words';
 import { compactText, parsePhrases } from '../vocabulary/phrases';
-import {
-  attachColons,
-  isKnownLabel,
-  isWrappedLabel,
-  parseLabel,
-  splitAtLabels,
-  startsWithLabel,
-} from './labels';
+import { ALIGNMENT_TOLERANCE, MAX_WORD_GAP, normalizeFieldLines } from './field-lines';
+import { isKnownLabel, parseLabel, startsWithLabel } from './labels';
 import { parseHeading } from './sections';
 
 export interface Field {
@@ -21,22 +15,14 @@ export interface Field {
   columnEndX: number;
 }
 
-/** In points. Cells whose starts differ by less are in one column. */
-export const ALIGNMENT_TOLERANCE = 12;
-/** In points. Text beyond a wider gap belongs to another column. */
-const MAX_WORD_GAP = 30;
 /** The rows of the note beside the name on OSHA Form 174, which a long name runs into. */
 const OSHA_FORM_NOTE =
   / (?:(?:or )?(?:no )?information is available|(?:the space must be )?marked to indicate).*/;
 const MAX_VALUE_INDENT = 220;
-const HAZARD_RATING =
-  /^(?:health|fire|flammability|reactivity|special|hazard rating)[ :=-]*\d?$|^[0-4] ?[-=] ?(?:least|minimal|insignificant|slight|moderate|high|serious|severe|extreme)$/i;
 const BARE_NAME_LABEL = /^(?:name|nom|nombre) ?(?::|$)/i;
 export const SUPPLIER_KINDS: FieldKind[] = ['manufacturer', 'supplierHeading'];
 const NAME_KINDS: FieldKind[] = ['productName', 'tradeName', 'identifier', 'manufacturer'];
 const PLACEHOLDER = /^[[<][^\]>]*[\]>]$|^(?:see|refer to) .*\b(?:section|above|below|product)\b/i;
-/** A raised symbol is extracted as a line of its own. */
-const TRADEMARK_SYMBOL = /^(?:[®™]|TM)$/;
 
 const emptyValues = new Set(parsePhrases(EMPTY_VALUES));
 
@@ -134,57 +120,9 @@ function readField(label: TextCell, lines: TextLine[], lineIndex: number): Field
   return { kind, label, rows: rows.filter((row) => row.length > 0), columnEndX };
 }
 
-/** Joins each label that wraps in a table's first column, such as "Other means of identification". */
-function joinWrappedLabels(section: TextLine[]): TextLine[] {
-  const lines = section.map((line) => [...line]);
-  lines.forEach((line, lineIndex) => {
-    const nextLine = lines[lineIndex + 1] ?? [];
-    const [upper, lower] = [line[0], nextLine[0]];
-    if (!upper || !lower || Math.abs(upper.x - lower.x) >= ALIGNMENT_TOLERANCE) return;
-
-    // The value may follow the label's last word in the same cell.
-    const [lowerWord = ''] = lower.text.split(' ');
-    const isWrapped =
-      isWrappedLabel(upper.text, lower.text) ||
-      (isWrappedLabel(upper.text, lowerWord) && !startsWithLabel(lower.text));
-    // A label that is alone on its line is a subheading.
-    if (isWrapped && !(line.length === 1 && parseLabel(upper.text))) {
-      line[0] = { ...upper, text: `${upper.text} ${lower.text}` };
-      nextLine.shift();
-    }
-  });
-  return lines;
-}
-
-/** Joins each label whose two words are so far apart that they are extracted as two cells. */
-function joinSpacedLabels(line: TextLine): TextLine {
-  const cells: TextLine = [];
-  for (const cell of line) {
-    const previous = cells.at(-1);
-    const isNear = previous && cell.x - previous.endX < MAX_WORD_GAP;
-    if (isNear && isWrappedLabel(previous.text, cell.text.replace(/:.*/, ''))) {
-      cells.splice(-1, 1, { ...cell, x: previous.x, text: `${previous.text} ${cell.text}` });
-    } else {
-      cells.push(cell);
-    }
-  }
-  return cells;
-}
-
-/** Returns `line` without the row of an NFPA or HMIS rating that stands to the right of its fields. */
-function dropHazardRating(line: TextLine): TextLine {
-  const ratingIndex = line.findIndex(({ text }) => HAZARD_RATING.test(text));
-  return ratingIndex === -1 ? line : line.slice(0, ratingIndex);
-}
-
 /** Returns the labelled fields of `section`, in reading order. */
 export function findFields(section: TextLine[]): Field[] {
-  const textLines = section.filter(
-    (line) => !line.every(({ text }) => TRADEMARK_SYMBOL.test(text)),
-  );
-  const lines = joinWrappedLabels(textLines).map((line) =>
-    attachColons(joinSpacedLabels(dropHazardRating(line))).flatMap(splitAtLabels),
-  );
+  const lines = normalizeFieldLines(section);
   return lines.flatMap((line, lineIndex) => {
     // A heading may stand in a column of its own, beside the section's first field.
     const cells = parseHeading(line)?.isNumbered

@@ -51,7 +51,7 @@ const TOPICS_AFTER_IDENTIFICATION: SectionTopic[] = ['hazards', 'composition', '
 const SPACED_SECTION_WORDS = parsePhrases(SECTION_WORDS).map((word) => [...word].join(' ?'));
 const NUMBER_WORDS = parsePhrases(SECTION_NUMBER_WORDS);
 const SECTION_NUMBER = new RegExp(
-  `^[^a-z0-9]*(?:(?:${SPACED_SECTION_WORDS.join('|')})[^a-z0-9]*)?` +
+  `^[^a-z0-9]*(?:(?:\\d{1,2}\\. ?)?(?:${SPACED_SECTION_WORDS.join('|')})[^a-z0-9]*)?` +
     `(?:\\d ?\\d?(?:\\.0)?(?! ?\\.? ?\\d)|(?:[ivx]{1,4}|${NUMBER_WORDS.join('|')})\\b|[a-p]\\. )`,
 );
 /** Whatever their titles, section 1 identifies the product and section 2 follows it. */

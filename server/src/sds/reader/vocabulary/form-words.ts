@@ -11,7 +11,7 @@ const PREPRINTED_TEXTS = `U.S. Department of Labor, Occupational Safety and Heal
   Hazard Communication Standard, non-mandatory form approved, OMB, general information, I, II,
   street, city, state, zip, postal, country, hour, calls, fax, contact person, validation, re-issue, optional,
   special, quick, alternate, also known as, customer service, signature, preparer, record, hazardous ingredients, protective clothing, PPE, TDG road/rail, see above, refer to, entity/business,
-  personne à contacter, ville, pays, Ansprechpartner, technische Auskunft, Straße, Ort, persona de contacto`;
+  entité de l'UE, personne à contacter, ville, pays, Ansprechpartner, technische Auskunft, Straße, Ort, persona de contacto`;
 
 const formWords = new Set(
   [
