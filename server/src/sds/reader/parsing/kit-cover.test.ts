@@ -45,3 +45,15 @@ describe.each([
 it("ignores a dealer's page before the sheet", () => {
   expect(readBundle('Order 5521\nProduct name: Lab supplies').productName).toBe('Wash Buffer');
 });
+
+it('does not take "is a kitchen cleaner" for the wording of a kit', () => {
+  const cover = 'Product name: Velox\nNote: this is a kitchen cleaner.';
+  expect(readBundle(cover).productName).toBe('Wash Buffer');
+});
+
+it("drops the synonyms of a kit's first component", () => {
+  const cover = 'Product name: Velox RNA Kit\nNote: this product is a kit.';
+  const identification = 'Product name: Acetic acid 1%\n    Synonyms: Ethanoic acid';
+  const facts = parseSheet([cover, buildSheetText({ identification })].map(toPage));
+  expect(facts).toMatchObject({ productName: 'Velox RNA Kit', synonyms: [] });
+});

@@ -1,14 +1,19 @@
 import type { SheetFacts } from '@reagentry/domain';
 import { joinCells, type TextPage } from '../sheet-text';
 import { KIT_COVER_PHRASES } from '../vocabulary/document-kinds';
-import { compactText, compileSearchPattern } from '../vocabulary/phrases';
+import { splitWords } from '../vocabulary/phrases';
 import { findFields } from './fields';
 import { parseLabel } from './labels';
 import { findPartNumbers } from './part-numbers';
 import { findProductNames } from './product-names';
-import { findLabelledSignalWord } from './signal-word';
+import { findStrongestSignalWord } from './signal-word';
 
-const KIT_COVER_PHRASE = compileSearchPattern(KIT_COVER_PHRASES);
+/** Compares whole words, because "is a kit" is also the start of "is a kitchen cleaner". */
+function isKitCover(cover: TextPage): boolean {
+  const padWords = (text: string): string => ` ${splitWords(text).join(' ')} `;
+  const coverText = padWords(cover.map(joinCells).join(' '));
+  return KIT_COVER_PHRASES.split(',').some((phrase) => coverText.includes(padWords(phrase)));
+}
 
 /** Returns the text above the first part number, where a cover without a name label has the name. */
 function findTextAboveNumber(cover: TextPage): string[] {
@@ -24,19 +29,20 @@ function findTextAboveNumber(cover: TextPage): string[] {
  * `facts`, which are those of the first sheet in `pages`.
  */
 export function applyKitCover(facts: SheetFacts, cover: TextPage, pages: TextPage[]): SheetFacts {
-  if (!KIT_COVER_PHRASE.test(compactText(cover.map(joinCells).join()))) return facts;
+  if (!isKitCover(cover)) return facts;
   const fields = findFields(cover);
   const { productName } = findProductNames(fields, findTextAboveNumber(cover));
   if (!productName) return facts;
 
-  const signalWords = pages.map(findLabelledSignalWord);
   return {
     ...facts,
     productName,
-    otherNames: [facts.productName ?? [], facts.otherNames].flat(),
+    // The component's aliases lack its concentration, which the kit's name does not state either.
+    otherNames: facts.productName ? [facts.productName] : [],
+    synonyms: [],
     partNumbers: [
       ...new Set([...findPartNumbers(cover, fields, productName), ...facts.partNumbers]),
     ],
-    signalWord: signalWords.includes('Danger') ? 'Danger' : (signalWords.find(Boolean) ?? null),
+    signalWord: findStrongestSignalWord(pages.flat()) ?? facts.signalWord,
   };
 }

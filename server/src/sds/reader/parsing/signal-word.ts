@@ -1,4 +1,4 @@
-import type { SheetFacts } from '@reagentry/domain';
+import { foldText, type SheetFacts } from '@reagentry/domain';
 import { joinCells, type TextLine } from '../sheet-text';
 import { compactText, compilePrefixPattern, parsePhrases } from '../vocabulary/phrases';
 import { findFields, selectFields } from './fields';
@@ -14,6 +14,9 @@ const NEGATION = compilePrefixPattern(
 );
 /** A word that stands alone, ends in an exclamation mark, or opens its cell in capitals. */
 const EMPHASIZED_WORD = /^\p{L}+$|\p{L}+(?= ?!)|^\p{Lu}+(?= ?[:.–-])/gu;
+const SIGNAL_WORD = new RegExp(`\\b(?:${[...DANGER_WORDS, ...WARNING_WORDS].join('|')})\\b`);
+/** How many lines a signal word's label may stand above it. */
+const MAX_LABEL_DISTANCE = 2;
 
 function parseSignalWord(word: string): SignalWord {
   const compactWord = compactText(word);
@@ -22,7 +25,7 @@ function parseSignalWord(word: string): SignalWord {
 }
 
 /** Returns null if `lines` state that there is no signal word, and undefined if they state nothing. */
-export function findLabelledSignalWord(lines: TextLine[]): SignalWord | undefined {
+function findLabelledSignalWord(lines: TextLine[]): SignalWord | undefined {
   for (const { rows } of selectFields(findFields(lines), ['signalWord'])) {
     const value = joinCells(rows[0] ?? []);
     if (NEGATION.test(compactText(value))) return null;
@@ -38,4 +41,18 @@ export function findSignalWord(lines: TextLine[]): SignalWord {
   if (labelledWord !== undefined) return labelledWord;
   const emphasizedWords = lines.flat().flatMap(({ text }) => text.match(EMPHASIZED_WORD) ?? []);
   return emphasizedWords.map(parseSignalWord).find(Boolean) ?? null;
+}
+
+/** Returns the strongest labelled signal word in `lines`, which may hold many sheets. */
+export function findStrongestSignalWord(lines: TextLine[]): SignalWord {
+  let strongestWord: SignalWord = null;
+  for (const [index, line] of lines.entries()) {
+    if (!SIGNAL_WORD.test(foldText(joinCells(line)))) continue;
+    const word = findLabelledSignalWord(
+      lines.slice(Math.max(index - MAX_LABEL_DISTANCE, 0), index + 1),
+    );
+    if (word === 'Danger') return word;
+    strongestWord = word ?? strongestWord;
+  }
+  return strongestWord;
 }
