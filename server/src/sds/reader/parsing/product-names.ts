@@ -52,11 +52,12 @@ function appendComponent(name: string, titles: string[]): string {
   return isStated ? name : `${name} ${component}`;
 }
 
-/** Drops each name that is only the first words of another, as in a page header that wraps. */
+/** Drops each name that is only the beginning of the first one, as in a page header that wraps. */
 function dropTruncatedNames(names: string[]): string[] {
-  const isContinuedBy = (name: string, other: string): boolean =>
-    other.startsWith(name) && /^ [\p{L}\d]/u.test(other.slice(name.length));
-  return names.filter((name) => !names.some((other) => isContinuedBy(name, other)));
+  const [fullName = ''] = names;
+  const isTruncated = (name: string): boolean =>
+    fullName.startsWith(name) && /^ [\p{L}\d]/u.test(fullName.slice(name.length));
+  return names.filter((name) => !isTruncated(name));
 }
 
 function readNameOrList(field: Field): string {
