@@ -12,7 +12,7 @@ import { TuneCountingWrites1799380000003 } from './1799380000003-tune-counting-w
 import { CreateSdsCoverage1799380000004 } from './1799380000004-create-sds-coverage';
 import { CreateManufacturerCounts1799380000005 } from './1799380000005-create-manufacturer-counts';
 import { AddSuffixPrecedingCharacter1799380000006 } from './1799380000006-add-suffix-preceding-character';
-import { IncludeProductInSerialKey1799390000001 } from './1799390000001-include-product-in-serial-key';
+import { CoverSearchSources1799390000001 } from './1799390000001-cover-search-sources';
 
 export const MIGRATIONS = [
   CreateAccounts1799370000001,
@@ -29,5 +29,5 @@ export const MIGRATIONS = [
   CreateSdsCoverage1799380000004,
   CreateManufacturerCounts1799380000005,
   AddSuffixPrecedingCharacter1799380000006,
-  IncludeProductInSerialKey1799390000001,
+  CoverSearchSources1799390000001,
 ];

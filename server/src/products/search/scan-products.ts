@@ -58,8 +58,9 @@ const selectSourceProducts = prepareBatchQuery(`
     ORDER BY folded_name, product_id LIMIT $5::int + 1) AS product
   UNION
   SELECT folded_name, id FROM unnest($7::uuid[]) AS source_id, LATERAL (
-    SELECT folded_name, id, search_text FROM products WHERE id = source_id LIMIT 1) AS product
-  WHERE (folded_name, id) >= ($2, $3) AND search_text LIKE ALL ($4)
+    SELECT folded_name, id FROM products WHERE id = source_id LIMIT 1) AS product
+  WHERE (folded_name, id) >= ($2, $3) AND (cardinality($4::text[]) = 0
+    OR (SELECT search_text FROM products WHERE id = source_id) LIKE ALL ($4))
   ORDER BY folded_name, id LIMIT $5 + 1`);
 
 /**
